@@ -1,0 +1,14 @@
+/** An in-memory key-value store with AsyncStorage's method names. */
+export function createMemoryStorage() {
+    const valuesByKey = new Map();
+
+    return {
+        getItem: async (key) => valuesByKey.get(key) ?? null,
+        async setItem(key, value) {
+            valuesByKey.set(key, value);
+        },
+        async removeItem(key) {
+            valuesByKey.delete(key);
+        },
+    };
+}
