@@ -26,7 +26,7 @@ const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 
 const NETWORK_MESSAGE = 'App source makes no network request. Hand a networked service in through an entry point.';
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
-function restrictImports(directory, { allowsModal = false } = {}) {
+function restrictImports(directory) {
     const allowedDirectories = [directory, ...ALLOWED_IMPORTS[directory]];
     const forbiddenDirectories = ALL_DIRECTORIES.filter((name) => !allowedDirectories.includes(name));
     const patterns = [
@@ -46,7 +46,7 @@ function restrictImports(directory, { allowsModal = false } = {}) {
     const paths = [
         {
             name: 'react-native',
-            importNames: allowsModal ? ['Alert'] : ['Alert', 'Modal'],
+            importNames: ['Alert', 'Modal'],
             message: 'Native dialogs render above the lock screen. Use components/modals.',
         },
     ];
@@ -109,7 +109,15 @@ module.exports = [
         files: [`${directory}/**`],
         rules: restrictImports(directory),
     })),
-    { files: ['components/modals/ModalLayer.js'], rules: restrictImports('components', { allowsModal: true }) },
+    {
+        files: ['test/browser/**/*.spec.js'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                { name: '@playwright/test', message: 'Import from support/fixtures, which adds the network guard.' },
+            ],
+        },
+    },
     {
         files: ['*.config.js', 'plugins/**', 'scripts/**', 'targets/**', '.ci/**', 'dev/**', 'test/**'],
         languageOptions: { globals: globals.node },

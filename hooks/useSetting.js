@@ -4,3 +4,8 @@ import { useAppStore } from '../stores/appStore';
 export function useSetting(key) {
     return useAppStore((state) => state.settings?.[key]);
 }
+
+/** True until settings have loaded, so that no amount is drawn before the preference is known. */
+export function useAreAmountsHidden() {
+    return useSetting('hideAmounts') ?? true;
+}

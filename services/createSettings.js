@@ -33,7 +33,7 @@ export function createSettings(storage) {
         load: () => enqueue(async () => publishSettings({ ...DEFAULT_SETTINGS, ...(await readStoredSettings()) })),
         get: () => currentSettings,
         update: (changes) => enqueue(() => storeSettings({ ...currentSettings, ...changes })),
-        reset: () => enqueue(() => storeSettings(DEFAULT_SETTINGS)),
+        reset: (overrides) => enqueue(() => storeSettings({ ...DEFAULT_SETTINGS, ...overrides })),
         subscribe: changeEmitter.subscribe,
     };
 }

@@ -1,1 +1,98 @@
-export default {};
+export default {
+    app: {
+        name: 'Slipjai',
+        tagline: 'Know what is truly left until payday',
+        restoreAfterErase: 'If you have a backup, erase this file first and then restore the backup.',
+    },
+    tabs: {
+        Home: 'Home',
+        History: 'History',
+        Review: 'Review',
+        Pockets: 'Pockets',
+        More: 'More',
+        withPendingCount: '{{title}}, {{pendingCount}} waiting',
+    },
+    menu: {
+        planning: 'Plan',
+        insights: 'Look back',
+        Bills: { title: 'Bills & instalments', detail: 'Set aside before they fall due' },
+        Income: { title: 'Income & paydays', detail: 'When your cycle starts' },
+        SalarySplit: { title: 'Salary split', detail: 'Share each payday among pockets' },
+        Splits: { title: 'Split a bill', detail: 'A PromptPay QR for your friends' },
+        Stats: { title: 'Stats', detail: 'Where the money went' },
+        Business: { title: 'Business', detail: 'Sales and costs, kept apart' },
+        Tax: { title: 'Tax deductions', detail: 'Yearly totals and evidence' },
+        Assistant: { title: 'Assistant', detail: 'Ask about your totals' },
+        Settings: { title: 'Settings', detail: 'Lock, backup, language and more' },
+        Privacy: { title: 'Privacy', detail: 'What is stored, and erasing it' },
+        Premium: { title: 'Premium', detail: 'Recording is always free' },
+        Guides: { title: 'Record automatically', detail: 'Sharing, automation and bank SMS' },
+        PromptPay: { title: 'PromptPay ID', detail: 'For money that people send you' },
+        Backup: { title: 'Backup', detail: 'An encrypted copy in your own cloud' },
+    },
+    settings: {
+        security: 'Lock and hide',
+        recording: 'Your records',
+        general: 'General',
+        lockEnabled: { title: 'Lock the app', detail: 'Face, fingerprint or your phone’s passcode' },
+        lockDelay: 'Lock after leaving',
+        lockAtOnce: 'At once',
+        lockAfterMinutes_one: 'After {{count}} minute',
+        lockAfterMinutes_other: 'After {{count}} minutes',
+        showWidgetAmountsWhenLocked: { title: 'Amounts on widgets', detail: 'Show them even though the app is locked' },
+        hideAmounts: { title: 'Hide amounts', detail: 'Everywhere, including slips and widgets' },
+        aiConsent: { title: 'AI assistant consent', detail: 'Sends only your question and totals' },
+        language: 'Language',
+        languages: { system: 'Same as the phone', th: 'ไทย', en: 'English' },
+    },
+    lock: {
+        prompt: 'Confirm it’s you',
+        unlock: 'Unlock',
+        resetSettings: 'Unlock and reset settings',
+        passcodeRemoved: 'This phone no longer has a passcode, so Slipjai cannot lock. Set one to lock it again.',
+        errors: {
+            passcodeRequired: 'Set a passcode in your phone’s settings first. The lock relies on it.',
+            promptFailed: 'Your phone could not check that it’s you. Please try again.',
+        },
+    },
+    privacy: {
+        promise:
+            'No sign-up, no server, no ads and no tracking. Slips are read on this phone, and we cannot see your data.',
+        stored: 'What stays on this phone',
+        outgoing: 'What leaves, only when you ask',
+        topics: {
+            records: {
+                title: 'Your records',
+                detail: 'Transactions, pockets, bills, split bills and settings. They are left out of the phone’s own backups.',
+            },
+            slips: {
+                title: 'Slips',
+                detail: 'What was read from each slip, and a copy of the ones that you pick or share in. A deleted payment’s slip is remembered so that it does not come back.',
+            },
+            photos: {
+                title: 'Other photos',
+                detail: 'Only a mark that each was checked. No picture and no text is kept.',
+            },
+            alerts: {
+                title: 'Bank messages and voice',
+                detail: 'Payment alerts that you share are kept. One-time passwords, promotions and audio never are.',
+            },
+            exports: { title: 'Files and QR codes', detail: 'They go to the app that you choose to share them with.' },
+            backup: {
+                title: 'Backups',
+                detail: 'Encrypted with your passphrase before they are saved. We never hold the key.',
+            },
+            assistant: {
+                title: 'Assistant questions',
+                detail: 'With your consent: your question and totals. Never slips, audio or the names on them.',
+            },
+            support: { title: 'Mail to support', detail: 'One slip at a time, in an e-mail that you send yourself.' },
+        },
+        erase: 'Erase all my data',
+        eraseTitle: 'Erase everything?',
+        eraseConfirm: 'Erase',
+        eraseMessage:
+            'Every record, slip copy and setting in Slipjai will be deleted for good. Your photos and saved backups are not touched.',
+        erased: 'All your data has been erased.',
+    },
+};

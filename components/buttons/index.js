@@ -1,0 +1,6 @@
+export { Button } from './Button';
+export { Chip } from './Chip';
+export { HideAmountsButton } from './HideAmountsButton';
+export { RoundButton } from './RoundButton';
+export { TickButton } from './TickButton';
+export { Touchable } from './Touchable';

@@ -1,0 +1,12 @@
+export { AmountField } from './AmountField';
+export { ChipGroup } from './ChipGroup';
+export { ChoiceField } from './ChoiceField';
+export { DateTimeField } from './DateTimeField';
+export { FieldFrame } from './FieldFrame';
+export { PickerButton } from './PickerButton';
+export { PocketField } from './PocketField';
+export { SelectField } from './SelectField';
+export { SwitchField } from './SwitchField';
+export { SwitchRow } from './SwitchRow';
+export { TextBox } from './TextBox';
+export { TextField } from './TextField';

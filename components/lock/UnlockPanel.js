@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
+import { requestAuthentication, useLockStore } from '../../stores/lockStore';
+import { describeError } from '../../utils/describeError';
+import { Button } from '../buttons';
+import { Column, Notice } from '../common';
+
+export const UnlockPanel = () => {
+    const { t } = useTranslation();
+    const promptError = useLockStore((state) => state.promptError);
+
+    // Back must leave the app instead of reaching the navigator behind the lock.
+    useBackButton(() => BackHandler.exitApp());
+    useEffect(() => {
+        Keyboard.dismiss();
+    }, []);
+
+    return (
+        <Column gap="md">
+            {promptError && <Notice tone="warning" message={describeError(t, promptError)} />}
+            <Button variant="secondary" icon="lock-open" label={t('lock.unlock')} onPress={requestAuthentication} />
+        </Column>
+    );
+};

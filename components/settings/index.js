@@ -1,0 +1,3 @@
+export { GeneralSettingsCard } from './GeneralSettingsCard';
+export { LinkList } from './LinkList';
+export { LockSettingsCard } from './LockSettingsCard';

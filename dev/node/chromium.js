@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Playwright launch options for the system's Chromium: CHROMIUM_PATH, or else the first one on PATH. */
+export function getChromiumLaunchOptions() {
+    const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+        EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+    );
+    const executablePath =
+        process.env.CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
+    if (!executablePath) {
+        throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`);
+    }
+    return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}

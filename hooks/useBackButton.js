@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles Android's Back button while mounted. The most recently mounted handler takes precedence. */
+export function useBackButton(onBack) {
+    const handleBack = useEffectEvent(() => {
+        onBack();
+        return true;
+    });
+
+    useEffect(() => {
+        if (Platform.OS !== 'android') return undefined;
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+        return () => subscription.remove();
+    }, []);
+}

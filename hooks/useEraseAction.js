@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { eraseAllData } from '../services/privacyService';
+import { useAppStore } from '../stores/appStore';
+import { askConfirmation } from '../stores/confirmationStore';
+import { confirmIdentity } from '../stores/lockStore';
+import { openDatabase } from '../stores/startApp';
+import { showToast } from '../stores/toastStore';
+import { useAction } from './useAction';
+
+/** "Erase all my data": asks, authenticates, then erases with every screen and background task unmounted. */
+export function useEraseAction() {
+    const { t } = useTranslation();
+
+    return useAction(async (services) => {
+        const isConfirmed = await askConfirmation({
+            title: t('privacy.eraseTitle'),
+            message: t('privacy.eraseMessage'),
+            confirmLabel: t('privacy.eraseConfirm'),
+            isDestructive: true,
+        });
+        if (!isConfirmed || !(await confirmIdentity())) return;
+
+        useAppStore.setState({ isDatabaseOpen: false });
+        try {
+            await eraseAllData(services);
+            showToast({ message: t('privacy.erased') });
+        } finally {
+            await openDatabase(services);
+        }
+    });
+}

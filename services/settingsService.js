@@ -1,0 +1,3 @@
+export function updateSettings(services, changes) {
+    return services.settings.update(changes);
+}
