@@ -110,6 +110,19 @@ module.exports = [
         rules: restrictImports(directory),
     })),
     {
+        files: ['rules/**', 'database/**', 'services/**', 'screens/**', 'components/**'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector:
+                        "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+                    message: 'Take the current time from services.clock or as a parameter.',
+                },
+            ],
+        },
+    },
+    {
         files: ['test/browser/**/*.spec.js'],
         rules: {
             'no-restricted-imports': [
