@@ -1,0 +1,19 @@
+const NAME_END_SOURCE =
+    /(?= ?(?:[§¶¤¦(;]|$|ยอด|(?:คง)?เหลือ|วงเงิน|วันที่|เวลา|เมื่อ|ผ่าน|จำนวน|ใช้ได้|เข้า ?(?:บ|¶)|หาก|(?:ไม่)?สำเร็จ|ไม่|ถูก|ด้วยบัตร)|\. | (?:บัตร|บัญชี|บ\/?ช|รหัส|OTP)| (?:on [§¶]|(?:amt|amount|from|via|with|using|was|is|has|declined|failed|ref|avail\w*|outstanding|bal)\b|to (?:your|a\/c|¶)|(?:for |balance:? )?(?:thb|bt|฿)? ?[¤¦]))/
+        .source;
+const NAME_START_SOURCES = [
+    /@ ?/,
+    /(?:\bat|ที่ร้าน|(?<![ก-๙])ที่) /,
+    /purchase ¤ (?:thb|baht) (?!from )/,
+    /(?:(?<![ก-๙])ให้|ไปยัง|จาก) ?(?!บ\/?ช|บัญชี|บัตร|พร้อมเพย์)/,
+    /\b(?:to|from) (?!your |a\/c|acc|card )/,
+].map((pattern) => pattern.source);
+const NAME_PATTERNS = NAME_START_SOURCES.map(
+    (startSource) => new RegExp(`${startSource}([^ §¶¤¦][^§¶¤¦]{0,59}?)${NAME_END_SOURCE}(?! ?¶)`, 'i'),
+);
+
+/** The shop or person that `markedText` names, or ''. Words that lead up to an account are its label, not a name. */
+export function findCounterparty(markedText) {
+    const match = NAME_PATTERNS.map((pattern) => pattern.exec(markedText)).find(Boolean);
+    return match ? match[1].replace(/[ ,.]+$/, '') : '';
+}

@@ -1,0 +1,62 @@
+const REFUND_PATTERN = /คืนเงิน|เงินคืน|คืนยอด|ยกเลิก(?:รายการ|การ)|refund|revers(?:al|ed)|cancell?ed|\bvoid/i;
+const CARD_PAYMENT_PATTERN =
+    /รับ(?:ยอด|การ|เงิน)?ชำระ|ขอบคุณ(?:ที่|สำหรับ(?:การ|ยอด))ชำระ|ชำระ(?:ค่า|ยอด)บัตร|payment.{0,60}(?:received|credited)|received.{0,20}payment|thank you for (?:your |the )?payment/i;
+
+/** In order of reliability. Within one pattern, the word that comes first in the alert decides. */
+const POSSESSIVE_PATTERN =
+    /(?<incoming>to your (?:\w+ )?(?:account|a\/c|wallet))|from your (?:\w+ )?(?:account|a\/c|wallet)/i;
+const VERB_PATTERN =
+    /(?<incoming>เงินเข้า|โอนเข้า|รับโอน|รับเงิน|รับชำระ|ได้รับ|(?<!บัญชีเงิน)ฝาก|เงินเดือน|ดอกเบี้ย|deposit|received|credited|incoming|(?:money|transfer) in\b)|ออก|ถอน|หัก|ตัด|ชำระ|จ่าย|ซื้อ|ใช้บัตร|withdraw|debit|purchase|spent|\bused\b|\bpaid|charged|outgoing/i;
+const WEAK_VERB_PATTERN =
+    /(?<incoming>\+¤|\bcredit:? (?:thb )?¤)|-¤|โอน|เติมเงิน|ธรรมเนียม|transfer|payment|\bsent\b|top.?up|\bfee\b/i;
+
+function matchDirection(pattern, wording) {
+    const match = pattern.exec(wording);
+    if (!match) return null;
+    return match.groups.incoming ? 'in' : 'out';
+}
+
+function findByRole(accounts, role) {
+    return accounts.find((account) => account.role === role);
+}
+
+/** With two accounts, "into" describes the transfer and not the user's side of it, so the structure decides. */
+function inferFromTwoAccounts(accounts) {
+    const source = findByRole(accounts, 'source');
+    const destination = findByRole(accounts, 'destination');
+    const isAboutSender = accounts[0]?.role === 'subject' && !accounts[0].isCard;
+    // An alert that names the bank of only one side names the other party's.
+    const namesOnlyRecipientBank = source && !source.bankCode && destination?.bankCode;
+    return destination && (isAboutSender || namesOnlyRecipientBank) ? 'out' : null;
+}
+
+function inferFromPrepositions(wording, accounts) {
+    const source = findByRole(accounts, 'source');
+    const isSentByUser = source && !source.bankCode && /โอน|transfer/i.test(wording);
+    if (/ไป|ให้/.test(wording) || isSentByUser) return 'out';
+    if (accounts[0]?.isCard) return 'out';
+    if (findByRole(accounts, 'destination') || /เข้า/.test(wording)) return 'in';
+    return source ? 'out' : null;
+}
+
+/**
+ * Returns `{ direction, isRefund, isCardPayment }`, or null when the wording reports no movement.
+ * `isCardPayment` marks a card issuer's receipt for a bill payment, which is money into the card.
+ */
+export function classifyMovement(wording, accounts) {
+    const refundIndex = wording.search(REFUND_PATTERN);
+    const spendingIndex = wording.search(/ใช้บัตร|ใช้จ่าย|spent|\bused\b/i);
+    // A purchase alert may end by advertising cash back.
+    const isRefund = refundIndex !== -1 && (spendingIndex === -1 || refundIndex < spendingIndex);
+    const isCardPayment =
+        !isRefund && accounts.length === 1 && accounts[0].isCard && CARD_PAYMENT_PATTERN.test(wording);
+    if (isRefund || isCardPayment) return { direction: 'in', isRefund, isCardPayment };
+
+    const direction =
+        matchDirection(POSSESSIVE_PATTERN, wording) ??
+        inferFromTwoAccounts(accounts) ??
+        matchDirection(VERB_PATTERN, wording) ??
+        inferFromPrepositions(wording, accounts) ??
+        matchDirection(WEAK_VERB_PATTERN, wording);
+    return direction && { direction, isRefund, isCardPayment };
+}

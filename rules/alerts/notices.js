@@ -1,0 +1,31 @@
+import { MARKERS } from './markers';
+
+const FAILURE_PATTERN =
+    /ไม่สำเร็จ|ไม่(?:ได้รับการ|ผ่านการ)?อนุมัติ|ไม่(?:เพียง)?พอ|ไม่สามารถ|ไม่ผ่าน|ปฏิเสธ|ล้มเหลว|unsuccessful|declined|\bfail|rejected|denied|insufficient|\bunable|(?:not|n't) (?:be |been )?(?:success|approved|completed|processed)/i;
+const FUTURE_PATTERN =
+    /จะ(?:ถูก|ทำการ|มีการ)?(?:หัก|ตัด|โอน|เรียกเก็บ)|ตั้ง(?:เวลา|รายการ|โอน)|รอ(?:การ)?(?:ยืนยัน|อนุมัติ)|(?:กรุณา|โปรด)ยืนยัน|คำขอ|will be|\bscheduled|upcoming|\bpending|\brequest/i;
+const SUMMARY_PATTERN = /สรุป|ยอดรวม|\d ?รายการ|summary|\d (?:transactions|transfers|items|txns?)\b/i;
+
+// These also appear as a footer on real alerts, and a cancellation that prints a balance is a refund.
+const OTP_PATTERN =
+    /(?<![a-z])otp(?![a-z])|รหัส ?(?:ผ่าน|ยืนยัน|ลับ|ความปลอดภัย|ถอน|\d{4})|โอทีพี|one.time|(?:verification|security|secure|activation) code|\bcode(?: is|:)|pass(?:word|code)/i;
+const CANCELLATION_PATTERN = /ยกเลิก|cancel|\bvoid/i;
+const REMINDER_PATTERN =
+    /กำหนดชำระ|ครบกำหนด|ต้องชำระ|ค้างชำระ|ขั้นต่ำ|(?:กรุณา|โปรด|อย่าลืม)ชำระ|ภายใน|ใบแจ้ง|ยอดเรียกเก็บ|\b(?:over)?due\b|statement|minimum|reminder|please pay/i;
+const PROMOTION_PATTERN =
+    /สูงสุด|เมื่อ(?:ใช้|ช้อป|ซื้อ|สมัคร|โอน|ฝาก|จ่าย|ชำระ|เปิด|เติม|มียอด)|ครบ|สมัคร|ลงทะเบียน|ลุ้น|ฟรี|ส่วนลด|โปรโม|สิทธิ|พิเศษ|เริ่มต้น|ขึ้นไป|ตั้งแต่|ทุก ?ๆ? ?¤|คลิก|แลก|สินเชื่อ|เงินกู้|%|up to|\b(?:get|earn|win|won|free|apply|register|enjoy|offer|promo\w*|discount|click|claim|when you)\b|https?:|bit\.ly/i;
+const RECEIPT_PATTERN =
+    /ขอบคุณ(?:ที่|สำหรับ)|มีการใช้|รายการใช้จ่าย|ท่านใช้จ่าย|ได้รับ(?:ยอด|การ)?ชำระ|เงิน(?:เข้า|ออก)|you (?:have )?(?:used|spent)|^purchase|thank you/i;
+
+/** True for an OTP, promotion, reminder, summary or failed payment: text that names an amount that did not move. */
+export function isNotice(wording, { hasBalance }) {
+    if ([FAILURE_PATTERN, FUTURE_PATTERN, SUMMARY_PATTERN].some((pattern) => pattern.test(wording))) return true;
+
+    const textBeforeAmount = wording.slice(0, wording.indexOf(MARKERS.amount) + 1);
+    const isReceipt = hasBalance || (RECEIPT_PATTERN.test(textBeforeAmount) && wording.includes(MARKERS.account));
+    return (
+        OTP_PATTERN.test(hasBalance ? textBeforeAmount : wording) ||
+        (!hasBalance && CANCELLATION_PATTERN.test(wording)) ||
+        [REMINDER_PATTERN, PROMOTION_PATTERN].some((pattern) => pattern.test(isReceipt ? textBeforeAmount : wording))
+    );
+}
