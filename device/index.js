@@ -4,6 +4,7 @@ import { crypto } from './crypto';
 import { DatePicker } from './DatePicker';
 import { createExportServices } from './exportServices';
 import { createIntakeServices } from './intakeServices';
+import { mail } from './mail';
 import { createNetwork } from './network';
 import { createScanServices } from './scanServices';
 import { screenPrivacy } from './screenPrivacy';
@@ -24,6 +25,7 @@ export function createDeviceServices() {
         crypto,
         DatePicker,
         locale,
+        mail,
         network: createNetwork(),
         screenPrivacy,
         secureStorage,

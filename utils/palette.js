@@ -28,6 +28,8 @@ export const PALETTES = {
         warningFill: '#fef3c7',
         neutralText: '#555555',
         neutralFill: '#e9eaee',
+        qrInk: '#000000',
+        qrPaper: '#ffffff',
         series: ['#667eea', '#764ba2', '#f093fb', '#4facfe', '#43e97b', '#a3a8b8'],
     },
     dark: {
@@ -58,6 +60,8 @@ export const PALETTES = {
         warningFill: '#42300e',
         neutralText: '#c9cbd9',
         neutralFill: '#2a2c3e',
+        qrInk: '#000000',
+        qrPaper: '#ffffff',
         series: ['#8797f2', '#a47bd0', '#f093fb', '#4facfe', '#43e97b', '#7f8499'],
     },
 };

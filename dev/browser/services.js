@@ -7,6 +7,7 @@ import { showPhoneMessage } from '../controls/PhoneMessage';
 import { appState } from '../standIns/appState';
 import { authenticator } from '../standIns/authenticator';
 import { BrowserDatePicker } from '../standIns/BrowserDatePicker';
+import { mail } from '../standIns/mail';
 import { usePhoneState } from '../standIns/phoneState';
 import { budgetStandIns } from './budgetStandIns';
 import { exportStandIns } from './exportStandIns';
@@ -25,6 +26,7 @@ export const browserServices = {
     crypto,
     appState,
     authenticator,
+    mail,
     DatePicker: BrowserDatePicker,
     clock: { ...clock, now: () => clock.now() + usePhoneState.getState().clockOffsetMs },
     locale: { getLanguageCode: () => usePhoneState.getState().languageCode || locale.getLanguageCode() },

@@ -4,6 +4,7 @@ import { ExportControls } from './ExportControls';
 import './frame.css';
 import { IncomeControls } from './IncomeControls';
 import { IntakeControls } from './IntakeControls';
+import { MailComposer } from './MailComposer';
 import { PhoneControls } from './PhoneControls';
 import { PhoneMessage } from './PhoneMessage';
 import { ScanControls } from './ScanControls';
@@ -14,6 +15,7 @@ export const PhoneFrame = ({ services, children }) => (
         <main id="phone">
             <div id="app">{children}</div>
             <AuthenticationPrompt />
+            <MailComposer />
             <PhoneMessage />
         </main>
         <aside id="controls" aria-label="Phone controls">
