@@ -1,0 +1,70 @@
+import { distance } from 'fastest-levenshtein';
+import { normalizeText } from './text';
+
+const TITLE_PATTERN =
+    /^(?:นางสาว|นาง|นาย|เด็กชาย|เด็กหญิง|คุณ |น\.? ?ส[. ]|ด\.? ?[ชญ]\.|ดร\.|บจก?\.|บมจ\.|หจก\.|บริษัท|(?:mrs|mr|ms|miss|dr|khun)\b)/;
+const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
+/** Vowel and tone marks above and below the line, which OCR drops or confuses most often. */
+const THAI_MARK_PATTERN = /[\u0e31\u0e34-\u0e3a\u0e47-\u0e4e]/g;
+const THAI_TONE_PATTERN = /[\u0e47-\u0e4e]/g;
+const THAI_LETTER_PATTERN = /[ก-ฮ]/;
+
+const CHARACTERS_PER_TOLERATED_ERROR = 7;
+const MIN_LENGTH_WITHOUT_MARKS = 4;
+const MIN_TRUNCATED_LENGTH = 10;
+
+/** Lower case, without title or punctuation, with single spaces: "น.ส. สุภาพร ก." gives "สุภาพร ก". */
+export function normalizeName(name) {
+    return normalizeText(name ?? '')
+        .toLowerCase()
+        .replace(TITLE_PATTERN, '')
+        .replace(SEPARATOR_PATTERN, ' ')
+        .trim();
+}
+
+function areSpellingsClose(first, second) {
+    const [firstLetters, secondLetters] = [first, second].map((text) => text.replace(THAI_MARK_PATTERN, ''));
+    const letterCount = Math.min(firstLetters.length, secondLetters.length);
+    if (letterCount < MIN_LENGTH_WITHOUT_MARKS) {
+        return first.replace(THAI_TONE_PATTERN, '') === second.replace(THAI_TONE_PATTERN, '');
+    }
+    return distance(firstLetters, secondLetters) <= Math.floor(letterCount / CHARACTERS_PER_TOLERATED_ERROR);
+}
+
+function isClosePrefix(first, second) {
+    const sharedLength = Math.min(first.length, second.length);
+    return areSpellingsClose(first.slice(0, sharedLength), second.slice(0, sharedLength));
+}
+
+function splitName(name) {
+    const [givenName, ...otherWords] = normalizeName(name).split(' ');
+    const surname = otherWords.join('');
+    return { givenName, surname, fullName: givenName + surname };
+}
+
+/**
+ * Whether two printed names can be one party's. Tolerates titles, OCR noise and a surname that is cut short or left
+ * out, as banks print them. An empty name matches nothing.
+ */
+export function doNamesMatch(firstName, secondName) {
+    const [first, second] = [firstName, secondName].map(splitName);
+    if (first.fullName === '' || second.fullName === '') return false;
+    if (first.fullName === second.fullName) return true;
+    if (areSpellingsClose(first.givenName, second.givenName)) {
+        return areSpellingsClose(first.surname, second.surname) || isClosePrefix(first.surname, second.surname);
+    }
+    // OCR also drops and inserts spaces, which moves the boundary between the words.
+    const canBeTruncated = Math.min(first.fullName.length, second.fullName.length) >= MIN_TRUNCATED_LENGTH;
+    return (
+        areSpellingsClose(first.fullName, second.fullName) ||
+        (canBeTruncated && isClosePrefix(first.fullName, second.fullName))
+    );
+}
+
+/** False when a name is missing, or when one is Thai and the other Latin: those can be one person's two spellings. */
+export function doNamesConflict(firstName, secondName) {
+    const [first, second] = [firstName, secondName].map(normalizeName);
+    const areComparable =
+        first !== '' && second !== '' && THAI_LETTER_PATTERN.test(first) === THAI_LETTER_PATTERN.test(second);
+    return areComparable && !doNamesMatch(firstName, secondName);
+}
