@@ -1,28 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/buttons';
-import { ListCard, ListRow } from '../components/cards';
+import { TopicList } from '../components/cards';
 import { Notice, Page, Section } from '../components/common';
 import { useEraseAction } from '../hooks/useEraseAction';
 
 const STORED_TOPIC_ICONS = { records: 'wallet', slips: 'receipt', photos: 'images', alerts: 'chatbox' };
 const OUTGOING_TOPIC_ICONS = { exports: 'share', backup: 'cloud-upload', assistant: 'chatbubbles', support: 'mail' };
-
-const TopicList = ({ iconsByTopic }) => {
-    const { t } = useTranslation();
-
-    return (
-        <ListCard>
-            {Object.entries(iconsByTopic).map(([topic, icon]) => (
-                <ListRow
-                    key={topic}
-                    icon={icon}
-                    title={t(`privacy.topics.${topic}.title`)}
-                    detail={t(`privacy.topics.${topic}.detail`)}
-                />
-            ))}
-        </ListCard>
-    );
-};
 
 export default function PrivacyScreen() {
     const { t } = useTranslation();
@@ -32,10 +15,10 @@ export default function PrivacyScreen() {
         <Page title={t('menu.Privacy.title')}>
             <Notice tone="success" icon="shield-checkmark" message={t('privacy.promise')} />
             <Section title={t('privacy.stored')}>
-                <TopicList iconsByTopic={STORED_TOPIC_ICONS} />
+                <TopicList keyPrefix="privacy.topics" iconsByTopic={STORED_TOPIC_ICONS} />
             </Section>
             <Section title={t('privacy.outgoing')}>
-                <TopicList iconsByTopic={OUTGOING_TOPIC_ICONS} />
+                <TopicList keyPrefix="privacy.topics" iconsByTopic={OUTGOING_TOPIC_ICONS} />
             </Section>
             <Button variant="danger" icon="trash-outline" label={t('privacy.erase')} onPress={eraseAction.run} />
         </Page>

@@ -3,3 +3,4 @@ export { DetailRow } from './DetailRow';
 export { Divider } from './Divider';
 export { ListCard } from './ListCard';
 export { ListRow } from './ListRow';
+export { TopicList } from './TopicList';

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDatabase } from '../../database/createDatabase';
 import { crypto } from '../../device/crypto';
-import { clock, locale } from '../../device/system';
+import { locale } from '../../device/system';
 import { createSettings } from '../../services/createSettings';
 import { showPhoneMessage } from '../controls/PhoneMessage';
 import { appState } from '../standIns/appState';
 import { authenticator } from '../standIns/authenticator';
 import { BrowserDatePicker } from '../standIns/BrowserDatePicker';
+import { clock } from '../standIns/clock';
 import { mail } from '../standIns/mail';
 import { usePhoneState } from '../standIns/phoneState';
 import { budgetStandIns } from './budgetStandIns';
@@ -28,7 +29,7 @@ export const browserServices = {
     authenticator,
     mail,
     DatePicker: BrowserDatePicker,
-    clock: { ...clock, now: () => clock.now() + usePhoneState.getState().clockOffsetMs },
+    clock,
     locale: { getLanguageCode: () => usePhoneState.getState().languageCode || locale.getLanguageCode() },
     network: { isConnected: async () => usePhoneState.getState().isOnline },
     screenPrivacy: { setEnabled: async () => {} },
