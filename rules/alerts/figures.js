@@ -1,13 +1,15 @@
 import { MARKERS } from './markers';
 
-const NUMBER_PATTERN = /(?<!\d[.,-]?)(\d{1,3}(?:,\d{3})+|\d{1,9})(?:\.(\d\d?))?(?![.,]?\d|-\w| ?%)/g;
+const NUMBER_PATTERN = /(?<!\d[.,-]?)(\d{1,3}(?:,\d{3})+|\d{1,9})(?:\.(\d\d?))?(?![.,]?\d|-\w| ?(?:%|คะแนน|points))/g;
 const BAHT_BEFORE_PATTERN = /(?:thb|\bbt\.?|฿) ?[+-]?$/i;
 const BAHT_AFTER_PATTERN = /^ ?(?:บาท|บ(?![ก-๙/])|thb|baht|bt\b|฿)/i;
 const FOREIGN_CURRENCY_SOURCE =
     '(?<![A-Za-z])(?:USD|EUR|GBP|JPY|CNY|RMB|HKD|SGD|MYR|KRW|TWD|AUD|NZD|CAD|CHF|VND|LAK|KHR|MMK|IDR|INR|PHP|AED|SAR|' +
     'QAR|SEK|NOK|DKK|CZK|HUF|PLN|TRY|RUB|MOP|BRL|MXN|ZAR)(?![A-Za-z])|[$€£¥₩]|ดอลลาร์|ยูโร|เยน|หยวน';
 const FOREIGN_BEFORE_PATTERN = new RegExp(`(?:${FOREIGN_CURRENCY_SOURCE}) ?$`);
-const FOREIGN_AFTER_PATTERN = new RegExp(`^ ?(?:${FOREIGN_CURRENCY_SOURCE})`);
+const FOREIGN_AFTER_PATTERN = new RegExp(
+    `^ ?(?:${FOREIGN_CURRENCY_SOURCE}|(?!ATM|CDM|BAL|VIA|REF|FOR|FEE)[A-Z]{3}(?![A-Za-z/]))`,
+);
 const AMOUNT_LABEL_PATTERN = /(?:ยอด|จำนวน|เงิน|เข้า|ออก|ถอน|ฝาก|โอน|ชำระ|amt|amount|withdrawa?l?|deposit)[ :.+-]*$/i;
 const BALANCE_LABEL_PATTERN = /เหลือ|ใช้ได้|\bavail|\bavl\b|balance|\bbal\b/i;
 const CREDIT_LABEL_PATTERN = /วงเงิน|avail\w*\.? credit|credit (?:line|avail)|\blimit/i;
@@ -25,7 +27,7 @@ function describeFigure(match, text) {
         { weight: 3, isPresent: isBaht || isForeign },
         { weight: 2, isPresent: AMOUNT_LABEL_PATTERN.test(precedingText) },
         { weight: 2, isPresent: fractionText.length === 2 || integerText.includes(',') },
-        { weight: 1, isPresent: /(?:¶|เหลือ|ใช้ได้|balance)[ :]*$/i.test(precedingText) },
+        { weight: 1, isPresent: /(?:[§¶]|เหลือ|ใช้ได้|balance)[ :]*$/i.test(precedingText) },
     ];
     return {
         satang: Number(integerText.replaceAll(',', '') + fractionText.padEnd(2, '0')),

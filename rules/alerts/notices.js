@@ -3,12 +3,13 @@ import { MARKERS } from './markers';
 const FAILURE_PATTERN =
     /ไม่สำเร็จ|ไม่(?:ได้รับการ|ผ่านการ)?อนุมัติ|ไม่(?:เพียง)?พอ|ไม่สามารถ|ไม่ผ่าน|ปฏิเสธ|ล้มเหลว|unsuccessful|declined|\bfail|rejected|denied|insufficient|\bunable|(?:not|n't) (?:be |been )?(?:success|approved|completed|processed)/i;
 const FUTURE_PATTERN =
-    /จะ(?:ถูก|ทำการ|มีการ)?(?:หัก|ตัด|โอน|เรียกเก็บ)|ตั้ง(?:เวลา|รายการ|โอน)|รอ(?:การ)?(?:ยืนยัน|อนุมัติ)|(?:กรุณา|โปรด)ยืนยัน|คำขอ|will be|\bscheduled|upcoming|\bpending|\brequest/i;
-const SUMMARY_PATTERN = /สรุป|ยอดรวม|\d ?รายการ|summary|\d (?:transactions|transfers|items|txns?)\b/i;
+    /จะ(?:ถูก|ทำการ|มีการ)?(?:หัก|ตัด|โอน|เรียกเก็บ)|ตั้ง(?:เวลา|รายการ|โอน)|รอ(?:การ)?(?:ยืนยัน|อนุมัติ)|(?:กรุณา|โปรด)ยืนยัน|คำขอ|(?:ช่วย|รบกวน|กรุณา|โปรด)โอน|will be|\bscheduled|upcoming|\bpending|\brequest/i;
+const SUMMARY_PATTERN =
+    /สรุป|ยอดรวม|รอบ(?:นี้|บัญชี|บิล)|^total\b|\bdaily\b|\d ?รายการ|summary|\d (?:transactions|transfers|items|txns?)\b/i;
 
 // These also appear as a footer on real alerts, and a cancellation that prints a balance is a refund.
 const OTP_PATTERN =
-    /(?<![a-z])otp(?![a-z])|รหัส ?(?:ผ่าน|ยืนยัน|ลับ|ความปลอดภัย|ถอน|\d{4})|โอทีพี|one.time|(?:verification|security|secure|activation) code|\bcode(?: is|:)|pass(?:word|code)/i;
+    /(?<![a-z])otp(?![a-z])|รหัส ?(?:ผ่าน|ยืนยัน|ลับ|ความปลอดภัย|ถอน|\d{4})|โอทีพี|one.time|(?:verification|security|secure|activation) code|\bcode(?: is|:)|is your \w* ?code|pass(?:word|code)/i;
 const CANCELLATION_PATTERN = /ยกเลิก|cancel|\bvoid/i;
 const REMINDER_PATTERN =
     /กำหนดชำระ|ครบกำหนด|ต้องชำระ|ค้างชำระ|ขั้นต่ำ|(?:กรุณา|โปรด|อย่าลืม)ชำระ|ภายใน|ใบแจ้ง|ยอดเรียกเก็บ|\b(?:over)?due\b|statement|minimum|reminder|please pay/i;

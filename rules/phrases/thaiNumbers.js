@@ -1,0 +1,74 @@
+const MILLION = 1_000_000;
+
+function isThaiScale(token) {
+    return token?.type === 'scale' && !token.isEnglish;
+}
+
+function canMultiply(token, scale) {
+    if (token.type === 'numeral') return scale > 10 && (token.value < 10 || scale === MILLION);
+    if (token.type === 'half') return scale > 10;
+    // Twenty is ยี่สิบ, so in หมื่นสองสิบงวด the สอง ends the price and สิบ counts the instalments.
+    return token.type === 'digit' && !token.isEnglish && !(scale === 10 && ['หนึ่ง', 'สอง'].includes(token.text));
+}
+
+/** The value of the token that ends a number, or null if it is not part of it. `scale` is the last scale before it. */
+function readFinalToken(token, { total, scale, isSpelledOut }) {
+    const isWord = ['digit', 'finalOne'].includes(token.type) && !token.isEnglish;
+    if (scale === 10) return isWord ? token.value : null;
+    if (token.type === 'half') return scale / 2;
+    if (!isWord && !(token.type === 'numeral' && token.value < scale)) return null;
+    // ร้อยนึง and พันหนึ่ง mean "one hundred" and "one thousand".
+    if (token.value === 1 && token.text !== 'เอ็ด' && total === scale) return 0;
+    const isUnitsDigit = scale === 100 && (token.value === 1 || isSpelledOut);
+    // In a short form the digit fills the next lower position: พันสอง is 1,200 and ร้อยห้า is 150.
+    return token.value >= 10 || isUnitsDigit ? token.value : (token.value * scale) / 10;
+}
+
+/**
+ * Reads one Thai number from the start of `tokens`. Returns `{ value, tokenCount }`, with a tokenCount of 0 when they
+ * start with no scale word. `isBahtNext` tells whether the word บาท follows them: ร้อยห้าบาท is 105.
+ */
+export function readThaiNumber(tokens, isBahtNext) {
+    let total = 0;
+    let scale = Infinity;
+    let tokenCount = 0;
+
+    while (tokenCount < tokens.length) {
+        const [token, nextToken] = tokens.slice(tokenCount);
+        if (isThaiScale(token) && token.value < scale) {
+            total += token.value;
+            scale = token.value;
+            tokenCount += 1;
+        } else if (isThaiScale(token) && token.value === MILLION && total < MILLION) {
+            total *= MILLION;
+            scale = MILLION;
+            tokenCount += 1;
+        } else if (isThaiScale(nextToken) && nextToken.value === MILLION && scale === 10 && token.value < 10) {
+            total += token.value;
+            tokenCount += 1;
+        } else if (isThaiScale(nextToken) && nextToken.value < scale && canMultiply(token, nextToken.value)) {
+            total += token.value * nextToken.value;
+            scale = nextToken.value;
+            tokenCount += 2;
+        } else {
+            break;
+        }
+    }
+
+    const [finalToken, followingToken] = tokens.slice(tokenCount);
+    const startsNextNumber = isThaiScale(followingToken) && canMultiply(finalToken, followingToken.value);
+    if (tokenCount === 0 || !finalToken || startsNextNumber) return { value: total, tokenCount };
+
+    const isSpelledOut = tokens[0].text === 'หนึ่ง' || (followingToken ? followingToken.type === 'point' : isBahtNext);
+    const finalValue = readFinalToken(finalToken, { total, scale, isSpelledOut });
+    return finalValue === null
+        ? { value: total, tokenCount }
+        : { value: total + finalValue, tokenCount: tokenCount + 1 };
+}
+
+/** Reads one digit word, or a price said digit by digit: สามเก้าเก้า is 399. Two digits (สองสาม) mean "a few". */
+export function readThaiDigits(tokens) {
+    const digitCount = [...tokens, null].findIndex((token) => token?.type !== 'digit' || token.isEnglish);
+    const tokenCount = digitCount >= 3 ? digitCount : Math.min(digitCount, 1);
+    return { value: tokens.slice(0, tokenCount).reduce((value, token) => value * 10 + token.value, 0), tokenCount };
+}
