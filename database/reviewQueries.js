@@ -1,6 +1,106 @@
+import { IN_ID_LIST, selectPaymentsByQuery } from './paymentQueries';
+import { evidenceTable, questionsTable, transactionsTable } from './tables';
+
+const HAS_NO_QUESTION = 'NOT EXISTS (SELECT 1 FROM samePaymentQuestions WHERE transactionId = transactions.id)';
+const IS_IMPORTED = "source IN ('slip', 'share', 'sms')";
+
 export function selectPendingSummary(sql) {
     return sql.getFirst(
         `SELECT COUNT(*) AS count, COALESCE(SUM(amountSatang), 0) AS totalSatang
          FROM transactions WHERE status = 'pending'`,
     );
+}
+
+export function selectPendingTransactions(sql) {
+    return transactionsTable.select(sql, "WHERE status = 'pending'");
+}
+
+/** Newest first, after those that have no date yet. */
+export function selectReviewPayments(sql, limit) {
+    return selectPaymentsByQuery(
+        sql,
+        "SELECT id FROM transactions WHERE status = 'pending' ORDER BY occurredAt DESC NULLS FIRST, rowid DESC LIMIT ?",
+        [limit],
+    );
+}
+
+/** The imported cards that have no doubtful field and nothing to fix, oldest first. */
+export async function selectFullyReadIds(sql, latestAt) {
+    const rows = await sql.getAll(
+        `SELECT id FROM transactions
+         WHERE status = 'pending' AND occurredAt <= ? AND ${IS_IMPORTED} AND ${HAS_NO_QUESTION}
+         AND amountSatang IS NOT NULL AND doubtfulFields = '[]' AND COALESCE(pocketId, proposedPocket) IS NOT NULL
+         AND (direction != 'transfer' OR COALESCE(toPocketId, proposedToPocket) IS NOT NULL)
+         ORDER BY occurredAt`,
+        [latestAt],
+    );
+    return rows.map((row) => row.id);
+}
+
+/** Resolves to the number of archived transactions. Those without an amount or with an open question stay pending. */
+export async function archivePendingImports(sql, beforeAt) {
+    const { changes } = await sql.run(
+        `UPDATE transactions SET status = 'archived', isUnreviewed = 1
+         WHERE status = 'pending' AND occurredAt < ? AND ${IS_IMPORTED} AND ${HAS_NO_QUESTION}
+         AND amountSatang IS NOT NULL`,
+        [beforeAt],
+    );
+    await sql.run('UPDATE evidence SET isDismissed = 1 WHERE duplicateReason IS NOT NULL AND occurredAt < ?', [
+        beforeAt,
+    ]);
+    return changes;
+}
+
+export function selectQuestions(sql, transactionIds) {
+    return questionsTable.select(sql, `WHERE transactionId ${IN_ID_LIST} ORDER BY +rowid`, [
+        JSON.stringify(transactionIds),
+    ]);
+}
+
+export async function hasOpenQuestion(sql, transactionId) {
+    return (await selectQuestions(sql, [transactionId])).length > 0;
+}
+
+export async function deleteQuestion(sql, { transactionId, otherTransactionId }) {
+    await sql.run('DELETE FROM samePaymentQuestions WHERE transactionId = ? AND otherTransactionId = ?', [
+        transactionId,
+        otherTransactionId,
+    ]);
+}
+
+/** Deletes the questions on or about a transaction, or only those with `reason`. */
+export async function deleteQuestionsInvolving(sql, transactionId, reason = null) {
+    await sql.run(
+        `DELETE FROM samePaymentQuestions
+         WHERE (transactionId = ?1 OR otherTransactionId = ?1) AND reason = COALESCE(?2, reason)`,
+        [transactionId, reason],
+    );
+}
+
+/** Deletes a transaction's questions that different QR references on its two sides have since answered. */
+export async function deleteDisprovedQuestions(sql, transactionId) {
+    const selectQrRef = (column) =>
+        `(SELECT qrRef FROM transactions JOIN slips ON slips.id = slipId WHERE transactions.id = ${column})`;
+    await sql.run(
+        `DELETE FROM samePaymentQuestions WHERE (transactionId = ?1 OR otherTransactionId = ?1)
+         AND ${selectQrRef('transactionId')} != ${selectQrRef('otherTransactionId')}`,
+        [transactionId],
+    );
+}
+
+/** Evidence rows of discarded copies, most recently imported first. */
+export function selectDuplicateEvidence(sql, { limit, includesDismissed }) {
+    return evidenceTable.select(
+        sql,
+        'WHERE duplicateReason IS NOT NULL AND isDismissed <= ? ORDER BY createdAt DESC LIMIT ?',
+        [includesDismissed ? 1 : 0, limit],
+    );
+}
+
+export async function markAllDuplicatesDismissed(sql) {
+    await sql.run('UPDATE evidence SET isDismissed = 1 WHERE duplicateReason IS NOT NULL AND isDismissed = 0');
+}
+
+export function selectDeletedPayments(sql, limit) {
+    return selectPaymentsByQuery(sql, 'SELECT id FROM deletedPayments ORDER BY rowid DESC LIMIT ?', [limit]);
 }

@@ -1,6 +1,75 @@
-import { selectPendingSummary } from '../database/reviewQueries';
+import {
+    selectDuplicateEvidence,
+    selectFullyReadIds,
+    selectPendingSummary,
+    selectReviewPayments,
+} from '../database/reviewQueries';
+import { transactionsTable } from '../database/tables';
+import { findUnresolvedColumn } from '../rules/routing';
+import { CLOCK_SKEW_MS } from '../rules/transactionChecks';
+import { confirmPending, loadPayment } from './ledgerWrites';
+import { loadCards, loadDuplicates } from './paymentViews';
+import { editTransaction } from './transactionEdits';
+
+const DEFAULT_CARD_LIMIT = 50;
 
 /** `{ count, totalSatang }` of the transactions that wait in the review queue. */
 export function getPendingSummary(services) {
     return services.database.read(selectPendingSummary);
+}
+
+function loadFullyReadIds(services, sql) {
+    return selectFullyReadIds(sql, services.clock.now() + CLOCK_SKEW_MS);
+}
+
+/** `{ cards, duplicates, pendingCount, fullyReadCount, hasMore }`, with at most `limit` items in each list. */
+export function listReviewCards(services, { limit = DEFAULT_CARD_LIMIT } = {}) {
+    return services.database.read(async (sql) => {
+        const { count: pendingCount } = await selectPendingSummary(sql);
+        const duplicateRows = await selectDuplicateEvidence(sql, { limit: limit + 1, includesDismissed: false });
+        return {
+            cards: await loadCards(services, sql, await selectReviewPayments(sql, limit)),
+            duplicates: await loadDuplicates(sql, duplicateRows.slice(0, limit)),
+            pendingCount,
+            fullyReadCount: (await loadFullyReadIds(services, sql)).length,
+            hasMore: Math.max(pendingCount, duplicateRows.length) > limit,
+        };
+    });
+}
+
+/** Confirms every imported card that has nothing doubtful. Resolves to a confirmation, as confirmTransaction does. */
+export function confirmFullyReadCards(services) {
+    return services.database.write(async (sql) => {
+        const transactionIds = [];
+        const pocketChanges = [];
+        for (const transactionId of await loadFullyReadIds(services, sql)) {
+            // A pocket created for an earlier card can make this card's account ambiguous.
+            if (findUnresolvedColumn(await transactionsTable.findById(sql, transactionId)) === null) {
+                pocketChanges.push(...(await confirmPending(services, sql, transactionId)));
+                transactionIds.push(transactionId);
+            }
+        }
+        return { count: transactionIds.length, transactionIds, pocketChanges };
+    });
+}
+
+/** Turns an assumed payment into money received ('in'), or back ('out'). The pocket follows from the other party. */
+export function setDirection(services, transactionId, direction) {
+    return services.database.write((sql) =>
+        editTransaction(services, sql, transactionId, { direction, pocketId: null }),
+    );
+}
+
+/** Answers which of several fitting pockets a card belongs to. */
+export function choosePocket(services, transactionId, pocketId) {
+    return services.database.write(async (sql) => {
+        const { transaction } = await loadPayment(sql, transactionId);
+        const idField = findUnresolvedColumn(transaction)?.idField ?? 'pocketId';
+        await editTransaction(services, sql, transactionId, { [idField]: pocketId });
+    });
+}
+
+/** Also teaches the category for the card's counterparty. */
+export function setCategory(services, transactionId, categoryId) {
+    return services.database.write((sql) => editTransaction(services, sql, transactionId, { categoryId }));
 }

@@ -1,0 +1,97 @@
+import { groupEvidence, SIDES } from '../drafts';
+import { addRouteToDraft } from '../routing';
+import { findCheapest, getTimeDifference, haveSameMinute } from './comparisons';
+import { findClaimableAlert, findPartners } from './pairing';
+import { findProvenCopy, findSimilarSlips } from './slipCopies';
+import { findTypedMatch } from './typedEntries';
+
+/** Adds the pockets and the grouped `evidence` that matching needs to a payment `{ id, transaction, drafts }`. */
+export function preparePayment(payment, pockets) {
+    const addRoute = (draft) => draft && addRouteToDraft(draft, pockets, payment.transaction);
+    const group = groupEvidence(payment.drafts);
+    const [slip, receipt, ...alerts] = [group.slip, group.receipt, ...group.alerts].map(addRoute);
+    return {
+        ...payment,
+        drafts: payment.drafts.map(addRoute),
+        evidence: { slip, receipt, alerts, all: [slip, receipt, ...alerts].filter(Boolean) },
+    };
+}
+
+function discardAsCopy(payment, reason) {
+    return { action: 'discard', paymentId: payment.id, isPaymentDeleted: payment.isDeleted, reason };
+}
+
+function mergeInto({ payment, displacedAlert = null }) {
+    return { action: 'merge', paymentId: payment.id, displacedAlert };
+}
+
+function createOrAsk(draft, payments, possibleMatch) {
+    if (possibleMatch) return { action: 'ask', paymentId: possibleMatch.payment.id, reason: possibleMatch.result };
+    const typedMatch = findTypedMatch(draft, payments);
+    return typedMatch
+        ? { action: 'ask', paymentId: typedMatch.payment.id, reason: 'typedEntry' }
+        : { action: 'create' };
+}
+
+function decideSlip(slip, payments) {
+    const provenCopy = findProvenCopy(slip, payments);
+    if (provenCopy) return discardAsCopy(provenCopy.payment, provenCopy.reason);
+
+    const { copy, possibleCopy } = findSimilarSlips(slip, payments);
+    const { partner, possiblePartner } = findPartners(slip, payments);
+    // An alert without a slip shows a further payment, so merging comes first. But a copy repeats its original's
+    // minute, and must not take the alert of a payment made at another time.
+    const isLikelyCopy = (similarSlip) =>
+        similarSlip !== null &&
+        (partner === null ||
+            (haveSameMinute(slip, similarSlip.original) &&
+                !partner.payment.evidence.all.some((evidence) => haveSameMinute(slip, evidence))));
+    if (isLikelyCopy(copy) || (copy && copy.payment === partner.payment)) {
+        return discardAsCopy(copy.payment, 'sameDetails');
+    }
+    if (isLikelyCopy(possibleCopy)) return createOrAsk(slip, payments, possibleCopy);
+
+    const claim = findClaimableAlert(slip, payments, { sides: SIDES });
+    if (partner && (claim === null || partner.cost <= claim.cost)) return mergeInto(partner);
+    return createOrAsk(slip, payments, claim === null ? possiblePartner : null);
+}
+
+function findAlertWithSameText(alert, payments) {
+    const candidates = payments.flatMap((payment) =>
+        payment.drafts
+            .filter((stored) => stored.alertText === alert.alertText)
+            .map((stored) => ({ payment, cost: getTimeDifference(alert, stored) })),
+    );
+    // Text that prints only a time of day, or no year, names another instant when it arrives later.
+    const isRepeat = ({ payment, cost }) => (alert.alert.hasPrintedTime ? cost === 0 : !payment.isDeleted);
+    return findCheapest(candidates.filter(isRepeat));
+}
+
+function decideAlert(alert, payments) {
+    const repeat = findAlertWithSameText(alert, payments);
+    if (repeat) {
+        return alert.alert.hasPrintedTime
+            ? discardAsCopy(repeat.payment, 'sameAlert')
+            : { action: 'ask', paymentId: repeat.payment.id, reason: 'repeatedAlert' };
+    }
+    const { partner, possiblePartner } = findPartners(alert, payments);
+    return partner ? mergeInto(partner) : createOrAsk(alert, payments, possiblePartner);
+}
+
+/**
+ * The one decision for a draft from any source, given the stored payments that could be related to it.
+ *
+ * - `{ action: 'create' }`: a new payment.
+ * - `{ action: 'ask', paymentId, reason }`: a new payment, with a "Same payment?" question about `paymentId`.
+ * - `{ action: 'merge', paymentId, displacedAlert }`: further evidence of `paymentId`. The caller decides again for
+ *   `displacedAlert`, a worse-fitting alert that the payment held until now.
+ * - `{ action: 'discard', paymentId, isPaymentDeleted, reason }`: a copy of evidence that `paymentId` already has.
+ */
+export function decideImport(draft, { payments, pockets }) {
+    const preparedPayments = payments.map((payment) => preparePayment(payment, pockets));
+    if (draft.kind === 'entry') return createOrAsk(draft, preparedPayments, null);
+    const routedDraft = addRouteToDraft(draft, pockets);
+    return draft.kind === 'slip'
+        ? decideSlip(routedDraft, preparedPayments)
+        : decideAlert(routedDraft, preparedPayments);
+}

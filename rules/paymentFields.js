@@ -1,0 +1,96 @@
+/** Derives a transaction's columns from its evidence (see groupEvidence), leaving alone what the user has decided. */
+import { getPocketColumns, OWN_SIDES_BY_DIRECTION, resolveRoute } from './routing';
+import { MAX_COUNTERPARTY_LENGTH, MAX_NOTE_LENGTH } from './transactionChecks';
+
+export const ROUTE_FIELDS = ['direction', 'pocketId', 'toPocketId', 'proposedPocket', 'proposedToPocket'];
+
+const COLUMN_BY_DOUBT = {
+    amount: 'amountSatang',
+    date: 'occurredAt',
+    counterparty: 'counterparty',
+    pocket: 'pocketId',
+};
+
+export function pickFields(record, fields) {
+    return Object.fromEntries(fields.filter((field) => field in record).map((field) => [field, record[field]]));
+}
+
+/** The entries of `fields` whose value differs from that in `record`. */
+export function getChangedFields(record, fields) {
+    const isChanged = (field) =>
+        fields[field] !== undefined && JSON.stringify(fields[field]) !== JSON.stringify(record[field]);
+    return pickFields(fields, Object.keys(fields).filter(isChanged));
+}
+
+export function addLockedFields(transaction, fields) {
+    return [...new Set([...transaction.lockedFields, ...fields])];
+}
+
+export function isReviewed(transaction) {
+    return transaction.status !== 'pending' && !transaction.isUnreviewed;
+}
+
+/**
+ * resolveRoute under what the user has chosen or confirmed. `releasedSide` names an end whose alert has moved to
+ * another payment, and `keepsDirection` forbids turning a confirmed payment into a transfer.
+ */
+export function resolveTransactionRoute(transaction, evidence, pockets, { releasedSide, keepsDirection } = {}) {
+    const { direction, lockedFields, purpose } = transaction;
+    const fixedColumns = getPocketColumns(direction).filter(
+        ({ side, idField }) => lockedFields.includes(idField) || (isReviewed(transaction) && side !== releasedSide),
+    );
+    const isDirectionFixed = lockedFields.includes('direction') || (keepsDirection && isReviewed(transaction));
+    const impliedDirection = purpose === 'repayment' ? 'in' : null;
+    return resolveRoute(evidence.all, pockets, {
+        direction: isDirectionFixed ? direction : impliedDirection,
+        fixedPocketIds: Object.fromEntries(fixedColumns.map(({ side, idField }) => [side, transaction[idField]])),
+    });
+}
+
+function isVerified(draft, field) {
+    return draft[field] !== null && !draft.reading?.doubtfulFields.includes(field);
+}
+
+function findBestSource(evidence, field) {
+    return evidence.all.find((draft) => isVerified(draft, field)) ?? evidence.all[0];
+}
+
+function getDoubts(evidence, direction) {
+    const readingDoubts = evidence.all[0].reading?.doubtfulFields ?? [];
+    const ownAccountField = OWN_SIDES_BY_DIRECTION[direction][0] === 'payer' ? 'senderAccount' : 'recipientAccount';
+    const doubts = {
+        amount: !evidence.all.some((draft) => isVerified(draft, 'amountSatang')) || readingDoubts.includes('feeSatang'),
+        date: !evidence.all.some((draft) => isVerified(draft, 'occurredAt')),
+        counterparty: readingDoubts.includes(direction === 'in' ? 'senderName' : 'recipientName'),
+        pocket: readingDoubts.includes(ownAccountField),
+    };
+    return Object.keys(doubts).filter((doubt) => doubts[doubt]);
+}
+
+/** The columns other than the route and the category. Those in `transaction.lockedFields` are left out. */
+export function deriveDetailFields(transaction, evidence) {
+    const { direction, lockedFields } = transaction;
+    const [mainDraft] = evidence.all;
+    const counterpartySide = direction === 'in' ? 'payer' : 'payee';
+    const counterparty = evidence.all.map((draft) => draft[counterpartySide].name).find(Boolean);
+    // Moving a confirmed time could carry the payment across a typed balance or a cycle boundary.
+    const keepsTime =
+        isReviewed(transaction) &&
+        evidence.all.some((draft) => isVerified(draft, 'occurredAt') && draft.occurredAt === transaction.occurredAt);
+    const fields = {
+        amountSatang: mainDraft.amountSatang ?? transaction.amountSatang,
+        feeSatang: lockedFields.includes('amountSatang') ? transaction.feeSatang : mainDraft.feeSatang,
+        occurredAt: (keepsTime ? null : findBestSource(evidence, 'occurredAt').occurredAt) ?? transaction.occurredAt,
+        counterparty: (counterparty ?? '').slice(0, MAX_COUNTERPARTY_LENGTH),
+        note: (mainDraft.reading?.memo ?? '').slice(0, MAX_NOTE_LENGTH),
+        purpose: evidence.alerts.some(({ alert }) => alert.isRefund) ? 'refund' : transaction.purpose,
+        slipId: mainDraft.slipId ?? null,
+        doubtfulFields: getDoubts(evidence, direction).filter(
+            (doubt) => !lockedFields.includes(COLUMN_BY_DOUBT[doubt]),
+        ),
+    };
+    return pickFields(
+        fields,
+        Object.keys(fields).filter((field) => !lockedFields.includes(field)),
+    );
+}
