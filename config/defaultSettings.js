@@ -9,6 +9,8 @@ export const DEFAULT_SETTINGS = {
     isOnboardingComplete: false,
     /** The step at which an interrupted onboarding resumes. */
     onboardingStep: null,
+    /** Set while onboarding waits for a running scan: slips older than this instant are archived when it ends. */
+    pendingArchiveBeforeAt: null,
     /** The Bangkok date of the first launch. The income baseline leaves out a partly observed month. */
     installDate: null,
     variableIncome: false,
