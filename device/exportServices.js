@@ -1,3 +1,6 @@
+import { files } from './files';
+import { printer } from './printer';
+
 export function createExportServices() {
-    return {};
+    return { files, printer };
 }

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { POCKET_KIND_ICONS } from '../../config/pocketKinds';
+import { TAX_TAG_ICONS } from '../../config/taxTags';
+import { useQuery } from '../../hooks/useQuery';
+import { createStyles } from '../../hooks/useTheme';
+import { TAX_TAGS } from '../../rules/tax';
+import { listCategories } from '../../services/categoryService';
+import { listSearchablePockets } from '../../services/searchService';
+import { Row } from '../common';
+import { DateFilterChip } from './DateFilterChip';
+import { FilterChip } from './FilterChip';
+
+export const FilterBar = ({ filters, onChange }) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { data: pockets = [] } = useQuery(listSearchablePockets);
+    const { data: categories = [] } = useQuery(listCategories);
+
+    return (
+        <Row wrap gap="xs" style={styles.bar}>
+            <DateFilterChip startDate={filters.startDate} endDate={filters.endDate} onChange={onChange} />
+            <FilterChip
+                title={t('common.pocket')}
+                options={pockets.map(({ id, name, kind }) => ({
+                    value: id,
+                    label: name,
+                    icon: POCKET_KIND_ICONS[kind],
+                }))}
+                value={filters.pocketId}
+                onChange={(pocketId) => onChange({ pocketId })}
+            />
+            <FilterChip
+                title={t('common.category')}
+                options={categories.map(({ id, name, icon }) => ({ value: id, label: t(name), icon }))}
+                value={filters.categoryId}
+                onChange={(categoryId) => onChange({ categoryId })}
+            />
+            <FilterChip
+                title={t('history.taxTag')}
+                options={TAX_TAGS.map((tag) => ({ value: tag, label: t(`taxTags.${tag}`), icon: TAX_TAG_ICONS[tag] }))}
+                value={filters.taxTag}
+                onChange={(taxTag) => onChange({ taxTag })}
+            />
+        </Row>
+    );
+};
+
+const useStyles = createStyles((theme) => ({
+    bar: {
+        rowGap: 0,
+        paddingHorizontal: theme.spacing.lg,
+        paddingTop: theme.spacing.sm,
+        paddingBottom: theme.spacing.xs,
+    },
+}));

@@ -1,0 +1,1 @@
+export const TAX_TAG_ICONS = { fund: 'trending-up', lifeIns: 'umbrella', healthIns: 'medkit', donation: 'heart' };

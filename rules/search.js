@@ -1,0 +1,67 @@
+import { AppError } from './AppError';
+import { addMonths, getDateInMonth, getMonth, toBangkokDate } from './dates';
+import { getResultOrNull } from './getResultOrNull';
+import { parseAmount } from './money';
+import { getTaxYearDates } from './tax';
+import { normalizeText } from './text';
+
+export const MAX_SEARCH_TEXT_LENGTH = 100;
+
+const THAI_DIGITS = '๐๑๒๓๔๕๖๗๘๙';
+
+function parseAmountOrNull(text) {
+    return getResultOrNull(() => parseAmount(text));
+}
+
+/** Notes are stored as typed, so a normalized `word` must also match the spellings that normalizeText unifies. */
+function listSpellings(word) {
+    const withThaiDigits = word.replace(/\d/g, (digit) => THAI_DIGITS[digit]);
+    const withSplitSaraAm = word.replace(/([\u0e48-\u0e4b]?)\u0e33/g, '\u0e4d$1\u0e32');
+    const withSplitSaraAe = word.replace(/\u0e41/g, '\u0e40\u0e40');
+    return [...new Set([word, withThaiDigits, withSplitSaraAm, withSplitSaraAe])];
+}
+
+/** Returns `[{ spellings, amountSatang }]`. A transaction must match each term, by any spelling or by amount. */
+export function parseSearchTerms(text) {
+    if (text.length > MAX_SEARCH_TEXT_LENGTH) {
+        throw new AppError('history.errors.textTooLong', `text exceeds ${MAX_SEARCH_TEXT_LENGTH} characters`, {
+            params: { maxLength: MAX_SEARCH_TEXT_LENGTH },
+        });
+    }
+    const normalizedText = normalizeText(text);
+    const isAmount = parseAmountOrNull(normalizedText) !== null;
+    const words = isAmount ? [normalizedText] : normalizedText.split(' ').filter(Boolean);
+    return words.map((word) => ({ spellings: listSpellings(word), amountSatang: parseAmountOrNull(word) }));
+}
+
+/** Marks each of `transactions`, which are in time order, with its Bangkok date and its position in that day. */
+export function markDayBoundaries(transactions) {
+    const dates = transactions.map((transaction) => toBangkokDate(transaction.occurredAt));
+    return transactions.map((transaction, index) => ({
+        transaction,
+        date: dates[index],
+        isFirstOfDay: dates[index] !== dates[index - 1],
+        isLastOfDay: dates[index] !== dates[index + 1],
+    }));
+}
+
+function getMonthDates(month) {
+    return { startDate: getDateInMonth(month, 1), endDate: getDateInMonth(month, 31) };
+}
+
+/** The one-tap `{ startDate, endDate }` filters by name. */
+export function getDatePresets(today) {
+    return {
+        any: { startDate: null, endDate: null },
+        thisMonth: getMonthDates(getMonth(today)),
+        lastMonth: getMonthDates(addMonths(getMonth(today), -1)),
+        thisYear: getTaxYearDates(today.slice(0, 4)),
+    };
+}
+
+/** Converts two optional instants to a date filter, swapping them when they were picked in reverse. */
+export function toDateFilter({ startAt, endAt }) {
+    const [startDate, endDate] = [startAt, endAt].map((instant) => (instant === null ? null : toBangkokDate(instant)));
+    const isReversed = startDate !== null && endDate !== null && startDate > endDate;
+    return isReversed ? { startDate: endDate, endDate: startDate } : { startDate, endDate };
+}
