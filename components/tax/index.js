@@ -1,0 +1,2 @@
+export { TagTotalsCard } from './TagTotalsCard';
+export { TaxExportActions } from './TaxExportActions';
