@@ -3,6 +3,9 @@ import { createTaskQueue } from '../utils/createTaskQueue';
 import { translateDatabaseError } from './databaseErrors';
 import { applyMigrations } from './migrations';
 
+// The 2 MB default is smaller than the search index of a large ledger, so each search would read the file again.
+const PAGE_CACHE_KIB = 32_000;
+
 function createSqlHandle(connection) {
     return {
         exec: (script) => connection.execAsync(script),
@@ -50,7 +53,7 @@ export function createDatabase(driver) {
     async function connect() {
         connection ??= await driver.open();
         sql = createSqlHandle(connection);
-        await sql.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+        await sql.exec(`PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
         await runInTransaction(applyMigrations);
     }
 
@@ -66,6 +69,20 @@ export function createDatabase(driver) {
                 changeEmitter.emit();
             }
             return result;
+        },
+
+        /** Like `write`, but with foreign keys unenforced, for a task that replaces tables and checks the keys itself. */
+        async rebuild(task) {
+            await runExclusively(async () => {
+                // SQLite ignores this pragma inside a transaction.
+                await sql.exec('PRAGMA foreign_keys = OFF');
+                try {
+                    await runInTransaction(task);
+                } finally {
+                    await sql.exec('PRAGMA foreign_keys = ON');
+                }
+            });
+            changeEmitter.emit();
         },
 
         /** Deletes the database file and creates an empty one. */

@@ -1,1 +1,7 @@
-export function useExportTasks() {}
+import { useAutoBackup } from './useAutoBackup';
+import { useExportCleanup } from './useExportCleanup';
+
+export function useExportTasks() {
+    useExportCleanup();
+    useAutoBackup();
+}

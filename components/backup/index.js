@@ -1,0 +1,3 @@
+export { AutoBackupCard } from './AutoBackupCard';
+export { BackupFileCard } from './BackupFileCard';
+export { BackupNotice } from './BackupNotice';
