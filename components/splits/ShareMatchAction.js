@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useQuery } from '../../hooks/useQuery';
+import { getShareMatch, linkRepayment } from '../../services/shareMatchService';
+import { Button } from '../buttons';
+import { ListRow } from '../cards';
+import { Amount, AppText, Badge, Column, Notice } from '../common';
+import { Sheet } from '../modals';
+
+/** Asks which friend's share a deposit repays when that is unclear, and names the share once it is known. */
+export const ShareMatchAction = ({ transaction }) => {
+    const { t } = useTranslation();
+    const { data: match } = useQuery(getShareMatch, transaction.id);
+    const linkAction = useAction(linkRepayment);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const closeSheet = () => setIsSheetOpen(false);
+
+    function chooseShare(share) {
+        closeSheet();
+        linkAction.run({ shareId: share.id, transactionId: transaction.id });
+    }
+
+    if (match?.repaidShare) {
+        return (
+            <Badge tone="success" icon="people" label={t('splits.repays', { name: match.repaidShare.friendName })} />
+        );
+    }
+    if (!match?.candidateShares.length) return null;
+    return (
+        <>
+            <Notice
+                icon="people"
+                message={t('splits.match.question')}
+                actionLabel={t('splits.match.choose')}
+                onAction={() => setIsSheetOpen(true)}
+            />
+            {isSheetOpen && (
+                <Sheet title={t('splits.match.title')} onClose={closeSheet}>
+                    <AppText variant="label" color="secondary">
+                        {t('splits.match.hint')}
+                    </AppText>
+                    <Column>
+                        {match.candidateShares.map((share) => (
+                            <ListRow
+                                key={share.id}
+                                icon="person"
+                                title={share.friendName}
+                                detail={share.splitTitle}
+                                trailing={<Amount satang={share.owedSatang} />}
+                                onPress={() => chooseShare(share)}
+                            />
+                        ))}
+                    </Column>
+                    <Button variant="neutral" label={t('splits.match.none')} onPress={closeSheet} />
+                </Sheet>
+            )}
+        </>
+    );
+};

@@ -1,0 +1,22 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getResultOrNull } from '../../rules/getResultOrNull';
+import { divideBill, parseSplitAmounts } from '../../rules/splits';
+import { Row } from '../common';
+import { HeaderFigure } from './HeaderFigure';
+
+/** The shares that the split form's current values give, for the page header. */
+export const SharePreview = ({ control }) => {
+    const { t } = useTranslation();
+    const values = useWatch({ control });
+    const shares = getResultOrNull(() =>
+        divideBill({ ...parseSplitAmounts(values), friendCount: values.friends.length }),
+    );
+
+    return (
+        <Row testID="share-preview">
+            <HeaderFigure label={t('splits.eachFriend')} satang={shares?.shareSatang ?? 0} />
+            <HeaderFigure label={t('splits.ownShare')} satang={shares?.ownSatang ?? 0} />
+        </Row>
+    );
+};

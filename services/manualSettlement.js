@@ -1,0 +1,74 @@
+import { selectActivePockets } from '../database/pocketQueries';
+import {
+    deleteFriendAlias,
+    deleteRepayments,
+    selectRepayments,
+    selectUnlinkedTransactions,
+    splitSharesTable,
+} from '../database/splitQueries';
+import { transactionsTable } from '../database/tables';
+import { DAY_MS } from '../rules/dates';
+import { insertTransaction, removeTransaction } from './ledgerWrites';
+import { loadOpenShare } from './shareMatchService';
+import { settleShare } from './splitSettlement';
+
+const SEARCHED_DEPOSIT_COUNT = 200;
+const OFFERED_DEPOSIT_COUNT = 4;
+const RECEIVING_POCKET_KINDS = ['bank', 'ewallet', 'cash'];
+
+/** The `deposits` since the split that are closest to the debt, and the `pockets` that can receive a repayment. */
+export function getSettlementOptions(services, { owedSatang, splitCreatedAt }) {
+    const getDifference = (deposit) => Math.abs(deposit.amountSatang - owedSatang);
+
+    return services.database.read(async (sql) => {
+        const pockets = await selectActivePockets(sql);
+        const deposits = await selectUnlinkedTransactions(sql, {
+            direction: 'in',
+            sinceAt: splitCreatedAt - DAY_MS,
+            limit: SEARCHED_DEPOSIT_COUNT,
+        });
+        deposits.sort((first, second) => getDifference(first) - getDifference(second));
+        return {
+            deposits: deposits.slice(0, OFFERED_DEPOSIT_COUNT),
+            pockets: pockets.filter((pocket) => RECEIVING_POCKET_KINDS.includes(pocket.kind)),
+        };
+    });
+}
+
+/** Records the rest of the debt as received in `pocketId`. */
+export function recordRepayment(services, { shareId, pocketId }) {
+    return services.database.write(async (sql) => {
+        const share = await loadOpenShare(sql, shareId);
+        const transactionId = await insertTransaction(services, sql, {
+            direction: 'in',
+            purpose: 'repayment',
+            amountSatang: share.owedSatang,
+            counterparty: share.friendName,
+            pocketId,
+        });
+        await settleShare(sql, shareId, transactionId, { isRecordedManually: true });
+    });
+}
+
+/** Settles the rest of the debt without moving any balance. */
+export function closeShare(services, shareId) {
+    return services.database.write((sql) => splitSharesTable.update(sql, shareId, { isClosed: true }));
+}
+
+/** Undoes every settlement of the share, and forgets the bank names that those settlements taught. */
+export function reopenShare(services, shareId) {
+    return services.database.write(async (sql) => {
+        const { friendName } = await splitSharesTable.findById(sql, shareId);
+        const repayments = await selectRepayments(sql, shareId);
+        await deleteRepayments(sql, shareId);
+        await splitSharesTable.update(sql, shareId, { isClosed: false });
+        for (const { transactionId, senderName, isRecordedManually, hasEvidence } of repayments) {
+            if (isRecordedManually && !hasEvidence) {
+                await removeTransaction(services, sql, transactionId);
+            } else {
+                await transactionsTable.update(sql, transactionId, { purpose: 'general' });
+                await deleteFriendAlias(sql, { friendName, senderName });
+            }
+        }
+    });
+}

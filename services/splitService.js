@@ -1,0 +1,112 @@
+import { selectActivePockets } from '../database/pocketQueries';
+import {
+    selectRecentFriendNames,
+    selectSharesOfSplit,
+    selectSplitByExpense,
+    selectSplitSummaries,
+    selectUnlinkedTransactions,
+    splitSharesTable,
+    splitsTable,
+} from '../database/splitQueries';
+import { transactionsTable } from '../database/tables';
+import { getTranslator } from '../locales/i18n';
+import { AppError } from '../rules/AppError';
+import { DAY_MS } from '../rules/dates';
+import { sumSatang } from '../rules/money';
+import { divideBill, parseFriendNames } from '../rules/splits';
+import { confirmPending, insertTransaction } from './ledgerWrites';
+
+const RECENT_FRIEND_COUNT = 8;
+const EXPENSE_CANDIDATE_COUNT = 10;
+const EXPENSE_SEARCH_AGE_MS = 60 * DAY_MS;
+// An older payment of the same amount is offered but not preselected: it is more likely to be a different one.
+const EXPENSE_SUGGESTION_AGE_MS = 3 * DAY_MS;
+
+export async function listSplits(services) {
+    const splits = await services.database.read(selectSplitSummaries);
+    return { splits, owedSatang: sumSatang(splits, (split) => split.owedSatang) };
+}
+
+/** Resolves to null for a deleted split. `requestSatang` is the QR's amount, and 0 once everyone has settled. */
+export function getSplitDetail(services, splitId) {
+    return services.database.read(async (sql) => {
+        const split = await splitsTable.findById(sql, splitId);
+        if (!split) return null;
+        const shares = await selectSharesOfSplit(sql, splitId);
+        return {
+            ...split,
+            shares,
+            ownSatang: split.totalSatang - sumSatang(shares),
+            requestSatang: Math.max(0, ...shares.map((share) => share.owedSatang)),
+        };
+    });
+}
+
+export function getSplitFormDefaults(services) {
+    return services.database.read(async (sql) => {
+        const pockets = await selectActivePockets(sql);
+        return {
+            pocketId: pockets.find((pocket) => !pocket.isBusiness && !pocket.isSavings)?.id ?? null,
+            recentFriendNames: await selectRecentFriendNames(sql, RECENT_FRIEND_COUNT),
+        };
+    });
+}
+
+/** The recorded payments that a split of `totalSatang` could link, and the id of the one to preselect, if any. */
+export async function listExpenseCandidates(services, totalSatang) {
+    if (totalSatang === null) return { expenses: [], suggestedId: null };
+    const now = services.clock.now();
+    const expenses = await services.database.read((sql) =>
+        selectUnlinkedTransactions(sql, {
+            direction: 'out',
+            amountSatang: totalSatang,
+            sinceAt: now - EXPENSE_SEARCH_AGE_MS,
+            limit: EXPENSE_CANDIDATE_COUNT,
+        }),
+    );
+    const suggestedExpense = expenses.find((expense) => now - expense.occurredAt <= EXPENSE_SUGGESTION_AGE_MS);
+    return { expenses, suggestedId: suggestedExpense?.id ?? null };
+}
+
+async function claimExpense(services, sql, { expenseId, totalSatang }) {
+    const expense = await transactionsTable.findById(sql, expenseId);
+    const isMatch = expense?.direction === 'out' && expense.amountSatang === totalSatang;
+    if (!isMatch || (await selectSplitByExpense(sql, expenseId))) {
+        throw new AppError(
+            'splits.errors.paymentUnavailable',
+            `${expenseId} is not an unlinked expense of totalSatang`,
+        );
+    }
+    await confirmPending(services, sql, expenseId);
+    return expenseId;
+}
+
+/**
+ * Resolves to the new split's id. It links the recorded payment `expenseId`, confirming it if it is pending, or else
+ * records one payment from `pocketId`. A null `ownSatang` splits equally.
+ */
+export async function createSplit(services, values) {
+    const { totalSatang, ownSatang, expenseId, pocketId } = values;
+    const title = values.title?.trim() || getTranslator(services)('splits.untitled');
+    const friendNames = parseFriendNames(values.friendNames);
+    const { shareSatang } = divideBill({ totalSatang, ownSatang, friendCount: friendNames.length });
+
+    return services.database.write(async (sql) => {
+        const split = { id: services.crypto.createId(), title, totalSatang, createdAt: services.clock.now() };
+        const newExpense = { direction: 'out', amountSatang: totalSatang, pocketId, counterparty: title };
+        const linkedExpenseId = expenseId
+            ? await claimExpense(services, sql, { expenseId, totalSatang })
+            : await insertTransaction(services, sql, newExpense);
+        await splitsTable.insert(sql, { ...split, expenseId: linkedExpenseId });
+        for (const friendName of friendNames) {
+            const share = { id: services.crypto.createId(), splitId: split.id, friendName, amountSatang: shareSatang };
+            await splitSharesTable.insert(sql, share);
+        }
+        return split.id;
+    });
+}
+
+/** The expense and the repayments are money that really moved, so they stay. */
+export function deleteSplit(services, splitId) {
+    return services.database.write((sql) => splitsTable.remove(sql, splitId));
+}
