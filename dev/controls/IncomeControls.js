@@ -1,1 +1,14 @@
-export const IncomeControls = () => null;
+import { useRemoteServiceState } from '../browser/incomeStandIns';
+import { ControlGroup, StateCheckbox, StateSelect } from './ControlGroup';
+
+export const IncomeControls = () => (
+    <ControlGroup title="Premium and assistant">
+        <StateCheckbox label="App store is reachable" store={useRemoteServiceState} stateKey="isStoreReachable" />
+        <StateSelect
+            label="The assistant"
+            store={useRemoteServiceState}
+            stateKey="assistantBehavior"
+            labelsByValue={{ answer: 'answers', slow: 'is too slow', refuse: 'refuses' }}
+        />
+    </ControlGroup>
+);

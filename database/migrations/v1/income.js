@@ -1,1 +1,17 @@
-export const INCOME_TABLES = '';
+export const INCOME_TABLES = `
+-- One row for each payday that has been handled, so that its card is created once.
+CREATE TABLE expectedSalaries (
+    id TEXT PRIMARY KEY,
+    incomeSourceId TEXT NOT NULL REFERENCES incomeSources (id) ON DELETE CASCADE,
+    scheduledDate TEXT NOT NULL,
+    -- The payday card, or the real deposit that replaced it. NULL once that was deleted.
+    transactionId TEXT REFERENCES transactions (id) ON DELETE SET NULL,
+    UNIQUE (incomeSourceId, scheduledDate)
+) STRICT;
+
+CREATE INDEX expectedSalaries_by_transaction ON expectedSalaries (transactionId);
+
+-- Covers flowQueries.js, so that totals never read the table itself.
+CREATE INDEX transactions_for_flows
+    ON transactions (occurredAt, status, direction, purpose, pocketId, toPocketId, categoryId, amountSatang, feeSatang);
+`;

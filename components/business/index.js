@@ -1,0 +1,2 @@
+export { BusinessReport } from './BusinessReport';
+export { NoBusinessPocket } from './NoBusinessPocket';

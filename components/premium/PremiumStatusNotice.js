@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { describeError } from '../../utils/describeError';
+import { Notice } from '../common';
+
+export const PremiumStatusNotice = ({ status: { premiumUntil, isActive, storeError } }) => {
+    const { t } = useTranslation();
+    const { formatDateTime } = useFormatters();
+
+    return (
+        <>
+            {premiumUntil !== null && (
+                <Notice
+                    tone={isActive ? 'success' : 'neutral'}
+                    message={t(isActive ? 'premium.activeUntil' : 'premium.endedAt', {
+                        time: formatDateTime(premiumUntil),
+                    })}
+                />
+            )}
+            {storeError && <Notice tone="warning" icon="cloud-offline" message={describeError(t, storeError)} />}
+        </>
+    );
+};

@@ -1,0 +1,4 @@
+export { PremiumFeatureList } from './PremiumFeatureList';
+export { PremiumGate } from './PremiumGate';
+export { PremiumStatusNotice } from './PremiumStatusNotice';
+export { PurchaseButtons } from './PurchaseButtons';

@@ -1,0 +1,60 @@
+import { incomeSourcesTable } from './budgetTables';
+import { defineTable } from './defineTable';
+
+export const expectedSalariesTable = defineTable('expectedSalaries');
+
+/** Keeps income detection quick for a shop with thousands of sales. */
+const DETECTION_ROW_LIMIT = 200;
+
+const REAL_DEPOSITS = `
+    SELECT transactions.id, pocketId, amountSatang, occurredAt, counterparty, note, status, slipId, isBusiness
+    FROM transactions LEFT JOIN pockets ON pockets.id = pocketId
+    WHERE direction = 'in' AND purpose = 'general' AND source != 'payday'
+        AND +amountSatang IS NOT NULL AND occurredAt IS NOT NULL`;
+
+export function selectIncomeSources(sql) {
+    return incomeSourcesTable.select(sql, 'ORDER BY createdAt, rowid');
+}
+
+/** The deposit with that id, or null when the transaction is not a real deposit. */
+export function selectDeposit(sql, transactionId) {
+    return sql.getFirst(`${REAL_DEPOSITS} AND transactions.id = ?`, [transactionId]);
+}
+
+/** The newest and the largest deposits since `startAt`, newest first. Pending ones are included. */
+export function selectDepositsForDetection(sql, startAt) {
+    const selectTopRows = (column) =>
+        `SELECT * FROM (${REAL_DEPOSITS} AND occurredAt >= ? ORDER BY ${column} DESC LIMIT ${DETECTION_ROW_LIMIT})`;
+    return sql.getAll(
+        `${selectTopRows('occurredAt')} UNION ${selectTopRows('+amountSatang')} ORDER BY occurredAt DESC`,
+        [startAt, startAt],
+    );
+}
+
+/** The deposits in the range that are not linked to a payday, largest first. */
+export function selectUnlinkedDeposits(sql, { startAt, endAt }) {
+    return sql.getAll(
+        `${REAL_DEPOSITS} AND occurredAt BETWEEN ? AND ?
+            AND NOT EXISTS (SELECT 1 FROM expectedSalaries WHERE transactionId = transactions.id)
+         ORDER BY +amountSatang DESC LIMIT ${DETECTION_ROW_LIMIT}`,
+        [startAt, endAt],
+    );
+}
+
+/** The payday cards that no real deposit has replaced, pending or confirmed, oldest first. */
+export function selectPaydayCards(sql) {
+    return sql.getAll(
+        `SELECT expectedSalaries.*, status, occurredAt, amountSatang, pocketId
+         FROM expectedSalaries CROSS JOIN transactions ON transactions.id = transactionId
+         WHERE source = 'payday' ORDER BY scheduledDate`,
+    );
+}
+
+/** The scheduled date of the last handled payday of one income source, or null. */
+export async function selectLastHandledDate(sql, incomeSourceId) {
+    const { scheduledDate } = await sql.getFirst(
+        'SELECT MAX(scheduledDate) AS scheduledDate FROM expectedSalaries WHERE incomeSourceId = ?',
+        [incomeSourceId],
+    );
+    return scheduledDate;
+}

@@ -1,0 +1,73 @@
+import { AppError } from './AppError';
+import { LAST_DAY_OF_MONTH, listPaydays } from './cycles';
+import { addDays, countDaysBetween } from './dates';
+import { assertValidAmount } from './money';
+import { doNamesConflict, doNamesMatch } from './names';
+import { getPeriodAround, toInstantRange } from './periods';
+import { parseDisplayName } from './pockets';
+
+export const MAX_PAY_DAY_COUNT = 4;
+
+const EARLY_SALARY_MAX_DAYS = 7;
+const LATE_SALARY_MAX_DAYS = 20;
+/** Tax, social security and overtime move a salary by about this fraction. */
+const SALARY_AMOUNT_TOLERANCE = 0.25;
+/** A deposit from the employer below this fraction of the salary is something else, such as expenses. */
+const MIN_EMPLOYER_DEPOSIT_FRACTION = 0.5;
+
+export function assertValidPayDays(payDays) {
+    const isDayOfMonth = (payDay) => Number.isInteger(payDay) && payDay >= 1 && payDay <= LAST_DAY_OF_MONTH;
+    if (payDays.length === 0 || payDays.length > MAX_PAY_DAY_COUNT || !payDays.every(isDayOfMonth)) {
+        throw new AppError(
+            'income.errors.payDays',
+            `payDays must hold 1 to ${MAX_PAY_DAY_COUNT} days of the month, received [${payDays}]`,
+            { params: { maxCount: MAX_PAY_DAY_COUNT } },
+        );
+    }
+}
+
+/** Validates `values` and returns the columns of an income source. Shop sales arrive daily, so they have no paydays. */
+export function toIncomeSourceFields(values) {
+    const { kind, expectedSatang = null, usesPreviousWorkingDay = false, pocketId = null } = values;
+    const name = parseDisplayName(values.name);
+    const counterparty = values.counterparty?.trim() ?? '';
+    const payDays = kind === 'shopSales' ? [] : [...new Set(values.payDays)].sort((a, b) => a - b);
+
+    if (kind !== 'shopSales') assertValidPayDays(payDays);
+    if (expectedSatang !== null) assertValidAmount(expectedSatang);
+    return { kind, name, expectedSatang, payDays, usesPreviousWorkingDay, pocketId, counterparty };
+}
+
+export function isNearAmount(amountSatang, expectedSatang) {
+    return Math.abs(amountSatang - expectedSatang) <= expectedSatang * SALARY_AMOUNT_TOLERANCE;
+}
+
+/** Whether `deposit` looks like one payment of the salary or recurring income `source`, whatever its date. */
+export function isPaymentOfSource(deposit, source) {
+    const { expectedSatang } = source;
+    if (doNamesMatch(source.counterparty, deposit.counterparty)) {
+        return deposit.amountSatang >= (expectedSatang ?? 0) * MIN_EMPLOYER_DEPOSIT_FRACTION;
+    }
+    if (expectedSatang === null) return false;
+
+    const isOtherPocket = Boolean(source.pocketId && deposit.pocketId) && source.pocketId !== deposit.pocketId;
+    return doNamesConflict(source.counterparty, deposit.counterparty) || isOtherPocket
+        ? deposit.amountSatang === expectedSatang
+        : isNearAmount(deposit.amountSatang, expectedSatang);
+}
+
+/** The instants at which a deposit can be the salary that is due on `paydayDate`. */
+export function getSalaryArrivalRange(paydayDate) {
+    return toInstantRange({
+        startDate: addDays(paydayDate, -EARLY_SALARY_MAX_DAYS),
+        endDate: addDays(paydayDate, LATE_SALARY_MAX_DAYS),
+    });
+}
+
+/** The payday whose scheduled date is nearest to `date`. It identifies a payday after the schedule was edited. */
+export function findNearestPayday(date, schedule) {
+    const getDistanceDays = (payday) => Math.abs(countDaysBetween(date, payday.scheduledDate));
+    return listPaydays(getPeriodAround(date, LAST_DAY_OF_MONTH), schedule).reduce((nearest, payday) =>
+        getDistanceDays(payday) < getDistanceDays(nearest) ? payday : nearest,
+    );
+}

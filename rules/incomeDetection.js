@@ -1,0 +1,154 @@
+/**
+ * Finds salaries, recurring income and shop sales in deposits, which are transactions ordered newest first.
+ * A suggestion is `{ id, defaults, depositCount, slipId }`; `defaults` holds the values of an income source.
+ */
+import { isWeekend, LAST_DAY_OF_MONTH, listPaydays } from './cycles';
+import { countDaysBetween, DAY_MS, getDayOfMonth, getMonth, toBangkokDate } from './dates';
+import { groupByKey } from './grouping';
+import { isNearAmount, isPaymentOfSource, MAX_PAY_DAY_COUNT } from './income';
+import { SATANG_PER_BAHT, sumSatang } from './money';
+import { normalizeName } from './names';
+import { getPeriodAround } from './periods';
+
+const PAYROLL_PATTERN = /เงินเดือน|ค่าจ้าง|salary|payroll/i;
+/** About one month at the minimum wage. */
+const MIN_MONTHLY_SALARY_SATANG = 9000 * SATANG_PER_BAHT;
+/** A weekend or a holiday moves a payment by at most this many days. */
+const PAYDAY_TOLERANCE_DAYS = 3;
+const MAX_LATEST_PAYMENT_AGE_MS = 40 * DAY_MS;
+const SHOP_WINDOW_MS = 14 * DAY_MS;
+const MIN_SHOP_SALE_COUNT = 5;
+const MIN_SHOP_DAY_COUNT = 3;
+const MIN_SHOP_CUSTOMER_COUNT = 3;
+
+function listDepositDates(deposits) {
+    return [...new Set(deposits.map((deposit) => toBangkokDate(deposit.occurredAt)))];
+}
+
+function createSuggestion(deposits, defaults) {
+    return {
+        id: deposits[0].id,
+        defaults: { pocketId: deposits[0].pocketId, ...defaults },
+        depositCount: deposits.length,
+        slipId: deposits.find((deposit) => deposit.slipId)?.slipId ?? null,
+    };
+}
+
+function filterDatesNearPayday(dates, { payDay, usesPreviousWorkingDay }, toleranceDays) {
+    const schedule = { salaries: [{ payDays: [payDay], usesPreviousWorkingDay }], overrides: {} };
+    return dates.filter((date) => listPaydays(getPeriodAround(date, toleranceDays), schedule).length > 0);
+}
+
+/** Of the pay days that produce `dates[0]`, the one that produces the most other dates exactly. */
+function findBestPayDay(dates, usesPreviousWorkingDay) {
+    const day = getDayOfMonth(dates[0]);
+    return [day, LAST_DAY_OF_MONTH, day + 1, day + 2]
+        .filter((payDay) => payDay <= LAST_DAY_OF_MONTH)
+        .map((payDay) => ({ payDay, exactDates: filterDatesNearPayday(dates, { payDay, usesPreviousWorkingDay }, 0) }))
+        .filter(({ exactDates }) => exactDates.includes(dates[0]))
+        .reduce((best, candidate) => (candidate.exactDates.length > best.exactDates.length ? candidate : best));
+}
+
+function fitPayDays(dates, usesPreviousWorkingDay) {
+    const fit = { payDays: [], usesPreviousWorkingDay, exactCount: 0, isRepeated: true };
+    let remainingDates = dates;
+    while (remainingDates.length > 0) {
+        const { payDay, exactDates } = findBestPayDay(remainingDates, usesPreviousWorkingDay);
+        const nearDates = filterDatesNearPayday(
+            remainingDates,
+            { payDay, usesPreviousWorkingDay },
+            PAYDAY_TOLERANCE_DAYS,
+        );
+        fit.payDays.push(payDay);
+        fit.exactCount += exactDates.length;
+        fit.isRepeated &&= nearDates.length > 1;
+        remainingDates = remainingDates.filter((date) => !nearDates.includes(date));
+    }
+    return fit;
+}
+
+/** The monthly schedule that explains `dates` best. `isRepeated` is true when each pay day was seen twice. */
+function inferSchedule(dates) {
+    const calendarFit = fitPayDays(dates, false);
+    if (dates.some(isWeekend)) return calendarFit;
+    const workingDayFit = fitPayDays(dates, true);
+    return workingDayFit.exactCount > calendarFit.exactCount ? workingDayFit : calendarFit;
+}
+
+/** Splits deposits into series that have one pocket, one sender and a similar amount. */
+function splitIntoSeries(deposits) {
+    const senderGroups = groupByKey(
+        deposits,
+        (deposit) => `${deposit.pocketId} ${normalizeName(deposit.counterparty)}`,
+    );
+    return senderGroups.flatMap((group) =>
+        groupByKey(group, (deposit) => group.find((other) => isNearAmount(deposit.amountSatang, other.amountSatang))),
+    );
+}
+
+function suggestPeriodicIncome(series, { hasSalary }) {
+    const [latest] = series;
+    const isPayroll = PAYROLL_PATTERN.test(`${latest.counterparty} ${latest.note}`);
+    // A first scan covers one cycle, so it sees each salary payment only once.
+    const isPossibleFirstSalary = !hasSalary && (isPayroll || latest.amountSatang >= MIN_MONTHLY_SALARY_SATANG);
+    if (series.length === 1 && !isPossibleFirstSalary) return null;
+
+    const dates = listDepositDates(series);
+    if (groupByKey(dates, getMonth).some((monthDates) => monthDates.length > MAX_PAY_DAY_COUNT + 1)) return null;
+    const { payDays, usesPreviousWorkingDay, isRepeated } = inferSchedule(dates);
+    if (payDays.length > MAX_PAY_DAY_COUNT || !(isRepeated || isPossibleFirstSalary)) return null;
+
+    const isSalary = isPayroll || latest.amountSatang * payDays.length >= MIN_MONTHLY_SALARY_SATANG;
+    return createSuggestion(series, {
+        kind: isSalary ? 'salary' : 'recurring',
+        counterparty: latest.counterparty,
+        expectedSatang: latest.amountSatang,
+        payDays: payDays.sort((a, b) => a - b),
+        usesPreviousWorkingDay,
+    });
+}
+
+function suggestShopSales(deposits) {
+    const dates = listDepositDates(deposits);
+    // A bank alert names no sender, so each one counts as a customer.
+    const customerCount = new Set(deposits.map((deposit) => normalizeName(deposit.counterparty) || deposit.id)).size;
+    const isShop =
+        deposits.length >= MIN_SHOP_SALE_COUNT &&
+        dates.length >= MIN_SHOP_DAY_COUNT &&
+        customerCount >= MIN_SHOP_CUSTOMER_COUNT;
+    if (!isShop) return null;
+
+    const dayCount = countDaysBetween(dates.at(-1), dates[0]) + 1;
+    const dailyBaht = Math.ceil(sumSatang(deposits) / dayCount / SATANG_PER_BAHT);
+    return createSuggestion(deposits, { kind: 'shopSales', expectedSatang: dailyBaht * SATANG_PER_BAHT, payDays: [] });
+}
+
+/** The income that `deposits` show and that the existing income `sources` do not cover, largest first. */
+export function detectIncome({ deposits, sources, now }) {
+    const shopSources = sources.filter((source) => source.kind === 'shopSales');
+    const periodicSources = sources.filter((source) => source.kind !== 'shopSales');
+    const hasSalary = sources.some((source) => source.kind === 'salary');
+
+    const periodicSuggestions = [];
+    const periodicDeposits = new Set();
+    const uncoveredDeposits = deposits.filter(
+        (deposit) => !periodicSources.some((source) => isPaymentOfSource(deposit, source)),
+    );
+    for (const series of splitIntoSeries(uncoveredDeposits.filter((deposit) => !deposit.isBusiness))) {
+        const isCurrent = now - series[0].occurredAt <= MAX_LATEST_PAYMENT_AGE_MS;
+        const suggestion = isCurrent && suggestPeriodicIncome(series, { hasSalary });
+        if (suggestion) {
+            periodicSuggestions.push(suggestion);
+            series.forEach((deposit) => periodicDeposits.add(deposit));
+        }
+    }
+
+    const possibleSales = uncoveredDeposits
+        .filter((deposit) => !periodicDeposits.has(deposit) && now - deposit.occurredAt <= SHOP_WINDOW_MS)
+        .filter((deposit) => !shopSources.some((source) => [null, deposit.pocketId].includes(source.pocketId)));
+    const shopSuggestions = groupByKey(possibleSales, (deposit) => deposit.pocketId).map(suggestShopSales);
+
+    return [...periodicSuggestions, ...shopSuggestions.filter(Boolean)].sort(
+        (a, b) => b.defaults.expectedSatang - a.defaults.expectedSatang,
+    );
+}

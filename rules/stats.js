@@ -1,0 +1,63 @@
+export const STATS_MONTH_COUNT = 6;
+
+/** Spending within this fraction of the previous cycle's counts as unchanged. */
+const UNCHANGED_SPENDING_TOLERANCE = 0.05;
+
+/** The rows that have any spending, largest first. */
+export function rankBySpending(rows) {
+    return rows.filter((row) => row.spendingSatang > 0).sort((a, b) => b.spendingSatang - a.spendingSatang);
+}
+
+export function hasPersonalActivity(totals) {
+    return totals.spendingSatang > 0 || totals.incomeSatang > 0 || totals.returnedSatang > 0;
+}
+
+export function calculateProfit(totals) {
+    return totals.salesSatang - totals.costsSatang;
+}
+
+function observeRemainder({ totals }) {
+    if (totals.incomeSatang === 0) return null;
+    const remainderSatang = totals.incomeSatang + totals.returnedSatang - totals.spendingSatang;
+    return { kind: remainderSatang >= 0 ? 'surplus' : 'deficit', amountSatang: Math.abs(remainderSatang) };
+}
+
+function calculateDailySpending({ totals, days }) {
+    return Math.round(totals.spendingSatang / days.length);
+}
+
+/** Compares daily averages, because cycles differ in length. */
+function observeChange(stats, previousStats) {
+    const previousDailySatang = calculateDailySpending(previousStats);
+    if (previousDailySatang === 0) return null;
+    const changeSatang = calculateDailySpending(stats) - previousDailySatang;
+    if (Math.abs(changeSatang) <= previousDailySatang * UNCHANGED_SPENDING_TOLERANCE) {
+        return { kind: 'unchanged' };
+    }
+    return { kind: changeSatang < 0 ? 'decrease' : 'increase', amountSatang: Math.abs(changeSatang) };
+}
+
+function observeTopCategory({ categories: [category] }) {
+    return category && { kind: 'topCategory', categoryId: category.categoryId, amountSatang: category.spendingSatang };
+}
+
+function observeTopDay({ days }) {
+    const [day] = rankBySpending(days);
+    return day && { kind: 'topDay', date: day.date, amountSatang: day.spendingSatang };
+}
+
+function observeDaysWithoutSpending({ days }) {
+    const dayCount = days.filter((day) => day.spendingSatang === 0).length;
+    return dayCount > 0 ? { kind: 'daysWithoutSpending', dayCount } : null;
+}
+
+/** Facts about a finished cycle, each `{ kind, amountSatang?, categoryId?, date?, dayCount? }`. */
+export function listObservations(stats, previousStats) {
+    return [
+        observeRemainder(stats),
+        observeChange(stats, previousStats),
+        observeTopCategory(stats),
+        observeTopDay(stats),
+        observeDaysWithoutSpending(stats),
+    ].filter(Boolean);
+}

@@ -1,0 +1,40 @@
+import { selectSalaries } from '../database/cycleQueries';
+import { expectedSalariesTable, selectDeposit, selectPaydayCards } from '../database/incomeQueries';
+import { transactionsTable } from '../database/tables';
+import { toBangkokDate } from '../rules/dates';
+import { getSalaryArrivalRange, isPaymentOfSource } from '../rules/income';
+import { askSamePayment } from './ledgerWrites';
+
+function isDepositForCard(deposit, card, salary) {
+    const { startAt, endAt } = getSalaryArrivalRange(toBangkokDate(card.occurredAt));
+    // The user may have corrected the card's amount or pocket.
+    const correctedSalary = { ...salary, expectedSatang: card.amountSatang, pocketId: card.pocketId };
+    return deposit.occurredAt >= startAt && deposit.occurredAt <= endAt && isPaymentOfSource(deposit, correctedSalary);
+}
+
+async function findCardForDeposit(sql, deposit) {
+    const salariesById = new Map((await selectSalaries(sql)).map((salary) => [salary.id, salary]));
+    const getAmountDistance = (card) => Math.abs(card.amountSatang - deposit.amountSatang);
+    const getTimeDistance = (card) => Math.abs(card.occurredAt - deposit.occurredAt);
+    const [nearestCard] = (await selectPaydayCards(sql))
+        .filter((card) => isDepositForCard(deposit, card, salariesById.get(card.incomeSourceId)))
+        .sort((a, b) => getTimeDistance(a) - getTimeDistance(b) || getAmountDistance(a) - getAmountDistance(b));
+    return nearestCard;
+}
+
+/**
+ * Keeps a salary from counting twice. When the new deposit `transactionId` is the salary of a payday card, it replaces
+ * a pending card, and is offered for merging with a confirmed one.
+ */
+export async function replaceExpectedSalary(services, sql, transactionId) {
+    const deposit = await selectDeposit(sql, transactionId);
+    const card = deposit && (await findCardForDeposit(sql, deposit));
+    if (!card) return;
+
+    if (card.status === 'pending') {
+        await expectedSalariesTable.update(sql, card.id, { transactionId });
+        await transactionsTable.remove(sql, card.transactionId);
+    } else if (deposit.status === 'pending') {
+        await askSamePayment(sql, { transactionId, otherTransactionId: card.transactionId, reason: 'expectedSalary' });
+    }
+}

@@ -1,0 +1,62 @@
+import { selectPocketsWithAliases } from '../database/accountQueries';
+import { selectCommitments } from '../database/commitmentQueries';
+import { selectPendingSlipCounts, selectRecentSlipPayments } from '../database/onboardingQueries';
+import { selectPocketBalances } from '../database/pocketQueries';
+import { getDayStart } from '../rules/dates';
+import { suggestBills, suggestPockets } from '../rules/onboarding';
+import { getCurrentCycle, loadCurrentCycle } from './cycleService';
+import { archiveOlderSlips } from './transactionService';
+
+/** Suggestions are recomputed after each scanned slip, so their input is bounded. */
+const MAX_SLIP_COUNT = 300;
+const MAX_SUGGESTION_COUNT = 6;
+
+/** The `pockets` of `pocketKinds`, and `suggestions` for those that the slips show but that do not exist yet. */
+export function getPocketSetup(services, pocketKinds) {
+    return services.database.read(async (sql) => {
+        const payments = await selectRecentSlipPayments(sql, MAX_SLIP_COUNT);
+        return {
+            pockets: (await selectPocketBalances(sql)).filter((pocket) => pocketKinds.includes(pocket.kind)),
+            suggestions: suggestPockets(payments, await selectPocketsWithAliases(sql))
+                .filter(({ defaults }) => pocketKinds.includes(defaults.kind))
+                .slice(0, MAX_SUGGESTION_COUNT),
+        };
+    });
+}
+
+/** The `bills` and `plans`, and `suggestions` for the bills that the slips show. */
+export function getBillSetup(services) {
+    return services.database.read(async (sql) => {
+        const { bills, plans } = await selectCommitments(sql);
+        const payments = await selectRecentSlipPayments(sql, MAX_SLIP_COUNT);
+        return { bills, plans, suggestions: suggestBills(payments, bills).slice(0, MAX_SUGGESTION_COUNT) };
+    });
+}
+
+/** `{ cycle, olderCount, currentCount }`: the current cycle, and the pending slips before and in it. */
+export function getArchivePreview(services) {
+    return services.database.read(async (sql) => {
+        const cycle = await loadCurrentCycle(services, sql);
+        return { cycle, ...(await selectPendingSlipCounts(sql, getDayStart(cycle.startDate))) };
+    });
+}
+
+export function completeOnboarding(services) {
+    return services.settings.update({ isOnboardingComplete: true, onboardingStep: null });
+}
+
+/** Archives the older slips that the first scan has found so far. It stops doing so once `isScanComplete`. */
+export async function continueArchiving(services, { isScanComplete }) {
+    const { pendingArchiveBeforeAt } = services.settings.get();
+    if (pendingArchiveBeforeAt === null) return;
+
+    await archiveOlderSlips(services, pendingArchiveBeforeAt);
+    if (isScanComplete) await services.settings.update({ pendingArchiveBeforeAt: null });
+}
+
+/** Archives the slips from before the current cycle. A scan reaches those last, so continueArchiving takes the rest. */
+export async function startArchiving(services, { isScanComplete }) {
+    const { startDate } = await getCurrentCycle(services);
+    await services.settings.update({ pendingArchiveBeforeAt: getDayStart(startDate) });
+    await continueArchiving(services, { isScanComplete });
+}
