@@ -5,7 +5,7 @@ export const RESPONSE_TIMEOUT_MS = 60_000;
 
 /**
  * Opens the reader page once and matches its responses to requests.
- * Any failure closes the session, because the state of the engine's WebAssembly memory is then unknown.
+ * A failure of the reader itself closes the session, because the state of its WebAssembly memory is then unknown.
  */
 export function createPageSession(openPage) {
     const pendingRequests = new Map();
@@ -26,10 +26,12 @@ export function createPageSession(openPage) {
 
     function handleMessage(message) {
         const { id, result, error } = JSON.parse(message);
-        if (error) {
+        if (!error) {
+            pendingRequests.get(id)?.resolve(result);
+        } else if (Object.values(READER_ERROR_CODES).includes(error.code)) {
             close(new AppError(error.code, error.message));
         } else {
-            pendingRequests.get(id)?.resolve(result);
+            pendingRequests.get(id)?.reject(new AppError(error.code, error.message));
         }
     }
 

@@ -117,6 +117,15 @@ describe.each([
     });
 });
 
+test('keeps the page open after an image that cannot be decoded', async () => {
+    const { outcome } = await startCallOnNewPage();
+
+    respondToLastRequest({ error: { code: 'scan.errors.imageUnreadable', message: 'Cannot decode bytes' } });
+
+    expect(await outcome).toMatchObject({ code: 'scan.errors.imageUnreadable' });
+    expect(pages[0].isClosed).toBe(false);
+});
+
 test('ignores a late crash event from a page that was replaced', async () => {
     await startCallOnNewPage();
     pages[0].crash();
