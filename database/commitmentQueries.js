@@ -1,0 +1,43 @@
+import { billsTable, plansTable } from './budgetTables';
+
+/**
+ * Each tick has its payment's `paidSatang` and `paidAt`, and `isPlaceholder`: the tick created the payment, and no
+ * slip or bank alert has been merged into it since.
+ */
+async function selectTicks(sql) {
+    const rows = await sql.getAll(
+        `SELECT ticks.*, amountSatang AS paidSatang, occurredAt AS paidAt,
+                method = 'recorded'
+                    AND NOT EXISTS (SELECT 1 FROM evidence WHERE transactionId = transactions.id) AS isPlaceholder
+         FROM ticks LEFT JOIN transactions ON transactions.id = ticks.transactionId`,
+    );
+    return rows.map((row) => ({ ...row, isPlaceholder: row.isPlaceholder === 1 }));
+}
+
+function selectAllocations(sql) {
+    return sql.getAll(
+        `SELECT allocations.*, pockets.name AS toPocketName
+         FROM allocations JOIN pockets ON pockets.id = toPocketId ORDER BY allocations.createdAt, allocations.rowid`,
+    );
+}
+
+/** Every bill, active plan and allocation, each with its `ticks`. */
+export async function selectCommitments(sql) {
+    const bills = await billsTable.select(sql, 'ORDER BY createdAt, rowid');
+    const plans = await plansTable.select(sql, 'WHERE proposedByTransactionId IS NULL ORDER BY createdAt, rowid');
+    const allocations = await selectAllocations(sql);
+    const ticks = await selectTicks(sql);
+    const attachTicks = (records, foreignKey) =>
+        records.map((record) => ({ ...record, ticks: ticks.filter((tick) => tick[foreignKey] === record.id) }));
+
+    return {
+        bills: attachTicks(bills, 'billId'),
+        plans: attachTicks(plans, 'planId'),
+        allocations: attachTicks(allocations, 'allocationId'),
+    };
+}
+
+export async function selectProposedPlan(sql, transactionId) {
+    const [plan] = await plansTable.select(sql, 'WHERE proposedByTransactionId = ?', [transactionId]);
+    return plan ?? null;
+}

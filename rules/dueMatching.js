@@ -1,0 +1,80 @@
+/** Which transaction looks like the payment of which due. A match only suggests a tick; it never makes one. */
+import { addDays, DAY_MS, getDayStart } from './dates';
+import { isStatement } from './dues';
+import { doNamesMatch, normalizeName } from './names';
+
+const AMOUNT_TOLERANCE_PERCENT = 1;
+// Half a month, so that a late payment of the previous due is not taken for an early one.
+const EARLY_PAYMENT_DAYS = 15;
+const PLACEHOLDER_WINDOW_MS = 7 * DAY_MS;
+const MIN_THAI_FRAGMENT_LENGTH = 4;
+
+/** An open due, or one whose recorded payment a slip may still replace. */
+export function isAwaitingPayment(due) {
+    return !due.tick || due.tick.isPlaceholder;
+}
+
+/** `{ amountSatang, minSatang, maxSatang, startAt }`: what is expected of a suggested payment of `due`. */
+export function getMatchBounds(due, cycle) {
+    const amountSatang = due.tick?.paidSatang ?? due.amountSatang;
+    const toleranceSatang = Math.floor((amountSatang * AMOUNT_TOLERANCE_PERCENT) / 100);
+    const earlyDate = due.kind === 'allocation' ? due.dueDate : addDays(due.dueDate, -EARLY_PAYMENT_DAYS);
+    // Many people pay all of a cycle's bills on payday.
+    const startDate = due.dueDate <= cycle.endDate && cycle.startDate < earlyDate ? cycle.startDate : earlyDate;
+    return {
+        amountSatang,
+        minSatang: amountSatang - toleranceSatang,
+        maxSatang: amountSatang + toleranceSatang,
+        startAt: Math.min(getDayStart(startDate), (due.tick?.paidAt ?? Infinity) - PLACEHOLDER_WINDOW_MS),
+    };
+}
+
+/** An expense can pay any due. A transfer can pay only a due that it moves money towards. */
+export function canPayDue(transaction, due) {
+    if (transaction.direction === 'transfer') {
+        return (
+            transaction.toPocketId !== null && [due.toPocketId, due.payLaterPocketId].includes(transaction.toPocketId)
+        );
+    }
+    return transaction.direction === 'out' && (due.toPocketId === null || transaction.pocketId !== due.toPocketId);
+}
+
+/** Thai has no spaces between words, so a Thai name may be any long enough part of the counterparty. */
+function containsName(counterparty, name) {
+    const [text, fragment] = [counterparty, name].map(normalizeName);
+    if (/[ก-ฮ]/.test(fragment)) {
+        return fragment.length >= MIN_THAI_FRAGMENT_LENGTH && text.includes(fragment);
+    }
+    return fragment !== '' && ` ${text} `.includes(` ${fragment} `);
+}
+
+function hasMatchingCounterparty({ direction, counterparty }, due) {
+    const isMatchingName = (name) => doNamesMatch(counterparty, name) || containsName(counterparty, name);
+    return direction === 'transfer' || [due.counterparty, due.name].some(isMatchingName);
+}
+
+/** A recorded payment has no printed name, so the exact amount within a week also identifies its slip. */
+function isSlipOfPlaceholder(transaction, due) {
+    const offsetMs = transaction.occurredAt - due.tick.paidAt;
+    if (offsetMs > PLACEHOLDER_WINDOW_MS) return false;
+    const isExactAndRecent = transaction.amountSatang === due.tick.paidSatang && offsetMs >= -PLACEHOLDER_WINDOW_MS;
+    return isExactAndRecent || hasMatchingCounterparty(transaction, due);
+}
+
+export function isSuggestedPayment(transaction, due, cycle) {
+    if (transaction.isRejected || !isAwaitingPayment(due) || !canPayDue(transaction, due)) return false;
+
+    const { minSatang, maxSatang, startAt } = getMatchBounds(due, cycle);
+    if (transaction.occurredAt < startAt) return false;
+    // A statement's amount changes every month, and a transfer to its card can be nothing else.
+    if (isStatement(due) && !due.tick && transaction.direction === 'transfer') return true;
+    if (transaction.amountSatang < minSatang || transaction.amountSatang > maxSatang) return false;
+    return due.tick ? isSlipOfPlaceholder(transaction, due) : hasMatchingCounterparty(transaction, due);
+}
+
+/** The matching due that is nearest in time, or null. */
+export function findMatchingDue(transaction, dues, cycle) {
+    const getDistanceMs = (due) => Math.abs(transaction.occurredAt - (due.tick?.paidAt ?? getDayStart(due.dueDate)));
+    const matchingDues = dues.filter((due) => isSuggestedPayment(transaction, due, cycle));
+    return matchingDues.sort((first, second) => getDistanceMs(first) - getDistanceMs(second))[0] ?? null;
+}
