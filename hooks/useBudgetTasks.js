@@ -1,1 +1,7 @@
-export function useBudgetTasks() {}
+import { useCycleRollover } from './useCycleRollover';
+import { useReminderSync } from './useReminderSync';
+
+export function useBudgetTasks() {
+    useCycleRollover();
+    useReminderSync();
+}

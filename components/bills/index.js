@@ -1,0 +1,11 @@
+export { AddCommitmentButtons } from './AddCommitmentButtons';
+export { BillForm } from './BillForm';
+export { BillList } from './BillList';
+export { BillMatchAction } from './BillMatchAction';
+export { DoubleCountNotice } from './DoubleCountNotice';
+export { DuePaymentForm } from './DuePaymentForm';
+export { DueRow } from './DueRow';
+export { DueTickButton } from './DueTickButton';
+export { PlanForm } from './PlanForm';
+export { PlanList } from './PlanList';
+export { ReminderNotice } from './ReminderNotice';

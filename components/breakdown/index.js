@@ -1,0 +1,4 @@
+export { BalanceSection } from './BalanceSection';
+export { ExclusionSection } from './ExclusionSection';
+export { ReservationSection } from './ReservationSection';
+export { ResultCard } from './ResultCard';

@@ -1,0 +1,3 @@
+export { HeaderFigure } from './HeaderFigure';
+export { InclusionField } from './InclusionField';
+export { TransactionSection } from './TransactionSection';

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { getDueId } from '../../rules/dues';
+import { DoubleCountNotice } from '../bills';
+import { Notice } from '../common';
+
+/** What keeps the headline from being exact, or else why it is negative. */
+export const BudgetNotices = ({ overview }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { summary, doubleCountedDues, pocketsWithoutBalance } = overview;
+    const [pocketWithoutBalance] = pocketsWithoutBalance;
+    const hasPockets = summary.pockets.length > 0;
+
+    return (
+        <>
+            {!hasPockets && (
+                <Notice
+                    icon="wallet"
+                    message={t('home.noPockets')}
+                    actionLabel={t('common.newPocket')}
+                    onAction={() => navigation.navigate('PocketForm')}
+                />
+            )}
+            {pocketWithoutBalance && (
+                <Notice
+                    icon="wallet"
+                    message={t('home.noBalance', { name: pocketWithoutBalance.name })}
+                    actionLabel={t('home.setBalance')}
+                    onAction={() => navigation.navigate('BalanceForm', { pocketId: pocketWithoutBalance.id })}
+                />
+            )}
+            {doubleCountedDues.map((due) => (
+                <DoubleCountNotice key={getDueId(due)} due={due} />
+            ))}
+            {summary.leftSatang < 0 && hasPockets && !pocketWithoutBalance && (
+                <Notice tone="neutral" icon="leaf" message={t('home.short')} />
+            )}
+        </>
+    );
+};

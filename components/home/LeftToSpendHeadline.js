@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createStyles } from '../../hooks/useTheme';
+import { HeaderFigure } from '../budget';
+import { Touchable } from '../buttons';
+import { AppText, Icon, Row } from '../common';
+
+/** The figure in Home's header. It opens its own arithmetic. */
+export const LeftToSpendHeadline = ({ summary }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const styles = useStyles();
+    const { formatAmount } = useFormatters();
+    const { leftSatang, reservedSatang } = summary;
+
+    return (
+        <Touchable style={styles.headline} onPress={() => navigation.navigate('Breakdown')}>
+            <HeaderFigure isHero label={t('budget.leftToSpend')} satang={leftSatang} testID="left-to-spend" />
+            <Row gap="xs" style={styles.pill}>
+                <AppText variant="detail" weight="semibold" color="onGradient" style={styles.pillText}>
+                    {reservedSatang > 0
+                        ? t('home.afterReserved', { amount: formatAmount(reservedSatang) })
+                        : t('home.seeBreakdown')}
+                </AppText>
+                <Icon name="chevron-forward" size="sm" color="onGradient" />
+            </Row>
+        </Touchable>
+    );
+};
+
+const useStyles = createStyles((theme) => ({
+    headline: { gap: theme.spacing.xs },
+    pill: {
+        alignSelf: 'flex-start',
+        maxWidth: '100%',
+        paddingLeft: theme.spacing.md,
+        paddingRight: theme.spacing.sm,
+        paddingVertical: theme.spacing.xs,
+        borderRadius: theme.radii.lg,
+        backgroundColor: theme.colors.gradientPill,
+    },
+    pillText: { flexShrink: 1 },
+}));

@@ -1,0 +1,56 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import { parseAmount } from '../../rules/money';
+import { parsePocketBalance } from '../../rules/pockets';
+import { getBalanceQuestions, setPocketBalance } from '../../services/balanceService';
+import { savePocket } from '../../services/pocketService';
+import { askConfirmation } from '../../stores/confirmationStore';
+import { toAmountText } from '../../utils/formatMoney';
+
+function toFormValues({ name, kind, bankCode, accountSuffix, budgetSatang, isSavings, isBusiness }) {
+    return {
+        name: name ?? '',
+        kind: kind ?? 'bank',
+        balance: '',
+        bankCode: bankCode ?? null,
+        accountSuffix: accountSuffix ?? '',
+        budget: toAmountText(budgetSatang),
+        isSavings: isSavings ?? false,
+        isBusiness: isBusiness ?? false,
+    };
+}
+
+/** `initial` is the stored pocket, or the defaults of a new one. */
+export function usePocketForm(initial) {
+    const { t } = useTranslation();
+    const services = useServices();
+    const form = useForm({ defaultValues: toFormValues(initial) });
+
+    // Pending slips find a new pocket only once it is saved, so this question cannot be a field of the form.
+    const pendingQuestionAction = useAction(async (_, { pocketId, balanceSatang }) => {
+        const { pendingCount } = await getBalanceQuestions(services, pocketId);
+        if (pendingCount === 0) return;
+        const excludesPending = await askConfirmation({
+            title: t('balance.includesPending', { count: pendingCount }),
+            message: t('balance.includesPendingHint'),
+            cancelLabel: t('balance.included'),
+            confirmLabel: t('balance.notYet'),
+        });
+        if (excludesPending) {
+            await setPocketBalance(services, { pocketId, balanceSatang, includesPending: false });
+        }
+    });
+
+    async function submitValues({ balance, budget, ...values }) {
+        const balanceSatang = balance.trim() === '' ? null : parsePocketBalance(balance, values.kind);
+        const budgetSatang = budget.trim() === '' ? null : parseAmount(budget);
+        const pocketId = await savePocket(services, { ...values, id: initial.id, balanceSatang, budgetSatang });
+        if (balanceSatang !== null) {
+            await pendingQuestionAction.run({ pocketId, balanceSatang });
+        }
+    }
+
+    return { form, submitValues };
+}

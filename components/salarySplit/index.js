@@ -1,0 +1,2 @@
+export { AllocationForm } from './AllocationForm';
+export { PaydaySection } from './PaydaySection';
