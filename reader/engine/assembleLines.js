@@ -1,0 +1,93 @@
+import { getBoundingBox, getHeight, getHorizontalGap, getVerticalGap, getWidth } from '../boxes';
+import { findMaxBy, getSimilarity } from '../statistics';
+import { createCluster } from './clusters';
+
+const MAX_MARK_CLUSTER_SIZE = 4;
+const MIN_CONTRAST_RATIO = 0.5;
+/** In glyph heights. Thai stacks up to two marks above a letter and one below it. */
+const MAX_ASCENT = 2.15;
+const MAX_DESCENT = 0.8;
+const MAX_PUNCTUATION_GAP = 0.6;
+const MAX_WORD_GAP = 1.15;
+
+function getBodyBox({ box, baseline, glyphHeight }) {
+    return { left: box.left, top: baseline - glyphHeight, right: box.right, bottom: baseline };
+}
+
+/** Whether `part` can be a mark, punctuation or a single letter of `word`. Icons are too large in both dimensions. */
+function canAttach(word, part) {
+    const { baseline, glyphHeight } = word;
+    const isInBand =
+        part.box.top >= baseline - glyphHeight * MAX_ASCENT && part.box.bottom <= baseline + glyphHeight * MAX_DESCENT;
+    if (!isInBand || getSimilarity(part.contrast, word.contrast) < MIN_CONTRAST_RATIO) {
+        return false;
+    }
+    const gap = getHorizontalGap(word.box, part.box) / glyphHeight;
+    if (getVerticalGap(getBodyBox(word), part.box) < 0) {
+        const isOnBaseline = Math.abs(part.baseline - baseline) <= glyphHeight * 0.12;
+        const isLetterSized = Math.min(getWidth(part.box), getHeight(part.box)) <= glyphHeight * 1.35;
+        return isLetterSized && gap <= (isOnBaseline ? MAX_WORD_GAP : MAX_PUNCTUATION_GAP);
+    }
+    return gap <= 0.1 && part.glyphs.length <= MAX_MARK_CLUSTER_SIZE && getWidth(part.box) <= glyphHeight * 3;
+}
+
+function findNearestWord(words, part) {
+    const getDistance = (word) =>
+        Math.max(0, getVerticalGap(getBodyBox(word), part.box)) + Math.max(0, getHorizontalGap(word.box, part.box));
+    const candidateWords = words.filter((word) => canAttach(word, part));
+    return findMaxBy(candidateWords, (word) => -getDistance(word));
+}
+
+/** Grows the box of the nearest word around each part, and returns the parts that no word took. */
+function attachParts(words, parts) {
+    return parts.filter((part) => {
+        const word = findNearestWord(words, part);
+        if (word) {
+            word.box = getBoundingBox([word.box, part.box]);
+        }
+        return !word;
+    });
+}
+
+function continuesLine(line, word) {
+    const maxHeight = Math.max(line.glyphHeight, word.glyphHeight);
+    return (
+        Math.abs(line.baseline - word.baseline) <= maxHeight * 0.35 &&
+        getHorizontalGap(line.box, word.box) <= maxHeight * MAX_WORD_GAP &&
+        getSimilarity(line.glyphHeight, word.glyphHeight) >= 0.45 &&
+        getSimilarity(line.contrast, word.contrast) >= MIN_CONTRAST_RATIO
+    );
+}
+
+function joinWords(words) {
+    const lines = [];
+    for (const word of [...words].sort((first, second) => first.box.left - second.box.left)) {
+        const line = lines.find((candidate) => continuesLine(candidate, word));
+        if (line) {
+            const box = getBoundingBox([line.box, word.box]);
+            Object.assign(line, createCluster([...line.glyphs, ...word.glyphs]), { box });
+        } else {
+            lines.push({ ...word });
+        }
+    }
+    return lines;
+}
+
+/**
+ * Joins the clusters that satisfy `isWord` into lines, and attaches the others as marks and punctuation.
+ * A wide gap, as after a label, ends a line.
+ */
+export function assembleLines(clusters, isWord) {
+    const candidateWords = clusters.filter(isWord);
+    const isPartOfLargerWord = (cluster) =>
+        candidateWords.some((word) => cluster.glyphHeight <= word.glyphHeight * 0.6 && canAttach(word, cluster));
+    const words = new Set(candidateWords.filter((cluster) => !isPartOfLargerWord(cluster)));
+    let lines = joinWords(words);
+    let parts = clusters.filter((cluster) => !words.has(cluster));
+    // Abbreviations such as "น.ส." are single letters and dots, each of which brings the next within reach.
+    for (let passIndex = 0; passIndex < 3; passIndex += 1) {
+        parts = attachParts(lines, parts);
+        lines = joinWords(lines);
+    }
+    return lines;
+}

@@ -1,0 +1,69 @@
+import { findMaxBy } from '../statistics';
+import { findValueLines } from './positions';
+
+/** A sign or symbol, the baht, optionally two decimals after any separator, then a unit, which OCR often garbles. */
+const MONEY_PATTERN =
+    /^[^\d]{0,7}?(\d{1,3}(?:[,. ] ?\d{3})+|\d+)(?: ?[., ] ?(\d\d))?(?![\d:])(?: ?[^\d\s.,-].{0,7}| \S{1,4}|[.,-]*)$/;
+const DECIMALS_PATTERN = /\d[.,] ?\d\d(?!\d)/;
+
+/** Parses OCR text such as "1,275.00 บาท" into satang, or returns null. */
+export function parsePrintedAmount(text) {
+    const digitText = text.replace(/[Oo](?=[\dOo.,])|(?<=[\d.][Oo]?)[Oo]/g, '0').replace(/[lI|](?=[\d,])/g, '1');
+    const match = MONEY_PATTERN.exec(digitText);
+    if (!match || /^0[\d,]/.test(match[1])) {
+        return null;
+    }
+    const digits = match[1].replace(/\D/g, '');
+    return digits.length <= 8 ? Number(digits + (match[2] ?? '00')) : null;
+}
+
+export function hasDecimals(text) {
+    return DECIMALS_PATTERN.test(text);
+}
+
+function isMoneyLine(line) {
+    return (
+        parsePrintedAmount(line.value) !== null && (hasDecimals(line.value) || /^\D*[\d,]+ ?[^\d,]{2}/.test(line.value))
+    );
+}
+
+function findMoneyLines(lines, role) {
+    return findValueLines(lines, role, isMoneyLine);
+}
+
+export function findFeeLine(lines) {
+    return findMoneyLines(lines, 'fee')[0];
+}
+
+/**
+ * Returns `{ line, isCertain }` for the amount paid, or undefined. A label decides. Apps that print no label set the
+ * amount in the largest type, so the choice is certain only when it stands out, never because of its value.
+ */
+export function findAmount(lines) {
+    const hasRole = (role) => lines.some((line) => line.role === role);
+    for (const role of ['paidAmount', 'amount', 'total']) {
+        const [line, ...otherLines] = findMoneyLines(lines, role);
+        if (line) {
+            const isUnique = otherLines.every(
+                (other) => parsePrintedAmount(other.value) === parsePrintedAmount(line.value),
+            );
+            return { line, isCertain: isUnique && (role === 'paidAmount' || !hasRole('paidAmount')) };
+        }
+    }
+    const excludedLines = [...findMoneyLines(lines, 'fee'), ...findMoneyLines(lines, 'otherMoney')];
+    const candidates = lines.filter(
+        (line) =>
+            line.role === null &&
+            hasDecimals(line.value) &&
+            parsePrintedAmount(line.value) > 0 &&
+            !excludedLines.includes(line),
+    );
+    const line = findMaxBy(candidates, (candidate) => candidate.glyphHeight);
+    if (!line) {
+        return undefined;
+    }
+    const numberLines = lines.filter((other) => other !== line && /\d\d/.test(other.text));
+    const isHeadline = numberLines.every((other) => line.glyphHeight >= other.glyphHeight * 1.2);
+    const isOnlyAmount = candidates.length === 1 && /บาท|thb|baht|^[B฿]/i.test(line.text) && !hasRole('amount');
+    return { line, isCertain: (isHeadline || isOnlyAmount) && !hasRole('paidAmount') };
+}

@@ -1,0 +1,130 @@
+import { distance } from 'fastest-levenshtein';
+import { BUDDHIST_ERA_OFFSET_YEARS, fromBangkokParts, toBangkokDate } from '../../rules/dates';
+import { MONTH_NAMES } from '../../rules/months';
+import { findMaxBy } from '../statistics';
+import { equalsPhrase, getPhraseSkeleton, toSkeleton } from './fuzzyText';
+import { findLinesToRight, findRowLabel, findValueLine } from './positions';
+
+const NAMED_DATE_PATTERN = /(?<!\d)(\d{1,2}) ?([^\d\s]\D{1,13}?) ?(25[5-9]\d|20[1-4]\d(?!:)|\d\d)/;
+const NUMERIC_DATE_PATTERN = /(?<!\d)(\d{1,2})\/(\d{1,2})\/(25[5-9]\d|20[1-4]\d(?!:)|\d\d)/;
+const TIME_PATTERN = /(?<!\d)(\d{1,2}) ?[:.;] ?(\d\d)(?:[:.;]\d\d)?(?!\d) ?(?:([AP])\.?M)?/i;
+const TIME_WITHOUT_COLON_PATTERN = /^\D*(\d\d)(\d\d)\D*$/;
+/** Two-digit years from this one on are Buddhist (2550 is 2007), and lower ones Gregorian. */
+const FIRST_BUDDHIST_SHORT_YEAR = 50;
+
+/** What OCR makes of the letters of abbreviated Thai months, mostly in fonts without loops. */
+const MONTH_LETTER_BY_LOOKALIKE = {
+    n: 'ก',
+    ท: 'ก',
+    ถ: 'ก',
+    ภ: 'ก',
+    w: 'พ',
+    ผ: 'พ',
+    ฟ: 'พ',
+    a: 'ค',
+    ศ: 'ค',
+    g: 'ย',
+    ข: 'ย',
+    ฮ: 'ย',
+    q: 'ต',
+    ล: 'ส',
+    ร: 'ธ',
+};
+
+function findMonths(names, isMatch) {
+    return names.flatMap((name, index) => (isMatch(name) ? [index + 1] : []));
+}
+
+function parseThaiMonthAbbreviation(text, skeleton) {
+    const letters = [...skeleton].map((letter) => MONTH_LETTER_BY_LOOKALIKE[letter] ?? letter).join('');
+    const uniqueLetters = letters.replace(/(.)\1+/g, '$1');
+    const hasUpperVowel = /[\u0e31\u0e34-\u0e37]/.test(text);
+    // Only a vowel separates March from January, and only a vowel or a leading letter separates June from April.
+    if (uniqueLetters === 'มค') {
+        const hasStrayMark = /[\u0e38-\u0e3a\u0e47-\u0e4e]/.test(text);
+        return hasUpperVowel ? [3] : [1, ...(hasStrayMark ? [3] : [])];
+    }
+    if (uniqueLetters === 'มย') {
+        return hasUpperVowel ? [6] : [4, 6];
+    }
+    return findMonths(MONTH_NAMES.th.short, (name) => getPhraseSkeleton(name) === uniqueLetters);
+}
+
+/** The months (1 to 12) that OCR text can stand for. */
+function parseMonths(text) {
+    const skeleton = toSkeleton(text);
+    const candidateLists = [
+        findMonths(MONTH_NAMES.en.short, (name) => skeleton.startsWith(getPhraseSkeleton(name))),
+        parseThaiMonthAbbreviation(text, skeleton),
+        findMonths(MONTH_NAMES.th.long, (name) => equalsPhrase(skeleton, name)),
+        findMonths(
+            MONTH_NAMES.en.short,
+            (name) => skeleton.length >= 3 && distance(skeleton, getPhraseSkeleton(name)) === 1,
+        ),
+    ];
+    return candidateLists.find((months) => months.length > 0) ?? [];
+}
+
+function toGregorianYear(yearText) {
+    const shortYear = Number(yearText) % 100;
+    return shortYear >= FIRST_BUDDHIST_SHORT_YEAR ? 2500 + shortYear - BUDDHIST_ERA_OFFSET_YEARS : 2000 + shortYear;
+}
+
+function parseMinuteOfDay(match) {
+    if (!match) {
+        return null;
+    }
+    const [hour, minute] = [Number(match[1]), Number(match[2])];
+    const meridiem = match[3]?.toUpperCase();
+    if (hour > (meridiem ? 12 : 23) || minute > 59) {
+        return null;
+    }
+    const hourOfDay = meridiem ? (hour % 12) + (meridiem === 'P' ? 12 : 0) : hour;
+    return hourOfDay * 60 + minute;
+}
+
+/**
+ * Parses OCR text such as "15 มี.ค. 69 12:34 น." into `{ dates, minuteOfDay }`.
+ * `dates` has several entries when the month is ambiguous and none when it is unreadable. `minuteOfDay` may be null.
+ */
+export function parsePrintedTime(ocrText) {
+    const text = ocrText
+        .replace(/(?<![a-zก-๎])[lI|ไา](?=[\d: ])|(?<=[\d:])[lI|](?![a-z])/g, '1')
+        .replace(/(?<![a-z])[Oo](?=[\d:])|(?<=[\d:])[Oo](?![a-zC])/g, '0');
+    const numericMatch = NUMERIC_DATE_PATTERN.exec(text);
+    const match = numericMatch ?? NAMED_DATE_PATTERN.exec(text);
+    if (!match) {
+        return { dates: [], minuteOfDay: parseMinuteOfDay(text.includes(':') ? TIME_PATTERN.exec(text) : null) };
+    }
+    const months = numericMatch ? [Number(match[2])] : parseMonths(match[2]);
+    const dates = months
+        .map((month) => fromBangkokParts({ year: toGregorianYear(match[3]), month, day: Number(match[1]) }))
+        .filter((instant) => instant !== null)
+        .map(toBangkokDate);
+    const timeText = text.slice(match.index + match[0].length);
+    const timeMatch = TIME_PATTERN.exec(timeText) ?? TIME_WITHOUT_COLON_PATTERN.exec(timeText);
+    return { dates, minuteOfDay: parseMinuteOfDay(timeMatch) };
+}
+
+function hasTime(line) {
+    return line.value.length <= 20 && /\d:\d/.test(line.value) && TIME_PATTERN.test(line.value);
+}
+
+/** Returns the line with the date, followed by the line with the time when a gap separates them. Empty if none. */
+export function findTimeLines(lines) {
+    const candidates = lines
+        .filter((line) => /\d/.test(line.value) && [null, 'date'].includes(line.role))
+        .filter((line) => [undefined, 'date'].includes(findRowLabel(lines, line)?.role))
+        .map((line) => {
+            const { dates, minuteOfDay } = parsePrintedTime(line.value);
+            const hasDateShape = NAMED_DATE_PATTERN.test(line.value) || /\d\d\D{1,3}\d{1,2}:\d\d/.test(line.value);
+            const searchedLines = dates.length > 0 ? lines : findLinesToRight(lines, line);
+            const timeLine =
+                minuteOfDay === null && hasDateShape ? findValueLine(searchedLines, line, hasTime) : undefined;
+            const hasDatedTime = hasDateShape && (minuteOfDay !== null || timeLine !== undefined);
+            const score = (dates.length > 0 ? 2 : 0) + (hasDatedTime ? 1 : 0);
+            return { timeLines: timeLine && timeLine !== line ? [line, timeLine] : [line], score };
+        })
+        .filter((candidate) => candidate.score > 0);
+    return findMaxBy(candidates, (candidate) => candidate.score)?.timeLines ?? [];
+}

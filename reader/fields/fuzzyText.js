@@ -1,0 +1,47 @@
+import { distance } from 'fastest-levenshtein';
+import { normalizeText } from '../../rules/text';
+
+const IGNORED_CHARACTER_PATTERN = /[^a-zก-ะาเ-ไ\d]/g;
+const skeletonByPhrase = new Map();
+
+/** Slips print no Thai digits, so one in OCR text is a misread letter, and must not become an Arabic digit. */
+export function normalizeOcrText(text) {
+    return normalizeText(text.replace(/๓/g, 'ต').replace(/[๐-๙]/g, '?'));
+}
+
+/** Keeps letters and digits, in lower case and without the Thai marks above and below, which OCR confuses most. */
+export function toSkeleton(text) {
+    return text.toLowerCase().replace(/ำ/g, 'า').replace(IGNORED_CHARACTER_PATTERN, '');
+}
+
+/** toSkeleton, cached. Only for the fixed vocabulary, because the cache is never cleared. */
+export function getPhraseSkeleton(phrase) {
+    if (!skeletonByPhrase.has(phrase)) {
+        skeletonByPhrase.set(phrase, toSkeleton(phrase));
+    }
+    return skeletonByPhrase.get(phrase);
+}
+
+/** One OCR error is tolerated in every five letters. */
+export function getErrorAllowance(phraseSkeleton) {
+    return Math.floor(phraseSkeleton.length / 5);
+}
+
+export function equalsPhrase(skeleton, phrase) {
+    const phraseSkeleton = getPhraseSkeleton(phrase);
+    return distance(skeleton, phraseSkeleton) <= getErrorAllowance(phraseSkeleton);
+}
+
+export function containsPhrase(skeleton, phrase) {
+    const { length } = getPhraseSkeleton(phrase);
+    for (let startIndex = 0; startIndex <= skeleton.length - length + 1; startIndex += 1) {
+        if (equalsPhrase(skeleton.slice(startIndex, startIndex + length), phrase)) {
+            return true;
+        }
+    }
+    return false;
+}
+
+export function countMatches(text, globalPattern) {
+    return text.match(globalPattern)?.length ?? 0;
+}

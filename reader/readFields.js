@@ -1,0 +1,70 @@
+import { isWalletCode } from '../rules/banks';
+import { DAY_MS } from '../rules/dates';
+import { isValidAmount } from '../rules/money';
+import { decodeReference } from './fields/reference';
+import { readAccount } from './verification/readAccount';
+import { readAmount, readFee } from './verification/readAmount';
+import { readName } from './verification/readName';
+import { readReference } from './verification/readReference';
+import { readTime } from './verification/readTime';
+
+const MISSING_FIELD = { value: null, isConfirmed: false };
+const UNPRINTED_FIELD = { value: null, isConfirmed: true };
+
+function getTimeHint({ slipQr, printedRef, now }) {
+    if (!slipQr) {
+        return printedRef && decodeReference(printedRef, { now });
+    }
+    const decoded = decodeReference(slipQr.reference, { issuerCode: slipQr.issuerCode, now });
+    return { date: slipQr.date, ...decoded, isFromQr: true };
+}
+
+async function readPaidAmount(reread, { line, isCertain }) {
+    const { value, isConfirmed } = await readAmount(reread, line);
+    return isValidAmount(value) ? { value, isConfirmed: isConfirmed && isCertain } : MISSING_FIELD;
+}
+
+async function readPaymentTime(reread, timeLines, context) {
+    const { value, isConfirmed } = await readTime(reread, timeLines, getTimeHint(context));
+    return { value, isConfirmed: isConfirmed && value <= context.now + DAY_MS };
+}
+
+function getReadState({ amountSatang, occurredAt }) {
+    if (amountSatang.value === null) {
+        return 'failed';
+    }
+    return amountSatang.isConfirmed && occurredAt.isConfirmed ? 'read' : 'partial';
+}
+
+/** A wallet has no three-digit code, so it appears only as the sender's bank. */
+export function getIssuerFields(issuerCode) {
+    return { bankCode: isWalletCode(issuerCode) ? null : issuerCode, senderBankCode: issuerCode };
+}
+
+/** Reads the lines that locateFields chose again, until each field is confirmed or known to be doubtful. */
+export async function readFields(reread, layout, { slipQr, now }) {
+    const { sender, recipient } = layout;
+    // With a QR, the printed reference adds nothing.
+    const printedRef = !slipQr && layout.referenceLine ? await readReference(reread, layout.referenceLine) : null;
+    const [amountSatang, feeSatang, occurredAt, senderAccount, recipientAccount, recipientName] = await Promise.all([
+        layout.amount ? readPaidAmount(reread, layout.amount) : MISSING_FIELD,
+        layout.feeLine ? readFee(reread, layout.feeLine) : UNPRINTED_FIELD,
+        readPaymentTime(reread, layout.timeLines, { slipQr, printedRef, now }),
+        sender.accountLine ? readAccount(reread, sender.accountLine) : MISSING_FIELD,
+        recipient.accountLine ? readAccount(reread, recipient.accountLine) : UNPRINTED_FIELD,
+        readName(reread, recipient.nameLines),
+    ]);
+    const fields = { amountSatang, feeSatang, occurredAt, senderAccount, recipientAccount, recipientName };
+    const referenceIssuerCode = printedRef && decodeReference(printedRef, { now })?.issuerCode;
+    return {
+        ...Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.value])),
+        ...getIssuerFields(slipQr?.issuerCode ?? sender.bankCode ?? layout.brandCode ?? referenceIssuerCode ?? null),
+        readState: getReadState(fields),
+        printedRef,
+        kind: layout.heading?.kind ?? 'transfer',
+        senderName: sender.nameLines.map((line) => line.value).join(' ') || null,
+        recipientBankCode: recipient.bankCode,
+        memo: layout.memoLine?.value ?? null,
+        doubtfulFields: Object.keys(fields).filter((name) => !fields[name].isConfirmed),
+    };
+}

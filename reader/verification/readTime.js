@@ -1,0 +1,95 @@
+import { getDayStart, MINUTE_MS } from '../../rules/dates';
+import { MONTH_NAMES } from '../../rules/months';
+import { parsePrintedTime } from '../fields/dateTime';
+import { countVotes } from '../statistics';
+import { CONFIRMING_MARGIN } from './voteInRounds';
+
+const THAI_WHITELIST = `0123456789 :,-/น${MONTH_NAMES.th.short.join('')}`;
+const ENGLISH_MONTH_PATTERN = new RegExp(`${MONTH_NAMES.en.short.join('|')}|[AP]M`, 'i');
+/** A reference can be issued a little before the payment completes. */
+const MAX_REFERENCE_LAG_MINUTES = 2;
+
+const ROUNDS = [
+    [{ model: 'thai', glyphHeightPx: 20, noiseFloor: 0.25 }],
+    [
+        { model: 'script', glyphHeightPx: 24, stretch: 1.1, noiseFloor: 0.35 },
+        { model: 'thai', glyphHeightPx: 24, stretch: 1.1, noiseFloor: 0.1 },
+    ],
+    [
+        { model: 'script', glyphHeightPx: 20, stretch: 1.35, noiseFloor: 0.1 },
+        { model: 'thai', glyphHeightPx: 18, stretch: 1.35, noiseFloor: 0.4 },
+    ],
+];
+
+/** Only the script model has Latin letters. A whitelist stops abbreviated Thai months from being read as Latin. */
+function adaptSettings(settings, text) {
+    if (ENGLISH_MONTH_PATTERN.test(text)) {
+        return { ...settings, model: 'script' };
+    }
+    return /[ก-๎]{5}/.test(text) ? settings : { ...settings, whitelist: THAI_WHITELIST };
+}
+
+/** Makes room for a first digit or a vowel mark that the line finder lost, which would otherwise fool every read. */
+function expandRegion(line) {
+    const { box, baseline, glyphHeight } = line;
+    const top = Math.min(box.top, baseline - glyphHeight * 1.45);
+    return { ...line, box: { ...box, left: box.left - glyphHeight * 0.7, top } };
+}
+
+function decideDate(readings, hint) {
+    if (hint?.date && readings.some(({ dates }) => dates.includes(hint.date))) {
+        return { value: hint.date, isConfirmed: true };
+    }
+    const { value, margin } = countVotes(readings.flatMap(({ dates }) => dates));
+    if (hint?.date) {
+        return { value: hint.isFromQr ? hint.date : (value ?? hint.date), isConfirmed: false };
+    }
+    return { value, isConfirmed: margin >= CONFIRMING_MARGIN };
+}
+
+function decideMinuteOfDay(readings, hint) {
+    const values = readings.map(({ minuteOfDay }) => minuteOfDay);
+    if (hint?.hour == null) {
+        const { value, margin } = countVotes(values);
+        return { value, isConfirmed: margin >= CONFIRMING_MARGIN };
+    }
+    const minValue = hint.hour * 60 + (hint.minute ?? 0);
+    const maxValue = hint.hour * 60 + (hint.minute ?? 59) + MAX_REFERENCE_LAG_MINUTES;
+    const hintValue = hint.minute === null ? null : minValue;
+    const { value, margin } = countVotes([
+        ...values.filter((other) => other >= minValue && other <= maxValue),
+        hintValue,
+    ]);
+    return { value: value ?? countVotes(values).value, isConfirmed: margin >= CONFIRMING_MARGIN };
+}
+
+function decideInstant(readings, hint) {
+    const date = decideDate(readings, hint);
+    const minuteOfDay = decideMinuteOfDay(readings, hint);
+    if (date.value === null || minuteOfDay.value === null) {
+        return { value: null, isConfirmed: false };
+    }
+    return {
+        value: getDayStart(date.value) + minuteOfDay.value * MINUTE_MS,
+        isConfirmed: date.isConfirmed && minuteOfDay.isConfirmed,
+    };
+}
+
+/**
+ * Resolves to `{ value, isConfirmed }` for the instant printed on `timeLines`, to the minute.
+ * `hint` is null or `{ date, hour, minute, isFromQr }`: what the reference holds, which counts as a second read.
+ */
+export async function readTime(reread, timeLines, hint) {
+    const firstText = timeLines.map((line) => line.text).join(' ');
+    const readings = [parsePrintedTime(firstText)];
+    for (const round of ROUNDS) {
+        if (decideInstant(readings, hint).isConfirmed) {
+            break;
+        }
+        const settingsList = round.map((settings) => adaptSettings(settings, firstText));
+        const resultsByLine = await Promise.all(timeLines.map((line) => reread(expandRegion(line), settingsList)));
+        const texts = round.map((_, index) => resultsByLine.map((results) => results[index].text).join(' '));
+        readings.push(...texts.map(parsePrintedTime));
+    }
+    return decideInstant(readings, hint);
+}
