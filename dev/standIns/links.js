@@ -1,8 +1,8 @@
-import { createEmitter } from '../../utils/createEmitter';
+import { createLaunchChannel } from './createLaunchChannel';
 
-const linkEmitter = createEmitter();
+const linkChannel = createLaunchChannel();
 
-export const links = { subscribe: linkEmitter.subscribe };
+export const links = { subscribe: linkChannel.subscribe };
 
 /** Delivers `url` as the system does when a widget, notification or automation opens the app. */
-export const openLink = linkEmitter.emit;
+export const openLink = linkChannel.send;

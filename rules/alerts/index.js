@@ -11,16 +11,8 @@ import { extractTimestamp } from './timestamp';
 /** The longest real alerts, which repeat themselves in two languages, have about 300 characters. */
 export const MAX_ALERT_LENGTH = 1000;
 
-/**
- * Reads a bank's SMS or notification. Returns null unless `text` reports a completed payment in baht.
- * `receivedAt` supplies whatever part of the date and time is not printed.
- *
- * Each extraction step replaces what it found with a marker, so that no later step can read a date or an account
- * number as an amount.
- */
-export function parseAlert(text, { receivedAt }) {
-    if (text.length > MAX_ALERT_LENGTH) return null;
-
+/** Each step replaces what it found with a marker, so that no later step reads a date or an account as an amount. */
+function parseMessage(text, receivedAt) {
     const alertText = normalizeText(text);
     const { occurredAt, hasPrintedTime, markedText: textWithoutTimes } = extractTimestamp(alertText, receivedAt);
     const { accounts, markedText: textWithoutAccounts } = extractAccounts(textWithoutTimes);
@@ -54,4 +46,20 @@ export function parseAlert(text, { receivedAt }) {
         hasPrintedTime,
         balanceSatang,
     };
+}
+
+function countDistinctPayments(lines, receivedAt) {
+    const alerts = lines.map((line) => parseMessage(line, receivedAt)).filter(Boolean);
+    return new Set(alerts.map((alert) => [alert.amountSatang, alert.balanceSatang, alert.occurredAt].join())).size;
+}
+
+/**
+ * Reads a bank's SMS or notification. Returns null unless `text` reports exactly one completed payment in baht.
+ * `receivedAt` supplies whatever part of the date and time is not printed.
+ */
+export function parseAlert(text, { receivedAt }) {
+    if (text.length > MAX_ALERT_LENGTH) return null;
+    // Recording only the first of several pasted alerts would lose the others unnoticed.
+    const hasSeveralPayments = text.includes('\n') && countDistinctPayments(text.split('\n'), receivedAt) > 1;
+    return hasSeveralPayments ? null : parseMessage(text, receivedAt);
 }

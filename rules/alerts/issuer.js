@@ -1,4 +1,5 @@
-import { BANKS, isWalletCode, WALLETS } from '../banks';
+import { findBankCodeInText } from '../accounts';
+import { isWalletCode } from '../banks';
 
 /** Most alerts do not name their bank, but each bank keeps to its own punctuation and account mask. */
 const BANK_SHAPES = [
@@ -20,11 +21,9 @@ const CARD_ISSUER_PATTERN = /KTC|CardX|AEON|First Choice/i;
 /** A debit card spends from a bank account, and its alert says so or prints that account's balance. */
 const DEBIT_CARD_PATTERN = /be1st|เดบิต|debit card|^purchase .* from card|(?<!วงเงิน[^¦]*)เหลือ ?¦/i;
 
-/** The code of the bank or wallet that `text` names, or null. */
+/** Krungsri's code BAY counts only in capitals, since it is also a word. */
 export function findNamedBankCode(text) {
-    const lowerCaseText = text.replace(/\bBAY\b/, 'krungsri').toLowerCase();
-    const bank = [...BANKS, ...WALLETS].find(({ aliases }) => aliases.some((alias) => lowerCaseText.includes(alias)));
-    return bank?.code ?? null;
+    return findBankCodeInText(text.replace(/\bBAY\b/, 'Krungsri'));
 }
 
 function identifyBankCode({ alertText, wording, ownAccount }) {
