@@ -39,7 +39,7 @@ const TOTAL_COLUMNS = Object.entries(EXPRESSIONS_BY_TOTAL)
     .map(([totalName, expression]) => `COALESCE(SUM(${expression}), 0) AS ${totalName}`)
     .join(', ');
 
-const COUNTED_TRANSACTIONS = `transactions
+const COUNTED_TRANSACTIONS = `transactions INDEXED BY transactions_for_flows
     LEFT JOIN pockets AS pocket ON pocket.id = pocketId
     LEFT JOIN pockets AS toPocket ON toPocket.id = toPocketId
     WHERE status != 'pending'`;
@@ -69,19 +69,13 @@ export function selectFlowsByDay(sql, range) {
     return selectGroupedFlows(sql, range, `date(${BANGKOK_SECONDS}, 'unixepoch') AS date`);
 }
 
-/** One row for each Bangkok `month` that has a transaction. */
-export function selectFlowsByMonth(sql, range) {
-    return selectGroupedFlows(sql, range, `substr(date(${BANGKOK_SECONDS}, 'unixepoch'), 1, 7) AS month`);
-}
-
-// The unary plus keeps SQLite from scanning a whole index on the grouped column instead of the time range.
 export function selectFlowsByCategory(sql, range) {
-    return selectGroupedFlows(sql, range, '+categoryId AS categoryId');
+    return selectGroupedFlows(sql, range, 'categoryId');
 }
 
 /** A transfer belongs to the row of its source `pocketId`. */
 export function selectFlowsByPocket(sql, range) {
-    return selectGroupedFlows(sql, range, '+pocketId AS pocketId');
+    return selectGroupedFlows(sql, range, 'pocketId');
 }
 
 /** `{ occurredAt, source }` of the earliest personal income, or null. */

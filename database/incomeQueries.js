@@ -12,13 +12,15 @@ const REAL_DEPOSITS = `
     WHERE direction = 'in' AND purpose = 'general' AND source != 'payday'
         AND +amountSatang IS NOT NULL AND occurredAt IS NOT NULL`;
 
+const IS_UNLINKED = 'NOT EXISTS (SELECT 1 FROM expectedSalaries WHERE transactionId = transactions.id)';
+
 export function selectIncomeSources(sql) {
     return incomeSourcesTable.select(sql, 'ORDER BY createdAt, rowid');
 }
 
-/** The deposit with that id, or null when the transaction is not a real deposit. */
-export function selectDeposit(sql, transactionId) {
-    return sql.getFirst(`${REAL_DEPOSITS} AND transactions.id = ?`, [transactionId]);
+/** Null when the transaction is not a real deposit, or is already linked to a payday. */
+export function selectUnlinkedDeposit(sql, transactionId) {
+    return sql.getFirst(`${REAL_DEPOSITS} AND transactions.id = ? AND ${IS_UNLINKED}`, [transactionId]);
 }
 
 /** The newest and the largest deposits since `startAt`, newest first. Pending ones are included. */
@@ -34,8 +36,7 @@ export function selectDepositsForDetection(sql, startAt) {
 /** The deposits in the range that are not linked to a payday, largest first. */
 export function selectUnlinkedDeposits(sql, { startAt, endAt }) {
     return sql.getAll(
-        `${REAL_DEPOSITS} AND occurredAt BETWEEN ? AND ?
-            AND NOT EXISTS (SELECT 1 FROM expectedSalaries WHERE transactionId = transactions.id)
+        `${REAL_DEPOSITS} AND occurredAt BETWEEN ? AND ? AND ${IS_UNLINKED}
          ORDER BY +amountSatang DESC LIMIT ${DETECTION_ROW_LIMIT}`,
         [startAt, endAt],
     );

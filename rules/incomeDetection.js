@@ -16,6 +16,8 @@ const MIN_MONTHLY_SALARY_SATANG = 9000 * SATANG_PER_BAHT;
 /** A weekend or a holiday moves a payment by at most this many days. */
 const PAYDAY_TOLERANCE_DAYS = 3;
 const MAX_LATEST_PAYMENT_AGE_MS = 40 * DAY_MS;
+const MIN_REPEAT_INTERVAL_MS = 21 * DAY_MS;
+const MAX_CANDIDATE_COUNT = 8;
 const SHOP_WINDOW_MS = 14 * DAY_MS;
 const MIN_SHOP_SALE_COUNT = 5;
 const MIN_SHOP_DAY_COUNT = 3;
@@ -86,24 +88,40 @@ function splitIntoSeries(deposits) {
     );
 }
 
-function suggestPeriodicIncome(series, { hasSalary }) {
-    const [latest] = series;
-    const isPayroll = PAYROLL_PATTERN.test(`${latest.counterparty} ${latest.note}`);
+function isSalary(deposit, paymentsPerMonth) {
+    const isPayroll = PAYROLL_PATTERN.test(`${deposit.counterparty} ${deposit.note}`);
+    return isPayroll || deposit.amountSatang * paymentsPerMonth >= MIN_MONTHLY_SALARY_SATANG;
+}
+
+/** A quick test that spares most series the inference of a schedule. */
+function canBeMonthly(series, now) {
+    if (now - series[0].occurredAt > MAX_LATEST_PAYMENT_AGE_MS) return false;
+    const spansOneMonth = series[0].occurredAt - series.at(-1).occurredAt >= MIN_REPEAT_INTERVAL_MS;
+    if (!spansOneMonth && !isSalary(series[0], 1)) return false;
+    // A payday on the 1st can move back into a month that already has all of its own.
+    return groupByKey(listDepositDates(series), getMonth).every((dates) => dates.length <= MAX_PAY_DAY_COUNT + 1);
+}
+
+/** The series that are monthly income, each `{ series, payDays, usesPreviousWorkingDay }`, largest first. */
+function findMonthlySeries(deposits, { hasSalary, now }) {
+    const candidates = splitIntoSeries(deposits.filter((deposit) => !deposit.isBusiness))
+        .filter((series) => canBeMonthly(series, now))
+        .sort((a, b) => b[0].amountSatang - a[0].amountSatang)
+        .slice(0, MAX_CANDIDATE_COUNT)
+        .map((series) => ({ series, ...inferSchedule(listDepositDates(series)) }))
+        .filter(({ payDays }) => payDays.length <= MAX_PAY_DAY_COUNT);
     // A first scan covers one cycle, so it sees each salary payment only once.
-    const isPossibleFirstSalary = !hasSalary && (isPayroll || latest.amountSatang >= MIN_MONTHLY_SALARY_SATANG);
-    if (series.length === 1 && !isPossibleFirstSalary) return null;
+    const firstSalary = hasSalary ? null : candidates.find(({ series }) => isSalary(series[0], 1));
+    return candidates.filter((candidate) => candidate.isRepeated || candidate === firstSalary);
+}
 
-    const dates = listDepositDates(series);
-    if (groupByKey(dates, getMonth).some((monthDates) => monthDates.length > MAX_PAY_DAY_COUNT + 1)) return null;
-    const { payDays, usesPreviousWorkingDay, isRepeated } = inferSchedule(dates);
-    if (payDays.length > MAX_PAY_DAY_COUNT || !(isRepeated || isPossibleFirstSalary)) return null;
-
-    const isSalary = isPayroll || latest.amountSatang * payDays.length >= MIN_MONTHLY_SALARY_SATANG;
+function suggestMonthlyIncome({ series, payDays, usesPreviousWorkingDay }) {
+    const [latest] = series;
     return createSuggestion(series, {
-        kind: isSalary ? 'salary' : 'recurring',
+        kind: isSalary(latest, payDays.length) ? 'salary' : 'recurring',
         counterparty: latest.counterparty,
         expectedSatang: latest.amountSatang,
-        payDays: payDays.sort((a, b) => a - b),
+        payDays: [...payDays].sort((a, b) => a - b),
         usesPreviousWorkingDay,
     });
 }
@@ -123,32 +141,20 @@ function suggestShopSales(deposits) {
     return createSuggestion(deposits, { kind: 'shopSales', expectedSatang: dailyBaht * SATANG_PER_BAHT, payDays: [] });
 }
 
-/** The income that `deposits` show and that the existing income `sources` do not cover, largest first. */
+/** The income that `deposits` show and that the existing income `sources` do not cover. */
 export function detectIncome({ deposits, sources, now }) {
-    const shopSources = sources.filter((source) => source.kind === 'shopSales');
-    const periodicSources = sources.filter((source) => source.kind !== 'shopSales');
-    const hasSalary = sources.some((source) => source.kind === 'salary');
-
-    const periodicSuggestions = [];
-    const periodicDeposits = new Set();
-    const uncoveredDeposits = deposits.filter(
-        (deposit) => !periodicSources.some((source) => isPaymentOfSource(deposit, source)),
+    const shopPocketIds = sources.filter(({ kind }) => kind === 'shopSales').map((source) => source.pocketId);
+    const monthlySources = sources.filter(({ kind }) => kind !== 'shopSales');
+    const hasSalary = sources.some(({ kind }) => kind === 'salary');
+    const newDeposits = deposits.filter(
+        (deposit) => !monthlySources.some((source) => isPaymentOfSource(deposit, source)),
     );
-    for (const series of splitIntoSeries(uncoveredDeposits.filter((deposit) => !deposit.isBusiness))) {
-        const isCurrent = now - series[0].occurredAt <= MAX_LATEST_PAYMENT_AGE_MS;
-        const suggestion = isCurrent && suggestPeriodicIncome(series, { hasSalary });
-        if (suggestion) {
-            periodicSuggestions.push(suggestion);
-            series.forEach((deposit) => periodicDeposits.add(deposit));
-        }
-    }
 
-    const possibleSales = uncoveredDeposits
-        .filter((deposit) => !periodicDeposits.has(deposit) && now - deposit.occurredAt <= SHOP_WINDOW_MS)
-        .filter((deposit) => !shopSources.some((source) => [null, deposit.pocketId].includes(source.pocketId)));
+    const monthlySeries = findMonthlySeries(newDeposits, { hasSalary, now });
+    const possibleSales = newDeposits
+        .filter((deposit) => now - deposit.occurredAt <= SHOP_WINDOW_MS && !shopPocketIds.includes(deposit.pocketId))
+        .filter((deposit) => !monthlySeries.some(({ series }) => series.includes(deposit)));
     const shopSuggestions = groupByKey(possibleSales, (deposit) => deposit.pocketId).map(suggestShopSales);
 
-    return [...periodicSuggestions, ...shopSuggestions.filter(Boolean)].sort(
-        (a, b) => b.defaults.expectedSatang - a.defaults.expectedSatang,
-    );
+    return [...monthlySeries.map(suggestMonthlyIncome), ...shopSuggestions.filter(Boolean)];
 }

@@ -1,5 +1,5 @@
 import { selectSalaries } from '../database/cycleQueries';
-import { expectedSalariesTable, selectDeposit, selectPaydayCards } from '../database/incomeQueries';
+import { expectedSalariesTable, selectUnlinkedDeposit, selectPaydayCards } from '../database/incomeQueries';
 import { transactionsTable } from '../database/tables';
 import { toBangkokDate } from '../rules/dates';
 import { getSalaryArrivalRange, isPaymentOfSource } from '../rules/income';
@@ -27,7 +27,7 @@ async function findCardForDeposit(sql, deposit) {
  * a pending card, and is offered for merging with a confirmed one.
  */
 export async function replaceExpectedSalary(services, sql, transactionId) {
-    const deposit = await selectDeposit(sql, transactionId);
+    const deposit = await selectUnlinkedDeposit(sql, transactionId);
     const card = deposit && (await findCardForDeposit(sql, deposit));
     if (!card) return;
 

@@ -10,7 +10,6 @@ import { loadAdjacentPaydays, loadPendingPaydayCards, syncPaydayCards } from './
 
 /** Long enough to hold three payments of a monthly income. */
 const DETECTION_WINDOW_MS = 100 * DAY_MS;
-const MAX_SUGGESTION_COUNT = 5;
 
 /** The stored income source, or else `defaults` with the first everyday bank account as the fallback pocket. */
 export function getIncomeSourceDraft(services, { incomeSourceId = null, defaults = {} }) {
@@ -94,7 +93,7 @@ export function deleteIncomeSource(services, incomeSourceId) {
 async function loadIncomeSuggestions(sql, sources, now) {
     const deposits = await selectDepositsForDetection(sql, now - DETECTION_WINDOW_MS);
     const suggestions = [];
-    for (const { slipId, ...suggestion } of detectIncome({ deposits, sources, now }).slice(0, MAX_SUGGESTION_COUNT)) {
+    for (const { slipId, ...suggestion } of detectIncome({ deposits, sources, now })) {
         suggestions.push({ ...suggestion, slip: await slipsTable.findById(sql, slipId) });
     }
     return suggestions;

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../rules/dates';
 import { isPremiumActive, TRIAL_DAY_COUNT } from '../../rules/premium';
 
-const STORAGE_KEY = 'slipjai.dev.premiumUntil';
+export const PURCHASE_STORAGE_KEY = 'slipjai.dev.premiumUntil';
 const SUBSCRIPTION_DAY_COUNT = 30;
 
 /**
@@ -13,7 +13,7 @@ export function createLocalEntitlements({ storage, clock, isReachable = () => tr
         if (!isReachable()) {
             throw new Error('The simulated app store is unreachable');
         }
-        const premiumUntil = JSON.parse(await storage.getItem(STORAGE_KEY));
+        const premiumUntil = JSON.parse(await storage.getItem(PURCHASE_STORAGE_KEY));
         return { premiumUntil, isTrialAvailable: premiumUntil === null };
     }
 
@@ -21,7 +21,7 @@ export function createLocalEntitlements({ storage, clock, isReachable = () => tr
         const { premiumUntil, isTrialAvailable } = await getStatus();
         if (!isPremiumActive(premiumUntil, clock.now())) {
             const dayCount = isTrialAvailable ? TRIAL_DAY_COUNT : SUBSCRIPTION_DAY_COUNT;
-            await storage.setItem(STORAGE_KEY, JSON.stringify(clock.now() + dayCount * DAY_MS));
+            await storage.setItem(PURCHASE_STORAGE_KEY, JSON.stringify(clock.now() + dayCount * DAY_MS));
         }
         return getStatus();
     }
