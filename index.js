@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import { createDatabase } from './database/createDatabase';
 import { createDeviceServices } from './device';
+import { registerWidgetTask } from './device/intake/widgets';
 import { sqliteDriver } from './device/sqliteDriver';
 import { createSettings } from './services/createSettings';
 
@@ -12,4 +13,5 @@ const services = {
     settings: createSettings(AsyncStorage),
 };
 
+registerWidgetTask();
 registerRootComponent(() => <App services={services} />);

@@ -3,6 +3,7 @@ import { eraseAllData } from '../services/privacyService';
 import { useAppStore } from '../stores/appStore';
 import { askConfirmation } from '../stores/confirmationStore';
 import { confirmIdentity } from '../stores/lockStore';
+import { stopScan } from '../stores/scanStore';
 import { openDatabase } from '../stores/startApp';
 import { showToast } from '../stores/toastStore';
 import { useAction } from './useAction';
@@ -22,6 +23,7 @@ export function useEraseAction() {
 
         useAppStore.setState({ isDatabaseOpen: false });
         try {
+            await stopScan();
             await eraseAllData(services);
             showToast({ message: t('privacy.erased') });
         } finally {

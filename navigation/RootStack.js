@@ -31,7 +31,7 @@ export const RootStack = () => {
             onReady={() => useNavigationStore.setState({ isNavigationReady: true })}
         >
             <Stack.Navigator
-                initialRouteName={isOnboardingComplete || !STACK_ROUTES.Onboarding ? 'Tabs' : 'Onboarding'}
+                initialRouteName={isOnboardingComplete ? 'Tabs' : 'Onboarding'}
                 screenLayout={renderScreenLayout}
                 screenOptions={{
                     headerShown: false,

@@ -1,5 +1,18 @@
-/** Deletes everything that the app stores on the device. Settings go last, so that the lock outlives a failure. */
+import { eraseBackupKey } from './backupKey';
+import { eraseIntakeData } from './intakeErasure';
+import { cancelAllReminders } from './reminderService';
+
+/**
+ * Deletes everything that the app stores on the device. The backup key goes first, so that the emptied ledger cannot
+ * overwrite a backup, and the settings go last, so that the lock outlives a failure.
+ */
 export async function eraseAllData(services) {
+    await eraseBackupKey(services);
     await services.database.erase();
+    await services.images.removeAllCopies();
+    await services.images.clearTemporaryFiles();
+    await services.files.clearTemporaryFiles();
+    await cancelAllReminders(services);
+    await eraseIntakeData(services);
     await services.settings.reset();
 }

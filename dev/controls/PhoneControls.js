@@ -1,7 +1,9 @@
 import { toBangkokIsoString } from '../../rules/dates';
 import { eraseAllData } from '../../services/privacyService';
+import { stopScan } from '../../stores/scanStore';
 import { setAppState, useAppState } from '../standIns/appState';
 import { usePhoneState } from '../standIns/phoneState';
+import { clearPhotoLibrary } from '../standIns/photoLibrary';
 import { ControlGroup, StateCheckbox, StateSelect } from './ControlGroup';
 
 const resumeApp = () => setAppState('active');
@@ -13,8 +15,11 @@ function setClock(formData) {
 }
 
 async function resetInstallation(services) {
+    await stopScan();
     await eraseAllData(services);
+    await clearPhotoLibrary();
     localStorage.clear();
+    usePhoneState.setState({ ...usePhoneState.getInitialState(), hasSamplePhotos: false });
     location.reload();
 }
 

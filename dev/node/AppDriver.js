@@ -1,4 +1,5 @@
 import { SETTINGS_STORAGE_KEY } from '../../services/createSettings';
+import { PURCHASE_STORAGE_KEY } from '../standIns/createLocalEntitlements';
 
 const TAB_NAMES = ['Home', 'History', 'Review', 'Pockets', 'More'];
 
@@ -26,6 +27,7 @@ export class AppDriver {
         };
         const storageEntries = [
             [SETTINGS_STORAGE_KEY, { isOnboardingComplete: true, ...settings }],
+            [PURCHASE_STORAGE_KEY, settings?.premiumUntil ?? null],
             ...Object.entries(allStandInState).map(([name, state]) => [name, { state, version: 0 }]),
         ];
         await this.page.addInitScript((entries) => {
