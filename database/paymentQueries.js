@@ -1,7 +1,6 @@
 /** A payment is `{ id, isDeleted, transaction, drafts }`: a transaction or its tombstone, with its evidence as drafts. */
 import { createAlertDraft, createSlipDraft } from '../rules/drafts';
-import { MERGE_WINDOW_MS } from '../rules/duplicates/comparisons';
-import { CARD_POSTING_WINDOW_MS } from '../rules/duplicates/evidenceFit';
+import { LATE_RECORD_WINDOW_MS, MERGE_WINDOW_MS } from '../rules/duplicates/comparisons';
 import { deletedPaymentsTable, evidenceTable, slipsTable, transactionsTable } from './tables';
 
 /** Takes one JSON array parameter, so that the number of ids has no limit. */
@@ -74,7 +73,7 @@ export function selectRelatedPayments(sql, draft) {
              WHERE occurredAt BETWEEN ?4 - ${MERGE_WINDOW_MS} AND ?4 + ${MERGE_WINDOW_MS}
          UNION ALL SELECT id FROM transactions
              WHERE amountSatang IN (?5, ?5 + ?6)
-             AND occurredAt BETWEEN ?4 - ${CARD_POSTING_WINDOW_MS} AND ?4 + ${CARD_POSTING_WINDOW_MS}`,
+             AND occurredAt BETWEEN ?4 - ${LATE_RECORD_WINDOW_MS} AND ?4 + ${LATE_RECORD_WINDOW_MS}`,
         [imageHash, referenceKey, alertText, occurredAt, amountSatang, feeSatang],
     );
 }

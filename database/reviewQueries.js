@@ -68,6 +68,12 @@ export async function deleteQuestion(sql, { transactionId, otherTransactionId })
     ]);
 }
 
+/** Puts "Same payment?" on the pending card `transactionId`, which cannot be confirmed until it is answered. */
+export async function insertQuestion(sql, question) {
+    await deleteQuestion(sql, question);
+    await questionsTable.insert(sql, question);
+}
+
 /** Deletes the questions on or about a transaction, or only those with `reason`. */
 export async function deleteQuestionsInvolving(sql, transactionId, reason = null) {
     await sql.run(

@@ -9,9 +9,10 @@ const THAI_MARK_PATTERN = /[\u0e31\u0e34-\u0e3a\u0e47-\u0e4e]/g;
 const THAI_TONE_PATTERN = /[\u0e47-\u0e4e]/g;
 const THAI_LETTER_PATTERN = /[ก-ฮ]/;
 
-const CHARACTERS_PER_TOLERATED_ERROR = 7;
+const CHARACTERS_PER_TOLERATED_ERROR = 6;
 const MIN_LENGTH_WITHOUT_MARKS = 4;
 const MIN_TRUNCATED_LENGTH = 10;
+const MIN_WORD_BOUNDARY_SHIFT = 3;
 
 /** Lower case, without title or punctuation, with single spaces: "น.ส. สุภาพร ก." gives "สุภาพร ก". */
 export function normalizeName(name) {
@@ -53,7 +54,8 @@ export function doNamesMatch(firstName, secondName) {
     if (areSpellingsClose(first.givenName, second.givenName)) {
         return areSpellingsClose(first.surname, second.surname) || isClosePrefix(first.surname, second.surname);
     }
-    // OCR also drops and inserts spaces, which moves the boundary between the words.
+    // OCR also drops and inserts spaces, which moves the end of the first word by more than a misread letter does.
+    if (Math.abs(first.givenName.length - second.givenName.length) < MIN_WORD_BOUNDARY_SHIFT) return false;
     const canBeTruncated = Math.min(first.fullName.length, second.fullName.length) >= MIN_TRUNCATED_LENGTH;
     return (
         areSpellingsClose(first.fullName, second.fullName) ||

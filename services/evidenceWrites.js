@@ -1,7 +1,7 @@
 /** Carries out decideImport's decisions, inside the caller's database transaction. */
 import { selectPocketsWithAliases } from '../database/accountQueries';
 import { selectRelatedPayments } from '../database/paymentQueries';
-import { deleteDisprovedQuestions, hasOpenQuestion } from '../database/reviewQueries';
+import { deleteDisprovedQuestions, hasOpenQuestion, insertQuestion } from '../database/reviewQueries';
 import { evidenceTable } from '../database/tables';
 import { createEntryDraft, groupEvidence } from '../rules/drafts';
 import { decideImport, preparePayment } from '../rules/duplicates/decideImport';
@@ -9,7 +9,7 @@ import { findAlertForPayment } from '../rules/duplicates/pairing';
 import { resolveTransactionRoute } from '../rules/paymentFields';
 import { deriveFields, refreshTransaction } from './derivedFields';
 import { replaceExpectedSalary } from './expectedSalary';
-import { askSamePayment, insertTransaction, loadPayment, mergeTransactions } from './ledgerWrites';
+import { insertTransaction, loadPayment, mergeTransactions } from './ledgerWrites';
 import { findShareForPayment, settleShare } from './splitSettlement';
 
 const NEW_TRANSACTION = {
@@ -146,7 +146,7 @@ export async function recordEvidence(services, sql, draft) {
 
     const transactionId = await createPayment(services, sql, draft);
     if (decision.action === 'ask') {
-        await askSamePayment(sql, { transactionId, otherTransactionId: decision.paymentId, reason: decision.reason });
+        await insertQuestion(sql, { transactionId, otherTransactionId: decision.paymentId, reason: decision.reason });
     }
     await claimAlerts(services, sql, transactionId);
     await matchDeposit(services, sql, transactionId);
@@ -158,7 +158,7 @@ export async function checkTypedEntry(services, sql, transactionId) {
     const { transaction } = await loadPayment(sql, transactionId);
     const decision = await decideDraft(sql, createEntryDraft(transaction));
     if (decision.action === 'ask') {
-        await askSamePayment(sql, { transactionId, otherTransactionId: decision.paymentId, reason: decision.reason });
+        await insertQuestion(sql, { transactionId, otherTransactionId: decision.paymentId, reason: decision.reason });
     }
     await matchDeposit(services, sql, transactionId);
 }

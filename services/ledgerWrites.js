@@ -2,8 +2,8 @@
 import { selectPocketsWithAliases } from '../database/accountQueries';
 import { repointReferences } from '../database/foreignKeys';
 import { moveEvidenceToTombstone, selectPayment } from '../database/paymentQueries';
-import { deleteQuestion, deleteQuestionsInvolving, hasOpenQuestion } from '../database/reviewQueries';
-import { deletedPaymentsTable, evidenceTable, questionsTable, transactionsTable } from '../database/tables';
+import { deleteQuestionsInvolving, hasOpenQuestion } from '../database/reviewQueries';
+import { deletedPaymentsTable, evidenceTable, transactionsTable } from '../database/tables';
 import { AppError } from '../rules/AppError';
 import { getChangedFields, isReviewed } from '../rules/paymentFields';
 import { findUnresolvedColumn } from '../rules/routing';
@@ -14,6 +14,8 @@ import { getSuggestedCategoryId } from './categoryService';
 import { deriveRouteFields, refreshTransaction } from './derivedFields';
 import { activateProposedPlan } from './planService';
 import { applyPocketChanges } from './pocketChanges';
+
+export { insertQuestion as askSamePayment } from '../database/reviewQueries';
 
 /** The payment of an existing transaction. Throws when an import or another screen has merged or deleted it. */
 export async function loadPayment(sql, transactionId) {
@@ -58,12 +60,6 @@ export async function removeTransaction(services, sql, transactionId, { isRestor
         await moveEvidenceToTombstone(sql, id);
     }
     await transactionsTable.remove(sql, transactionId);
-}
-
-/** Puts "Same payment?" on the pending card `transactionId`, which cannot be confirmed until it is answered. */
-export async function askSamePayment(sql, question) {
-    await deleteQuestion(sql, question);
-    await questionsTable.insert(sql, question);
 }
 
 /** Joining two ends can make a confirmed payment a transfer to an account that has no pocket yet. */

@@ -1,8 +1,10 @@
 import { compareAccounts } from '../accounts';
-import { MINUTE_MS } from '../dates';
+import { DAY_MS, MINUTE_MS } from '../dates';
 
 export const COPY_WINDOW_MS = 2 * MINUTE_MS;
 export const MERGE_WINDOW_MS = 10 * MINUTE_MS;
+/** A card issuer confirms a payment, or the user ticks it off, as late as after a weekend. */
+export const LATE_RECORD_WINDOW_MS = 3 * DAY_MS;
 
 /** Infinity when either time is missing. */
 export function getTimeDifference(first, second) {

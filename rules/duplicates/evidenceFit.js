@@ -3,13 +3,15 @@
  * Each function returns 'same', 'different' or the reason to ask.
  */
 import { compareAccounts, doBanksConflict, findBankCodeInText, haveSameBank } from '../accounts';
-import { DAY_MS } from '../dates';
 import { OPPOSITE_SIDE } from '../drafts';
 import { doNamesConflict } from '../names';
-import { compareOwnAccounts, doAmountsMatch, getTimeDifference, MERGE_WINDOW_MS } from './comparisons';
-
-/** A card issuer confirms a payment when it posts, which can be after a weekend. */
-export const CARD_POSTING_WINDOW_MS = 3 * DAY_MS;
+import {
+    compareOwnAccounts,
+    doAmountsMatch,
+    getTimeDifference,
+    LATE_RECORD_WINDOW_MS,
+    MERGE_WINDOW_MS,
+} from './comparisons';
 
 function compareCardPaymentWithSlip(alert, slip) {
     const cardComparison = compareOwnAccounts(alert.payee, slip.payee);
@@ -19,7 +21,7 @@ function compareCardPaymentWithSlip(alert, slip) {
         (slip.payee.type === 'card' && !doBanksConflict(alert.payee, slip.payee)) ||
         (slip.payee.type !== 'card' && slip.reading.kind === 'bill');
     if (timeDifference <= MERGE_WINDOW_MS) return canBeCardPayment ? 'same' : 'otherEnd';
-    return canBeCardPayment && timeDifference <= CARD_POSTING_WINDOW_MS ? 'otherEnd' : 'different';
+    return canBeCardPayment && timeDifference <= LATE_RECORD_WINDOW_MS ? 'otherEnd' : 'different';
 }
 
 export function compareAlertWithSlip(alert, slip) {
@@ -57,7 +59,7 @@ export function compareAlerts(first, second) {
 
     const timeDifference = getTimeDifference(debit, credit);
     if (timeDifference > MERGE_WINDOW_MS) {
-        return credit.alert.isCardPayment && timeDifference <= CARD_POSTING_WINDOW_MS ? 'otherEnd' : 'different';
+        return credit.alert.isCardPayment && timeDifference <= LATE_RECORD_WINDOW_MS ? 'otherEnd' : 'different';
     }
     const namesOtherEnd =
         compareOwnAccounts(debit.payee, credit.payee) === 'same' ||

@@ -2,7 +2,7 @@
 import { toBangkokDate } from '../dates';
 import { SIDES } from '../drafts';
 import { getPocketIdsBySide, OWN_SIDES_BY_DIRECTION } from '../routing';
-import { COPY_WINDOW_MS, doAmountsMatch, findCheapest, getTimeDifference } from './comparisons';
+import { COPY_WINDOW_MS, doAmountsMatch, findCheapest, getTimeDifference, LATE_RECORD_WINDOW_MS } from './comparisons';
 
 /** A payment whose amount or time no evidence shows, such as an unreadable slip that was filled in by hand. */
 function isTyped({ transaction, evidence }) {
@@ -19,13 +19,22 @@ function hasChosenPocket({ source, lockedFields }) {
     return source === 'manual' && lockedFields.includes('pocketId');
 }
 
+/** A ticked bill or a split is recorded with the time of the tap, which can be days after the payment. */
+function isInTypedWindow(typed, imported) {
+    const delayMs = typed.occurredAt - imported.occurredAt;
+    const canBeRecordedLate = typed.source === 'manual' && !hasChosenPocket(typed);
+    return (
+        toBangkokDate(typed.occurredAt) === toBangkokDate(imported.occurredAt) ||
+        (canBeRecordedLate && delayMs > 0 && delayMs <= LATE_RECORD_WINDOW_MS)
+    );
+}
+
 function canBeSamePayment(draft, payment) {
     const { transaction } = payment;
+    const [typed, other] = draft.kind === 'entry' ? [draft, transaction] : [transaction, draft];
     const areBothTyped = draft.kind === 'entry' && payment.evidence.all.length === 0;
-    const isInWindow = areBothTyped
-        ? getTimeDifference(draft, transaction) <= COPY_WINDOW_MS
-        : toBangkokDate(draft.occurredAt) === toBangkokDate(transaction.occurredAt);
-    const mustSharePocket = areBothTyped || hasChosenPocket(draft.kind === 'entry' ? draft : transaction);
+    const isInWindow = areBothTyped ? getTimeDifference(typed, other) <= COPY_WINDOW_MS : isInTypedWindow(typed, other);
+    const mustSharePocket = areBothTyped || hasChosenPocket(typed);
     const pocketIds = [getDraftPocketIds(draft), getPocketIdsBySide(transaction)];
     const sharesSide = OWN_SIDES_BY_DIRECTION[draft.direction].some((side) => {
         const [draftPocketId, storedPocketId] = pocketIds.map((idsBySide) => idsBySide[side]);
