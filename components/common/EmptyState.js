@@ -4,11 +4,11 @@ import { Column } from './Column';
 import { Icon } from './Icon';
 
 /** Explains an empty or failed screen. `children` are the buttons for what to do next. */
-export const EmptyState = ({ icon, title, message, children }) => {
+export const EmptyState = ({ icon, title, message, testID, children }) => {
     const styles = useStyles();
 
     return (
-        <Column gap="sm" align="center" style={styles.container}>
+        <Column gap="sm" align="center" testID={testID} style={styles.container}>
             <Icon name={icon} size="empty" color="outline" />
             <AppText role="heading" aria-level={2} variant="h3" align="center">
                 {title}

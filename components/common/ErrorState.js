@@ -7,7 +7,12 @@ export const ErrorState = ({ error, onRetry, children }) => {
     const { t } = useTranslation();
 
     return (
-        <EmptyState icon="alert-circle-outline" title={t('errors.title')} message={describeError(t, error)}>
+        <EmptyState
+            testID="error-state"
+            icon="alert-circle-outline"
+            title={t('errors.title')}
+            message={describeError(t, error)}
+        >
             <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
             {children}
         </EmptyState>

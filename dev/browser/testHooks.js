@@ -1,5 +1,7 @@
 import { defineTable } from '../../database/defineTable';
 import { navigationRef, openTab, useNavigationStore } from '../../stores/navigationStore';
+import { generateHistory } from '../samples/generateHistory';
+import { loadSampleBudget } from '../samples/loadSampleBudget';
 import { setAppState } from '../standIns/appState';
 import { useAuthenticatorState } from '../standIns/authenticator';
 import { usePhoneState } from '../standIns/phoneState';
@@ -23,6 +25,8 @@ export const testHooks = {
     openTab,
     insertRows,
     setAppState,
+    generateHistory: (options) => generateHistory(browserServices, options),
+    loadSampleBudget: (toSatang) => loadSampleBudget(browserServices, toSatang),
     setPhoneState: (changes) => usePhoneState.setState(changes),
     isNavigationReady: () => useNavigationStore.getState().isNavigationReady,
     getPromptCount: () => useAuthenticatorState.getState().promptCount,

@@ -1,6 +1,7 @@
 import { toBangkokIsoString } from '../../rules/dates';
 import { eraseAllData } from '../../services/privacyService';
 import { stopScan } from '../../stores/scanStore';
+import { loadSampleBudget } from '../samples/loadSampleBudget';
 import { setAppState, useAppState } from '../standIns/appState';
 import { usePhoneState } from '../standIns/phoneState';
 import { clearPhotoLibrary } from '../standIns/photoLibrary';
@@ -54,6 +55,7 @@ export const PhoneControls = ({ services }) => {
                 </label>
                 <button>Set the clock</button>
             </form>
+            <button onClick={() => loadSampleBudget(services)}>Load a sample budget</button>
             <button onClick={() => resetInstallation(services)}>Reset to a fresh install</button>
         </ControlGroup>
     );

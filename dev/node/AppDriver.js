@@ -53,6 +53,19 @@ export class AppDriver {
         );
     }
 
+    /** Resolves once the database queue has drained and the focused screen shows no loading state. */
+    async waitUntilIdle() {
+        await this.page.evaluate(async () => {
+            let idleFrameCount = 0;
+            while (idleFrameCount < 3) {
+                await window.slipjai.services.database.read(() => {});
+                await new Promise(requestAnimationFrame);
+                const isBusy = document.querySelector('#app [aria-busy="true"]:not([aria-hidden="true"] *)') !== null;
+                idleFrameCount = isBusy ? 0 : idleFrameCount + 1;
+            }
+        });
+    }
+
     /** Calls a function of `window.slipjai` (dev/browser/testHooks.js). */
     callHook(hookName, ...args) {
         return this.page.evaluate(([name, hookArgs]) => window.slipjai[name](...hookArgs), [hookName, args]);
