@@ -57,6 +57,9 @@ const PREPOSITION_PATTERN =
 const PAYEE_PREFIX_PATTERN = /(?:ค่า|หนี้|เติม(?:เงิน)?|ถอน|กด|\btop.?up|\bwithdraw)(?:บัตร(?:เครดิต)?)? ?$/i;
 const PAYEE_SUFFIX_PATTERN = /^ (?:bill|fee|top.?up)/i;
 
+/** A pocket called ร้าน is not meant in ร้านป้าน้อย. */
+const NAME_END_SOURCE = '(?=$|[^ก-๙]|ซื้อ|จ่าย|เมื่อ|วันนี้)';
+
 function escapePattern(text) {
     return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 }
@@ -78,7 +81,7 @@ const GENERAL_TERMS = [
 ].map(compileTerm);
 
 function toPocketTerm(pocket) {
-    const pattern = `${escapePattern(normalizeText(pocket.name))}(?: pocket)?`;
+    const pattern = `${escapePattern(normalizeText(pocket.name))}(?: pocket)?${NAME_END_SOURCE}`;
     return compileTerm({ pocket, kind: pocket.kind, isAmbiguous: true, pattern });
 }
 

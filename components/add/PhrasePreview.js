@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useQuery } from '../../hooks/useQuery';
+import { useServices } from '../../hooks/useServices';
+import { interpretPhrase } from '../../services/phraseService';
+import { listActivePockets } from '../../services/pocketService';
+import { describeError } from '../../utils/describeError';
+import { Notice, QueryView } from '../common';
+import { EntryCard } from './EntryCard';
+
+function previewPhrase(services, text, pockets) {
+    try {
+        return { entry: interpretPhrase(services, text, pockets) };
+    } catch (error) {
+        return { error };
+    }
+}
+
+/** What `text` will record, or what it still lacks. */
+export const PhrasePreview = ({ text }) => {
+    const { t } = useTranslation();
+    const services = useServices();
+    const pocketsQuery = useQuery(listActivePockets);
+
+    function renderPreview(pockets) {
+        const { entry, error } = previewPhrase(services, text, pockets);
+        return entry ? <EntryCard entry={entry} /> : <Notice tone="neutral" message={describeError(t, error)} />;
+    }
+
+    return <QueryView query={pocketsQuery}>{renderPreview}</QueryView>;
+};

@@ -1,0 +1,4 @@
+export { ExamplePhrases } from './ExamplePhrases';
+export { OtherWaysList } from './OtherWaysList';
+export { PhrasePreview } from './PhrasePreview';
+export { VoiceInput } from './VoiceInput';
