@@ -9,7 +9,7 @@ const HEIGHT = 1160;
 const QR_BOX = { x: 630, y: 800, size: 210 };
 const TEXT_COLOR = '#22252f';
 const LABEL_COLOR = '#596070';
-const ACCENT_COLORS = ['#0f766e', '#b45309', '#4f46e5', '#be185d', '#0369a1'];
+const ACCENT_COLORS = ['#0f766e', '#7e22ce', '#4f46e5', '#15803d', '#0369a1'];
 const PHONE_NUMBER_PATTERN = /^[0x][\dx]{2}-[\dx]{3}-[\dx]{4}$/i;
 
 const TEXTS = {
@@ -72,9 +72,12 @@ function drawField({ label, value, top, ...valueStyle }) {
     );
 }
 
-function drawSlipQr(bankCode, qrRef) {
+export function createSlipQrPayload(bankCode, qrRef) {
     const transactionFields = encodeField('00', '000001') + encodeField('01', bankCode) + encodeField('02', qrRef);
-    const payload = appendCrcField(encodeField('00', transactionFields) + encodeField('51', 'TH'), '91');
+    return appendCrcField(encodeField('00', transactionFields) + encodeField('51', 'TH'), '91');
+}
+
+function drawQr(payload) {
     const { size, data } = QRCode.create(payload).modules;
     const squares = Array.from(data, (isDark, index) =>
         isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',
@@ -134,7 +137,7 @@ export function createSampleSlipSvg(fields) {
         drawField({ label: texts.amount, value: formatBaht(slip.amountSatang), top: 772, size: 46, weight: 600 }),
         drawField({ label: texts.fee, value: formatBaht(slip.feeSatang), top: 884, size: 34 }),
         drawField({ label: texts.reference, value: qrRef, top: 996, size: 32 }),
-        slip.hasQr ? drawSlipQr(slip.bankCode, qrRef) : '',
+        slip.hasQr ? drawQr(createSlipQrPayload(slip.bankCode, qrRef)) : '',
         drawText('ตัวอย่าง SAMPLE', { x: WIDTH / 2, y: 1132, size: 32, color: accentColor, anchor: 'middle' }),
     ];
     return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}"

@@ -19,4 +19,6 @@ CREATE TABLE scanWindow (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     startAt INTEGER NOT NULL
 ) STRICT;
+
+CREATE INDEX slips_by_file_name ON slips (fileName) WHERE fileName IS NOT NULL;
 `;
