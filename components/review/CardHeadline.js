@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { toBangkokDate } from '../../rules/dates';
+import { AppText } from '../common';
+import { DoubtMark } from './DoubtMark';
+import { PaymentAmount } from './PaymentAmount';
+
+const TextHeadline = ({ title, detail }) => (
+    <>
+        <AppText variant="h4">{title}</AppText>
+        <AppText variant="detail" color="secondary">
+            {detail}
+        </AppText>
+    </>
+);
+
+/** The amount, counterparty and time of a review card. A payday card asks instead, and a failed card explains. */
+export const CardHeadline = ({ card }) => {
+    const { t } = useTranslation();
+    const { formatAmount, formatDate, formatDateTime } = useFormatters();
+    const { amountSatang, counterparty, direction, doubtfulFields, occurredAt } = card;
+
+    if (card.source === 'payday') {
+        const title =
+            amountSatang === null
+                ? t('review.didSalaryArrive')
+                : t('review.didAmountArrive', { amount: formatAmount(amountSatang) });
+        return <TextHeadline title={title} detail={`${counterparty} · ${formatDate(toBangkokDate(occurredAt))}`} />;
+    }
+    if (amountSatang === null && occurredAt === null) {
+        return <TextHeadline title={t('review.failedTitle')} detail={t('review.failedDetail')} />;
+    }
+    return (
+        <>
+            <DoubtMark isDoubtful={doubtfulFields.includes('amount')}>
+                <PaymentAmount payment={card} variant="h2" color={direction === 'in' ? 'green' : 'text'} />
+            </DoubtMark>
+            {Boolean(counterparty) && (
+                <DoubtMark isDoubtful={doubtfulFields.includes('counterparty')}>
+                    <AppText weight="semibold" numberOfLines={2}>
+                        {direction === 'in' ? t('review.receivedFrom', { name: counterparty }) : counterparty}
+                    </AppText>
+                </DoubtMark>
+            )}
+            <DoubtMark isDoubtful={doubtfulFields.includes('date') || card.blockers.includes('dateFuture')}>
+                <AppText variant="detail" color="secondary">
+                    {occurredAt === null ? t('review.noDate') : formatDateTime(occurredAt)}
+                </AppText>
+            </DoubtMark>
+        </>
+    );
+};

@@ -1,0 +1,34 @@
+/** Ledger actions that end with an Undo toast. The toast outlives the card or form that started the action. */
+import { i18n } from '../locales/i18n';
+import { confirmFullyReadCards } from '../services/reviewService';
+import {
+    confirmTransaction,
+    deleteTransaction,
+    restoreDeletedTransaction,
+    undoConfirmation,
+} from '../services/transactionService';
+import { showError, showToast } from './toastStore';
+
+function showUndoToast(message, undoAction) {
+    showToast({ message, actionLabel: i18n.t('common.undo'), onAction: () => undoAction().catch(showError) });
+}
+
+function showConfirmation(services, confirmation) {
+    // A repeated confirmation changes nothing, and must not replace the first one's Undo.
+    if (confirmation.count === 0) return;
+    const message = i18n.t('review.confirmed', { count: confirmation.count });
+    showUndoToast(message, () => undoConfirmation(services, confirmation));
+}
+
+export async function confirmWithUndo(services, transactionId) {
+    showConfirmation(services, await confirmTransaction(services, transactionId));
+}
+
+export async function confirmFullyReadWithUndo(services) {
+    showConfirmation(services, await confirmFullyReadCards(services));
+}
+
+export async function deleteWithUndo(services, transactionId) {
+    await deleteTransaction(services, transactionId);
+    showUndoToast(i18n.t('review.deleted'), () => restoreDeletedTransaction(services, transactionId));
+}
