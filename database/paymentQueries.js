@@ -1,12 +1,14 @@
 /** A payment is `{ id, isDeleted, transaction, drafts }`: a transaction or its tombstone, with its evidence as drafts. */
+import { AppError } from '../rules/AppError';
 import { createAlertDraft, createSlipDraft } from '../rules/drafts';
 import { LATE_RECORD_WINDOW_MS, MERGE_WINDOW_MS } from '../rules/duplicates/comparisons';
-import { deletedPaymentsTable, evidenceTable, slipsTable, transactionsTable } from './tables';
+import { deletedPaymentsTable, evidenceTable, questionsTable, slipsTable, transactionsTable } from './tables';
 
 /** Takes one JSON array parameter, so that the number of ids has no limit. */
 export const IN_ID_LIST = 'IN (SELECT value FROM json_each(?1))';
 const PAYMENT_ID = 'COALESCE(transactionId, deletedPaymentId) AS id';
 const CONFIRMED_SPELLING_LIMIT = 5;
+const UNDATED_CANDIDATE_LIMIT = 20;
 
 /** The slips that `records` refer to by `slipId`. */
 export function selectSlips(sql, records) {
@@ -53,6 +55,15 @@ export async function selectPayment(sql, paymentId) {
     return payment ?? null;
 }
 
+/** The payment of an existing transaction. Throws when an import or another screen has merged or deleted it. */
+export async function loadPayment(sql, transactionId) {
+    const payment = await selectPayment(sql, transactionId);
+    if (payment === null || payment.isDeleted) {
+        throw new AppError('ledger.errors.transactionMissing', `no transaction has id ${transactionId}`);
+    }
+    return payment;
+}
+
 /** `statement` selects payment ids as `id`. */
 export async function selectPaymentsByQuery(sql, statement, params = []) {
     const rows = await sql.getAll(statement, params);
@@ -60,9 +71,9 @@ export async function selectPaymentsByQuery(sql, statement, params = []) {
 }
 
 /** Every payment that `draft` could repeat or join. Each branch reads one index range, whatever the ledger's size. */
-export function selectRelatedPayments(sql, draft) {
+export async function selectRelatedPayments(sql, draft) {
     const { imageHash = null, referenceKey = null, alertText = null, occurredAt, amountSatang, feeSatang } = draft;
-    return selectPaymentsByQuery(
+    const payments = await selectPaymentsByQuery(
         sql,
         `SELECT ${PAYMENT_ID} FROM slips JOIN evidence ON slipId = slips.id WHERE imageHash = ?1
          UNION ALL SELECT ${PAYMENT_ID} FROM evidence WHERE referenceKey = ?2
@@ -73,9 +84,20 @@ export function selectRelatedPayments(sql, draft) {
              WHERE occurredAt BETWEEN ?4 - ${MERGE_WINDOW_MS} AND ?4 + ${MERGE_WINDOW_MS}
          UNION ALL SELECT id FROM transactions
              WHERE amountSatang IN (?5, ?5 + ?6)
-             AND occurredAt BETWEEN ?4 - ${LATE_RECORD_WINDOW_MS} AND ?4 + ${LATE_RECORD_WINDOW_MS}`,
+             AND occurredAt BETWEEN ?4 - ${LATE_RECORD_WINDOW_MS} AND ?4 + ${LATE_RECORD_WINDOW_MS}
+         UNION ALL SELECT id FROM transactions WHERE amountSatang = ?5 AND occurredAt IS NULL
+         UNION ALL SELECT * FROM (
+             SELECT id FROM transactions WHERE amountSatang = ?5 AND ?4 IS NULL
+             ORDER BY occurredAt DESC LIMIT ${UNDATED_CANDIDATE_LIMIT})`,
         [imageHash, referenceKey, alertText, occurredAt, amountSatang, feeSatang],
     );
+    const questions = await questionsTable.select(
+        sql,
+        `WHERE transactionId ${IN_ID_LIST} OR otherTransactionId ${IN_ID_LIST}`,
+        [JSON.stringify(payments.map(({ id }) => id))],
+    );
+    const questionedIds = questions.flatMap((question) => [question.transactionId, question.otherTransactionId]);
+    return payments.map((payment) => ({ ...payment, isQuestioned: questionedIds.includes(payment.id) }));
 }
 
 export function selectPendingPayments(sql) {
@@ -108,6 +130,15 @@ export function selectConfirmedSpellings(sql, payeeMask) {
          ORDER BY evidence.occurredAt DESC LIMIT ${CONFIRMED_SPELLING_LIMIT}`,
         [payeeMask],
     );
+}
+
+/** Moves a stored alert, with its discarded repeats, to another transaction. */
+export async function moveAlert(sql, alert, transactionId) {
+    await sql.run('UPDATE evidence SET transactionId = ? WHERE transactionId = ? AND alertText = ?', [
+        transactionId,
+        alert.transactionId,
+        alert.alertText,
+    ]);
 }
 
 export async function moveEvidenceToTombstone(sql, paymentId) {

@@ -130,7 +130,13 @@ export function createEntryDraft(fields) {
     return { feeSatang: 0, pocketId: null, toPocketId: null, lockedFields: [], ...fields, kind: 'entry' };
 }
 
-function isFieldVerified(reading, field) {
+/** Whether the reader was unsure of the account digits on that side. */
+export function isAccountDoubtful(draft, side) {
+    const field = side === 'payer' ? 'senderAccount' : 'recipientAccount';
+    return draft.kind === 'slip' && draft.reading.doubtfulFields.includes(field);
+}
+
+export function isFieldVerified(reading, field) {
     return reading[field] != null && !reading.doubtfulFields.includes(field);
 }
 

@@ -1,4 +1,5 @@
 /** Derives a transaction's columns from its evidence (see groupEvidence), leaving alone what the user has decided. */
+import { isAccountDoubtful } from './drafts';
 import { getPocketColumns, OWN_SIDES_BY_DIRECTION, resolveRoute } from './routing';
 import { MAX_COUNTERPARTY_LENGTH, MAX_NOTE_LENGTH } from './transactionChecks';
 
@@ -57,12 +58,11 @@ function findBestSource(evidence, field) {
 
 function getDoubts(evidence, direction) {
     const readingDoubts = evidence.all[0].reading?.doubtfulFields ?? [];
-    const ownAccountField = OWN_SIDES_BY_DIRECTION[direction][0] === 'payer' ? 'senderAccount' : 'recipientAccount';
     const doubts = {
         amount: !evidence.all.some((draft) => isVerified(draft, 'amountSatang')) || readingDoubts.includes('feeSatang'),
         date: !evidence.all.some((draft) => isVerified(draft, 'occurredAt')),
         counterparty: readingDoubts.includes(direction === 'in' ? 'senderName' : 'recipientName'),
-        pocket: readingDoubts.includes(ownAccountField),
+        pocket: isAccountDoubtful(evidence.all[0], OWN_SIDES_BY_DIRECTION[direction][0]),
     };
     return Object.keys(doubts).filter((doubt) => doubts[doubt]);
 }

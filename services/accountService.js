@@ -7,19 +7,36 @@ import { getChangedFields } from '../rules/paymentFields';
 import { findProposedPocket } from '../rules/pocketMatching';
 import { findDuplicatePockets, getMergedPocketFields } from '../rules/pocketMerging';
 import { deriveRouteFields, refreshTransaction } from './derivedFields';
+import { claimAlerts, matchDeposit } from './paymentMatching';
+
+async function rerouteTransaction(services, sql, transactionId) {
+    // Rerouting an earlier card may have merged this one into it.
+    if ((await transactionsTable.findById(sql, transactionId)) === null) return;
+    await refreshTransaction(services, sql, transactionId);
+    const remainingId = await claimAlerts(services, sql, transactionId, { keepsCountedIds: true });
+    await matchDeposit(services, sql, remainingId);
+}
 
 /** Routes the waiting cards again. Call it after any change to the pockets or their aliases. */
 export async function reassignPendingTransactions(services, sql) {
     const pockets = await selectPocketsWithAliases(sql);
+    const redirectedIds = [];
     for (const payment of await selectPendingPayments(sql)) {
         const { id, transaction, drafts } = payment;
         if (drafts.length > 0) {
             const routeChanges = getChangedFields(transaction, deriveRouteFields(services, payment, pockets));
-            if (Object.keys(routeChanges).length > 0) await refreshTransaction(services, sql, id);
+            if ('direction' in routeChanges) {
+                redirectedIds.push(id);
+            } else {
+                await transactionsTable.update(sql, id, routeChanges);
+            }
         } else if (transaction.proposedPocket) {
             const pocket = findProposedPocket(transaction.proposedPocket, pockets);
             if (pocket) await transactionsTable.update(sql, id, { pocketId: pocket.id, proposedPocket: null });
         }
+    }
+    for (const transactionId of redirectedIds) {
+        await rerouteTransaction(services, sql, transactionId);
     }
 }
 

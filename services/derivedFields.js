@@ -16,7 +16,7 @@ import {
 import { getPocketColumns, hasAllPockets, proposePocket } from '../rules/routing';
 import { getSuggestedCategoryId } from './categoryService';
 
-function createPocketProposal(services, party) {
+export function createPocketProposal(services, party) {
     const proposal = proposePocket(party);
     if (proposal === null) return null;
     const t = getTranslator(services);

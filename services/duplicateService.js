@@ -1,4 +1,4 @@
-import { selectPayment } from '../database/paymentQueries';
+import { loadPayment, selectPayment } from '../database/paymentQueries';
 import {
     deleteQuestion,
     markAllDuplicatesDismissed,
@@ -8,9 +8,11 @@ import {
 import { evidenceTable } from '../database/tables';
 import { getCopyProof } from '../rules/duplicates/slipCopies';
 import { orderForMerge } from '../rules/transactionMerging';
+import { reassignPendingTransactions } from './accountService';
 import { refreshTransaction } from './derivedFields';
-import { claimAlerts, createPayment, matchDeposit } from './evidenceWrites';
-import { loadPayment, mergeTransactions } from './ledgerWrites';
+import { createPayment } from './evidenceWrites';
+import { mergeTransactions } from './ledgerWrites';
+import { claimAlerts, matchDeposit } from './paymentMatching';
 import { loadDuplicates } from './paymentViews';
 
 /** `{ duplicates, hasMore }`: every discarded copy, dismissed or not, most recently imported first. */
@@ -91,5 +93,6 @@ export function answerSamePayment(services, transactionId, isSame) {
         }
         await mergeTransactions(services, sql, { keptId: kept.id, removedId: removed.id });
         if (question.reason !== 'expectedSalary') await matchDeposit(services, sql, kept.id);
+        if (question.reason === 'otherEnd') await reassignPendingTransactions(services, sql);
     });
 }

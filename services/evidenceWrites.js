@@ -1,16 +1,13 @@
 /** Carries out decideImport's decisions, inside the caller's database transaction. */
 import { selectPocketsWithAliases } from '../database/accountQueries';
-import { selectRelatedPayments } from '../database/paymentQueries';
-import { deleteDisprovedQuestions, hasOpenQuestion, insertQuestion } from '../database/reviewQueries';
+import { loadPayment, moveAlert, selectRelatedPayments } from '../database/paymentQueries';
+import { deleteDisprovedQuestions, insertQuestion } from '../database/reviewQueries';
 import { evidenceTable } from '../database/tables';
-import { createEntryDraft, groupEvidence } from '../rules/drafts';
-import { decideImport, preparePayment } from '../rules/duplicates/decideImport';
-import { findAlertForPayment } from '../rules/duplicates/pairing';
-import { resolveTransactionRoute } from '../rules/paymentFields';
+import { createEntryDraft } from '../rules/drafts';
+import { decideImport } from '../rules/duplicates/decideImport';
 import { deriveFields, refreshTransaction } from './derivedFields';
-import { replaceExpectedSalary } from './expectedSalary';
-import { insertTransaction, loadPayment, mergeTransactions } from './ledgerWrites';
-import { findShareForPayment, settleShare } from './splitSettlement';
+import { insertTransaction } from './ledgerWrites';
+import { claimAlerts, matchDeposit } from './paymentMatching';
 
 const NEW_TRANSACTION = {
     status: 'pending',
@@ -54,55 +51,6 @@ export async function createPayment(services, sql, draft) {
     return transactionId;
 }
 
-/** Gives a payment's slip the stored alerts that fit it best. A payment that loses its alert looks for another. */
-export async function claimAlerts(services, sql, transactionId) {
-    const pockets = await selectPocketsWithAliases(sql);
-    const payment = preparePayment(await loadPayment(sql, transactionId), pockets);
-    if (payment.evidence.slip === null) return;
-    const otherPayments = (await selectRelatedPayments(sql, payment.evidence.slip))
-        .filter(({ id }) => id !== transactionId)
-        .map((otherPayment) => preparePayment(otherPayment, pockets));
-    const claim = findAlertForPayment(payment, otherPayments);
-    if (claim === null) return;
-
-    const previousId = claim.payment.id;
-    if (claim.payment.evidence.all.length === 1) {
-        await mergeTransactions(services, sql, { keptId: transactionId, removedId: previousId });
-    } else {
-        for (const draft of claim.payment.drafts.filter(({ alertText }) => alertText === claim.alert.alertText)) {
-            await storeEvidence(services, sql, draft, { transactionId });
-        }
-        const releasedSide = claim.payment.evidence.slip === null ? claim.alert.ownSide : null;
-        await refreshTransaction(services, sql, previousId, { releasedSide });
-        await refreshTransaction(services, sql, transactionId);
-        await claimAlerts(services, sql, previousId);
-    }
-    await claimAlerts(services, sql, transactionId);
-}
-
-/** Lets a deposit settle a friend's share or replace an expected salary. A possible duplicate does neither. */
-export async function matchDeposit(services, sql, transactionId) {
-    if (await hasOpenQuestion(sql, transactionId)) return;
-    const { transaction, drafts } = await loadPayment(sql, transactionId);
-    const evidence = groupEvidence(drafts);
-    const senderName = evidence.all.map((draft) => draft.payer.name).find(Boolean);
-    if (senderName && transaction.amountSatang !== null && transaction.purpose !== 'refund') {
-        const route = resolveTransactionRoute(transaction, evidence, await selectPocketsWithAliases(sql));
-        const canBeDeposit = route.direction === 'in' || (route.isAssumed && transaction.lockedFields.length === 0);
-        const paidAt = transaction.source === 'slip' ? transaction.occurredAt : null;
-        const share =
-            canBeDeposit &&
-            (await findShareForPayment(sql, { senderName, amountSatang: transaction.amountSatang, paidAt }));
-        if (share) {
-            await settleShare(sql, share.id, transactionId);
-            await refreshTransaction(services, sql, transactionId);
-            await claimAlerts(services, sql, transactionId);
-            return;
-        }
-    }
-    if (transaction.direction === 'in') await replaceExpectedSalary(services, sql, transactionId);
-}
-
 async function discardCopy(services, sql, draft, { paymentId, isPaymentDeleted, reason }) {
     if (isPaymentDeleted) {
         const columns = { deletedPaymentId: paymentId, duplicateReason: reason, isDismissed: true };
@@ -118,7 +66,10 @@ async function discardCopy(services, sql, draft, { paymentId, isPaymentDeleted, 
 
 async function mergeEvidence(services, sql, draft, { paymentId, displacedAlert }) {
     await storeEvidence(services, sql, draft, { transactionId: paymentId });
-    if (displacedAlert) await recordEvidence(services, sql, displacedAlert);
+    if (displacedAlert) {
+        const { transactionId } = await recordEvidence(services, sql, displacedAlert);
+        await moveAlert(sql, displacedAlert, transactionId);
+    }
     await refreshTransaction(services, sql, paymentId);
     await deleteDisprovedQuestions(sql, paymentId);
     await claimAlerts(services, sql, paymentId);
@@ -159,6 +110,7 @@ export async function checkTypedEntry(services, sql, transactionId) {
     const decision = await decideDraft(sql, createEntryDraft(transaction));
     if (decision.action === 'ask') {
         await insertQuestion(sql, { transactionId, otherTransactionId: decision.paymentId, reason: decision.reason });
+        await deleteDisprovedQuestions(sql, transactionId);
     }
     await matchDeposit(services, sql, transactionId);
 }

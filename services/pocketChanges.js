@@ -2,7 +2,7 @@
 import { hasCountedTransactions, replacePendingPocket, selectPocketsWithAliases } from '../database/accountQueries';
 import { hasReferences } from '../database/foreignKeys';
 import { pocketAliasesTable, pocketsTable } from '../database/tables';
-import { groupEvidence } from '../rules/drafts';
+import { groupEvidence, isAccountDoubtful } from '../rules/drafts';
 import { pickFields } from '../rules/paymentFields';
 import { findProposedPocket, shouldLearnAlias } from '../rules/pocketMatching';
 import { getPocketColumns } from '../rules/routing';
@@ -51,7 +51,8 @@ export async function applyPocketChanges(services, sql, { transaction, drafts })
     const pocketChanges = [];
     for (const { side, idField, proposalField } of getPocketColumns(transaction.direction)) {
         const parties = groupEvidence(drafts)
-            .all.map((draft) => draft[side])
+            .all.filter((draft) => !isAccountDoubtful(draft, side))
+            .map((draft) => draft[side])
             .filter((party) => party.mask !== null);
         let pocketId = transaction[idField];
         if (!pocketId && parties.length === 0) {

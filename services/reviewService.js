@@ -1,4 +1,6 @@
+import { loadPayment } from '../database/paymentQueries';
 import {
+    hasOpenQuestion,
     selectDuplicateEvidence,
     selectFullyReadIds,
     selectPendingSummary,
@@ -7,7 +9,7 @@ import {
 import { transactionsTable } from '../database/tables';
 import { findUnresolvedColumn } from '../rules/routing';
 import { CLOCK_SKEW_MS } from '../rules/transactionChecks';
-import { confirmPending, loadPayment } from './ledgerWrites';
+import { confirmPending } from './ledgerWrites';
 import { loadCards, loadDuplicates } from './paymentViews';
 import { editTransaction } from './transactionEdits';
 
@@ -37,14 +39,23 @@ export function listReviewCards(services, { limit = DEFAULT_CARD_LIMIT } = {}) {
     });
 }
 
+async function isConfirmable(sql, transactionId) {
+    const transaction = await transactionsTable.findById(sql, transactionId);
+    return (
+        transaction?.status === 'pending' &&
+        findUnresolvedColumn(transaction) === null &&
+        !(await hasOpenQuestion(sql, transactionId))
+    );
+}
+
 /** Confirms every imported card that has nothing doubtful. Resolves to a confirmation, as confirmTransaction does. */
 export function confirmFullyReadCards(services) {
     return services.database.write(async (sql) => {
         const transactionIds = [];
         const pocketChanges = [];
         for (const transactionId of await loadFullyReadIds(services, sql)) {
-            // A pocket created for an earlier card can make this card's account ambiguous.
-            if (findUnresolvedColumn(await transactionsTable.findById(sql, transactionId)) === null) {
+            // A pocket created for an earlier card can merge this card, or raise a question about it.
+            if (await isConfirmable(sql, transactionId)) {
                 pocketChanges.push(...(await confirmPending(services, sql, transactionId)));
                 transactionIds.push(transactionId);
             }

@@ -1,11 +1,12 @@
+import { loadPayment } from '../database/paymentQueries';
 import { transactionsTable } from '../database/tables';
 import { addLockedFields, getChangedFields, isReviewed, ROUTE_FIELDS } from '../rules/paymentFields';
 import { assertConfirmable, assertValidFields } from '../rules/transactionChecks';
 import { reassignPendingTransactions } from './accountService';
 import { learnCategory } from './categoryService';
 import { refreshTransaction } from './derivedFields';
-import { checkTypedEntry, claimAlerts, matchDeposit } from './evidenceWrites';
-import { loadPayment } from './ledgerWrites';
+import { checkTypedEntry } from './evidenceWrites';
+import { claimAlerts, matchDeposit } from './paymentMatching';
 import { applyPocketChanges } from './pocketChanges';
 
 /** Clears the columns that the direction or a chosen pocket has made meaningless. */

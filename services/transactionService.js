@@ -1,5 +1,5 @@
 import { selectPocketsWithAliases } from '../database/accountQueries';
-import { moveEvidenceFromTombstone, selectPayment } from '../database/paymentQueries';
+import { loadPayment, moveEvidenceFromTombstone, selectPayment } from '../database/paymentQueries';
 import { archivePendingImports, hasOpenQuestion, selectDeletedPayments } from '../database/reviewQueries';
 import { deletedPaymentsTable, transactionsTable } from '../database/tables';
 import { isReviewed, pickFields } from '../rules/paymentFields';
@@ -8,8 +8,9 @@ import { assertConfirmable } from '../rules/transactionChecks';
 import { reassignPendingTransactions } from './accountService';
 import { getSuggestedCategoryId, learnCategory } from './categoryService';
 import { refreshTransaction } from './derivedFields';
-import { checkTypedEntry, claimAlerts, matchDeposit } from './evidenceWrites';
-import { confirmPending, insertTransaction, loadPayment, removeTransaction } from './ledgerWrites';
+import { checkTypedEntry } from './evidenceWrites';
+import { confirmPending, insertTransaction, removeTransaction } from './ledgerWrites';
+import { claimAlerts, matchDeposit } from './paymentMatching';
 import { loadCards, summarizePayment } from './paymentViews';
 import { revertPocketChanges } from './pocketChanges';
 import { clearUnusedColumns, editTransaction } from './transactionEdits';

@@ -7,7 +7,9 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { parseMask } from '../../rules/accounts';
 import { haveSameMinute } from '../../rules/duplicates/comparisons';
+import { doNamesConflict } from '../../rules/names';
 import { createFileImporter } from '../node/createFileImporter';
 import { createNodeReader } from '../node/createNodeReader';
 import { createSlipCopier } from '../node/createSlipCopier';
@@ -19,7 +21,12 @@ const isFlagged = (result) => isKept(result) && (result.hasQuestion || result.re
 
 function isReadCorrectly({ reading, label }) {
     const labelledTime = { occurredAt: Date.parse(label.occurredAt) };
-    return reading.amountSatang === label.amountSatang && haveSameMinute(reading, labelledTime);
+    return (
+        reading.amountSatang === label.amountSatang &&
+        haveSameMinute(reading, labelledTime) &&
+        parseMask(reading.senderAccount) === parseMask(label.senderAccount) &&
+        !doNamesConflict(reading.recipientName, label.recipientName)
+    );
 }
 
 const TARGETS = [
@@ -32,9 +39,9 @@ const TARGETS = [
         isMet: isCaught,
     },
     {
-        name: 'correctly read copies caught or asked about',
+        name: 'correctly read copies caught',
         appliesTo: (result) => isCopy(result) && isReadCorrectly(result),
-        isMet: (result) => isCaught(result) || result.hasQuestion,
+        isMet: isCaught,
     },
     {
         name: 'QR-covered copies caught',
@@ -43,9 +50,14 @@ const TARGETS = [
         minRatio: 0.95,
     },
     {
-        name: 'copies caught, asked about or partial',
-        appliesTo: isCopy,
+        name: 'QR-covered copies caught, asked about or partial',
+        appliesTo: (result) => result.form === 'qrCovered',
         isMet: (result) => isCaught(result) || isFlagged(result),
+    },
+    {
+        name: 'copies that add no unmarked card',
+        appliesTo: isCopy,
+        isMet: (result) => !isKept(result) || isFlagged(result),
     },
 ];
 

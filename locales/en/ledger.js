@@ -18,7 +18,7 @@ export default {
         questionReasons: {
             differentCounterparty: 'The amount and time match, but the other party looks different.',
             differentReference: 'The amount and time match, but the printed references look different.',
-            unclearRead: 'These slips look alike, but part of one was hard to read.',
+            unclearRead: 'These look alike, but part of a slip was hard to read.',
             otherEnd: 'These may be the two ends of one transfer.',
             repeatedAlert: 'The same message arrived before, and it shows no time.',
             typedEntry: 'There is already a payment of this amount on that day.',

@@ -39,3 +39,8 @@ export function findCheapest(candidates) {
         null,
     );
 }
+
+/** Like findCheapest, but spreads questions one to one over a burst of equal payments. */
+export function findCandidateToAsk(candidates) {
+    return findCheapest(candidates.filter(({ payment }) => !payment.isQuestioned)) ?? findCheapest(candidates);
+}

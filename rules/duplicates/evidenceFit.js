@@ -3,7 +3,7 @@
  * Each function returns 'same', 'different' or the reason to ask.
  */
 import { compareAccounts, doBanksConflict, findBankCodeInText, haveSameBank } from '../accounts';
-import { OPPOSITE_SIDE } from '../drafts';
+import { isAccountDoubtful, OPPOSITE_SIDE } from '../drafts';
 import { doNamesConflict } from '../names';
 import {
     compareOwnAccounts,
@@ -38,7 +38,10 @@ export function compareAlertWithSlip(alert, slip) {
     if (ownComparison === 'same') return hasOtherCounterparty ? 'differentCounterparty' : 'same';
 
     const isOppositeDirection = compareOwnAccounts(alert[side], slip[otherSide]) === 'same';
-    if (ownComparison === 'different' || hasOtherCounterparty || isOppositeDirection) return 'different';
+    if (hasOtherCounterparty || isOppositeDirection) return 'different';
+    if (ownComparison === 'different') {
+        return isAccountDoubtful(slip, side) && !doBanksConflict(alert[side], slip[side]) ? 'unclearRead' : 'different';
+    }
     if (otherComparison === 'same' || haveSameBank(alert[side], slip[side]) || slip.isSelfTransfer) return 'same';
     const isPaidToSomeoneElse =
         side === 'payee' && slip.payer.pocketIds.length > 0 && doNamesConflict(slip.payer.name, slip.payee.name);

@@ -5,7 +5,7 @@
 import { compareAccounts } from '../accounts';
 import { OPPOSITE_SIDE } from '../drafts';
 import { OWN_SIDES_BY_DIRECTION } from '../routing';
-import { findCheapest, getTimeDifference, MERGE_WINDOW_MS } from './comparisons';
+import { findCandidateToAsk, findCheapest, getTimeDifference, MERGE_WINDOW_MS } from './comparisons';
 import { compareAlerts, compareAlertWithSlip, compareReceiptWithSlip } from './evidenceFit';
 
 /** Larger than any time difference within a pair, so that the kind of support decides before the time does. */
@@ -70,7 +70,7 @@ export function findPartners(draft, payments) {
         .filter(Boolean);
     return {
         partner: findCheapest(candidates.filter(({ result }) => result === 'same')),
-        possiblePartner: findCheapest(candidates.filter(({ result }) => result !== 'same')),
+        possiblePartner: findCandidateToAsk(candidates.filter(({ result }) => result !== 'same')),
     };
 }
 
@@ -91,10 +91,24 @@ export function findClaimableAlert(slip, payments, { sides }) {
     return findCheapest(candidates);
 }
 
+/** The other end of a transfer for an alert that has lost its partner, among the alerts that have none either. */
+function findOppositeAlert(payment, otherPayments) {
+    const isUnpairedAlert = ({ evidence, transaction }) =>
+        evidence.all.length === 1 &&
+        evidence.alerts.some((alert) => !alert.isPinned) &&
+        !transaction.lockedFields.includes('direction');
+    if (!isUnpairedAlert(payment)) return null;
+    const candidates = otherPayments.filter(
+        (other) => isUnpairedAlert(other) && !needsApproval(other.evidence.alerts[0], payment),
+    );
+    const { partner } = findPartners(payment.evidence.alerts[0], candidates);
+    return partner && { ...partner, alert: partner.payment.evidence.alerts[0] };
+}
+
 /** The alert that a stored payment should take from another payment, as for findClaimableAlert. */
 export function findAlertForPayment(payment, otherPayments) {
     const { slip, alerts } = payment.evidence;
-    if (slip === null) return null;
+    if (slip === null) return findOppositeAlert(payment, otherPayments);
     const sides = OWN_SIDES_BY_DIRECTION[payment.transaction.direction].filter(
         (side) => !alerts.some((alert) => alert.ownSide === side),
     );

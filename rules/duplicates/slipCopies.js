@@ -1,7 +1,7 @@
 /** Whether a slip is a copy of one that the ledger already holds. */
 import { distance } from 'fastest-levenshtein';
 import { compareAccounts, compareMasks, doBanksConflict } from '../accounts';
-import { getReferenceKey, SIDES } from '../drafts';
+import { getReferenceKey, isAccountDoubtful, isFieldVerified, SIDES } from '../drafts';
 import { doNamesConflict, doNamesMatch } from '../names';
 import { OWN_SIDES_BY_DIRECTION } from '../routing';
 import { COPY_WINDOW_MS, findCheapest, getTimeDifference, haveSameMinute } from './comparisons';
@@ -49,16 +49,11 @@ function doReferencesConflict(first, second) {
     );
 }
 
-function isUnverified(slip, field) {
-    return slip.reading[field] === null || slip.reading.doubtfulFields.includes(field);
-}
-
 function canBeMisreadAccount(slip, original, side) {
-    const field = side === 'payer' ? 'senderAccount' : 'recipientAccount';
     if (doBanksConflict(slip[side], original[side]) || !haveSameMinute(slip, original)) return false;
     if (slip[side].mask === null || original[side].mask === null) return false;
     const hasOneWrongDigit = compareMasks(slip[side].mask, original[side].mask).conflictCount === 1;
-    return hasOneWrongDigit || isUnverified(slip, field) || isUnverified(original, field);
+    return hasOneWrongDigit || isAccountDoubtful(slip, side) || isAccountDoubtful(original, side);
 }
 
 /** 'same', 'different' or the reason to ask, judging by the parties alone. */
@@ -93,7 +88,7 @@ function compareSlips(slip, original) {
     }
     if (parties !== 'same' || doReferencesConflict(slip, original)) return 'different';
 
-    const isEitherUnverified = (field) => isUnverified(slip, field) || isUnverified(original, field);
+    const isEitherUnverified = (field) => [slip, original].some(({ reading }) => !isFieldVerified(reading, field));
     const hasSameReference = slip.referenceKey !== null && slip.referenceKey === original.referenceKey;
     const canBeMisread =
         (hasSameAmount || isEitherUnverified('amountSatang')) &&

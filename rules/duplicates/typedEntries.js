@@ -2,7 +2,13 @@
 import { toBangkokDate } from '../dates';
 import { SIDES } from '../drafts';
 import { getPocketIdsBySide, OWN_SIDES_BY_DIRECTION } from '../routing';
-import { COPY_WINDOW_MS, doAmountsMatch, findCheapest, getTimeDifference, LATE_RECORD_WINDOW_MS } from './comparisons';
+import {
+    COPY_WINDOW_MS,
+    doAmountsMatch,
+    findCandidateToAsk,
+    getTimeDifference,
+    LATE_RECORD_WINDOW_MS,
+} from './comparisons';
 
 /** A payment whose amount or time no evidence shows, such as an unreadable slip that was filled in by hand. */
 function isTyped({ transaction, evidence }) {
@@ -52,5 +58,5 @@ export function findTypedMatch(draft, payments) {
         .map((payment) => ({ payment, cost: getTimeDifference(draft, payment.transaction) }))
         .filter(({ payment, cost }) => cost !== Infinity && doAmountsMatch(draft, payment.transaction))
         .filter(({ payment }) => canBeSamePayment(draft, payment));
-    return findCheapest(candidates);
+    return findCandidateToAsk(candidates);
 }

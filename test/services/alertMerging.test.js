@@ -120,6 +120,29 @@ test("a deposit alert and a customer's slip to an unlinked PromptPay ID ask, and
     expect(await listTransactions(services)).toMatchObject([{ direction: 'in', pocketId: pocket.id }]);
 });
 
+describe('three deposit alerts, then three slips to an unlinked PromptPay ID,', () => {
+    beforeEach(async () => {
+        const alertStep = createAlertStep({ direction: 'in' });
+        const slipStep = createSlipStep({ from: CUSTOMER, to: OWN_PROMPTPAY });
+        for (const runStep of [alertStep, alertStep, alertStep, slipStep, slipStep, slipStep]) await runStep();
+    });
+
+    test('become three payments when each question is answered with yes', async () => {
+        for (const { id } of (await listReviewCards(services)).cards) await answerSamePayment(services, id, true);
+        expect(await listReviewCards(services)).toMatchObject({ pendingCount: 3, fullyReadCount: 3 });
+    });
+
+    test('become three payments when the ID is linked', async () => {
+        await linkPromptPayId(services, { promptPayId: '0801234567', pocketId: pocket.id });
+        expect(await listReviewCards(services)).toMatchObject({ pendingCount: 3, fullyReadCount: 3 });
+    });
+});
+
+test('an alert asks about a slip whose account digits are doubtful', async () => {
+    await importSlip(services, createReading({ senderAccount: 'xxx-x-x5078-x', doubtfulFields: ['senderAccount'] }));
+    expect((await importTestAlert(services)).hasQuestion).toBe(true);
+});
+
 test('the same dated text is a duplicate', async () => {
     const text = createAlertText();
     await importAlert(services, text);

@@ -105,6 +105,15 @@ test('the other end of a confirmed payment creates its pocket only after the use
     expect(await listTransactions(services)).toMatchObject([{ direction: 'transfer', toPocketId: scb.id }]);
 });
 
+test('a credit alert whose debit goes to a purchase pairs with the other debit', async () => {
+    await insertScbPocket(services);
+    await importAll(['debit', 'credit']);
+    await importTestAlert(services, { baht: 1000, time: '12:03' });
+    await importAll(['shopSlip']);
+    const directions = (await listTransactions(services)).map((transaction) => transaction.direction);
+    expect(directions.sort()).toEqual(['out', 'transfer']);
+});
+
 test('only the fee of a transfer is spent', async () => {
     const scb = await insertScbPocket(services);
     await importSlip(services, createReading({ baht: 1000, feeSatang: 1000, to: SCB_ACCOUNT }));

@@ -1,0 +1,71 @@
+/** Matches a stored payment against the rest of the ledger, after it was created or its route has changed. */
+import { selectPocketsWithAliases } from '../database/accountQueries';
+import { loadPayment, moveAlert, selectRelatedPayments } from '../database/paymentQueries';
+import { hasOpenQuestion } from '../database/reviewQueries';
+import { groupEvidence } from '../rules/drafts';
+import { preparePayment } from '../rules/duplicates/decideImport';
+import { findAlertForPayment } from '../rules/duplicates/pairing';
+import { resolveTransactionRoute } from '../rules/paymentFields';
+import { refreshTransaction } from './derivedFields';
+import { replaceExpectedSalary } from './expectedSalary';
+import { mergeTransactions } from './mergeTransactions';
+import { findShareForPayment, settleShare } from './splitSettlement';
+
+async function findClaim(sql, transactionId) {
+    const pockets = await selectPocketsWithAliases(sql);
+    const payment = preparePayment(await loadPayment(sql, transactionId), pockets);
+    if (payment.evidence.all.length === 0) return null;
+    const otherPayments = (await selectRelatedPayments(sql, payment.evidence.all[0]))
+        .filter(({ id }) => id !== transactionId)
+        .map((otherPayment) => preparePayment(otherPayment, pockets));
+    return findAlertForPayment(payment, otherPayments);
+}
+
+/**
+ * Gives a payment the stored alerts that fit it best. A payment that loses an alert looks for another, or is merged
+ * into this one if it has nothing else. Resolves to the payment's id, which changes only under `keepsCountedIds`: then
+ * a counted transaction keeps its id in such a merge, because the caller may be holding it.
+ */
+export async function claimAlerts(services, sql, transactionId, { keepsCountedIds = false } = {}) {
+    const claim = await findClaim(sql, transactionId);
+    if (claim === null) return transactionId;
+
+    const { id: previousId, evidence, transaction } = claim.payment;
+    if (evidence.all.length === 1) {
+        const keepsPreviousId = keepsCountedIds && transaction.status !== 'pending';
+        const [keptId, removedId] = keepsPreviousId ? [previousId, transactionId] : [transactionId, previousId];
+        await mergeTransactions(services, sql, { keptId, removedId });
+        return claimAlerts(services, sql, keptId, { keepsCountedIds });
+    }
+    await moveAlert(sql, claim.alert, transactionId);
+    await refreshTransaction(services, sql, previousId, { releasedSide: evidence.slip ? null : claim.alert.ownSide });
+    await refreshTransaction(services, sql, transactionId);
+    await matchDeposit(services, sql, await claimAlerts(services, sql, previousId, { keepsCountedIds }));
+    return claimAlerts(services, sql, transactionId, { keepsCountedIds });
+}
+
+async function findRepaidShare(sql, { transaction, drafts }) {
+    const { amountSatang, occurredAt, source, purpose, lockedFields } = transaction;
+    const evidence = groupEvidence(drafts);
+    const senderName = evidence.all.map((draft) => draft.payer.name).find(Boolean);
+    if (!senderName || amountSatang === null || purpose === 'refund') return null;
+
+    const route = resolveTransactionRoute(transaction, evidence, await selectPocketsWithAliases(sql));
+    const canBeDeposit = route.direction === 'in' || (route.isAssumed && !lockedFields.includes('direction'));
+    const paidAt = source === 'slip' ? occurredAt : null;
+    return canBeDeposit ? findShareForPayment(sql, { senderName, amountSatang, paidAt }) : null;
+}
+
+/** Lets a deposit settle a friend's share or replace an expected salary. A possible duplicate does neither. */
+export async function matchDeposit(services, sql, transactionId) {
+    if (await hasOpenQuestion(sql, transactionId)) return;
+    const payment = await loadPayment(sql, transactionId);
+    const share = await findRepaidShare(sql, payment);
+    if (share) {
+        await settleShare(sql, share.id, transactionId);
+        await refreshTransaction(services, sql, transactionId);
+        await claimAlerts(services, sql, transactionId);
+    } else if (payment.transaction.direction === 'in') {
+        await replaceExpectedSalary(services, sql, transactionId);
+    }
+}
