@@ -19,10 +19,9 @@ const androidWidgets = Object.entries(ANDROID_WIDGETS).map(([name, { columnCount
     updatePeriodMillis: WIDGET_UPDATE_PERIOD_MS,
 }));
 
-/** The config plugins and iOS entitlements for sharing, widgets and App Intents. */
-function createIntakeConfig({ appId }) {
+/** The config plugins for sharing, widgets and App Intents. */
+function createIntakeConfig() {
     return {
-        entitlements: { 'com.apple.security.application-groups': [`group.${appId}`] },
         plugins: [
             [
                 'expo-share-intent',

@@ -38,7 +38,7 @@ const CHECKS = [
     [
         'The widget extension compiles targets/widgets',
         XCODE_PROJECT_PATH,
-        /PBXFileSystemSynchronizedRootGroup;[^=]*=[\s\S]*?path = widgets;/,
+        /productName = SlipjaiWidgets;[^}]*fileSystemSynchronizedGroups = \(\s*\w+ \/\* widgets/,
     ],
     [
         'The widget bundle lists the widget and the control',
@@ -48,7 +48,7 @@ const CHECKS = [
     [
         'The app target compiles the control’s intent',
         XCODE_PROJECT_PATH,
-        /_shared\/AddPaymentIntent\.swift"?,?\s*\);\s*target = \w+ \/\* Slipjai \*\//,
+        /\/\* Slipjai \*\/;\s*membershipExceptions = \(\s*_shared\/AddPaymentIntent\.swift/,
     ],
     [
         'The app target compiles the App Intents',

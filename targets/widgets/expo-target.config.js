@@ -1,7 +1,5 @@
 const { PALETTES } = require('../../utils/palette');
 
-const APP_GROUPS_KEY = 'com.apple.security.application-groups';
-
 function getDynamicColor(name) {
     return { light: PALETTES.light[name], dark: PALETTES.dark[name] };
 }
@@ -13,7 +11,8 @@ module.exports = (config) => ({
     bundleIdentifier: '.widgets',
     // containerBackground needs iOS 17.
     deploymentTarget: '17.0',
-    entitlements: { [APP_GROUPS_KEY]: config.ios.entitlements[APP_GROUPS_KEY] },
+    // expo-share-intent adds the app to this group.
+    entitlements: { 'com.apple.security.application-groups': [`group.${config.ios.bundleIdentifier}`] },
     colors: {
         $accent: getDynamicColor('accent'),
         $widgetBackground: getDynamicColor('gradientTop'),
