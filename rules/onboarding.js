@@ -11,7 +11,6 @@ import { isNearAmount } from './income';
 import { doNamesMatch, normalizeName } from './names';
 import { getMatchStrength, MATCH_STRENGTH } from './pocketMatching';
 import { MAX_NAME_LENGTH } from './pockets';
-import { proposePocket } from './routing';
 
 export const ONBOARDING_STEPS = ['welcome', 'photos', 'pockets', 'income', 'cards', 'apps', 'bills', 'finish'];
 
@@ -60,8 +59,11 @@ function createSuggestions(groups, getDefaults) {
         .sort((a, b) => b.slipCount - a.slipCount);
 }
 
-/** The user's accounts, cards and wallets that none of `pockets` stands for, most used first. */
-export function suggestPockets(payments, pockets) {
+/**
+ * The user's accounts, cards and wallets that none of `pockets` stands for, most used first.
+ * `proposePocket(party)` gives the defaults of each.
+ */
+export function suggestPockets(payments, pockets, proposePocket) {
     const hasPocket = (party) => pockets.some((pocket) => getMatchStrength(party, pocket) >= MATCH_STRENGTH.bank);
     const printedAccounts = groupByKey(
         listOwnParties(payments),

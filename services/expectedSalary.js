@@ -1,9 +1,9 @@
 import { selectSalaries } from '../database/cycleQueries';
 import { expectedSalariesTable, selectUnlinkedDeposit, selectPaydayCards } from '../database/incomeQueries';
+import { insertQuestion } from '../database/reviewQueries';
 import { transactionsTable } from '../database/tables';
 import { toBangkokDate } from '../rules/dates';
 import { getSalaryArrivalRange, isPaymentOfSource } from '../rules/income';
-import { askSamePayment } from './ledgerWrites';
 
 function isDepositForCard(deposit, card, salary) {
     const { startAt, endAt } = getSalaryArrivalRange(toBangkokDate(card.occurredAt));
@@ -35,6 +35,6 @@ export async function replaceExpectedSalary(services, sql, transactionId) {
         await expectedSalariesTable.update(sql, card.id, { transactionId });
         await transactionsTable.remove(sql, card.transactionId);
     } else if (deposit.status === 'pending') {
-        await askSamePayment(sql, { transactionId, otherTransactionId: card.transactionId, reason: 'expectedSalary' });
+        await insertQuestion(sql, { transactionId, otherTransactionId: card.transactionId, reason: 'expectedSalary' });
     }
 }

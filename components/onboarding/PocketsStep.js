@@ -7,20 +7,19 @@ import { Button } from '../buttons';
 import { ListCard } from '../cards';
 import { QueryView } from '../common';
 import { SuggestionCard } from '../income';
-import { describeAccount } from '../pockets';
-import { PocketRow } from '../pockets/PocketRow';
+import { PocketRow } from '../pockets';
 import { ScanStatus } from '../scan';
 import { StepPage } from './StepPage';
 
 /** Asks about accounts, cards or payment apps, according to `step`. */
 export const PocketsStep = ({ step }) => {
-    const { t, i18n } = useTranslation();
+    const { t } = useTranslation();
     const navigation = useNavigation();
     const pocketKinds = POCKET_KINDS_BY_STEP[step];
     const setupQuery = useQuery(getPocketSetup, pocketKinds);
 
     function openPocketForm(defaults) {
-        navigation.navigate('PocketForm', { defaults: { ...defaults, name: describeAccount(i18n, defaults) } });
+        navigation.navigate('PocketForm', { defaults });
     }
 
     return (
@@ -38,7 +37,7 @@ export const PocketsStep = ({ step }) => {
                         {suggestions.map(({ id, defaults, slip, slipCount }) => (
                             <SuggestionCard
                                 key={id}
-                                title={describeAccount(i18n, defaults)}
+                                title={defaults.name}
                                 detail={t(`pocketKinds.${defaults.kind}`)}
                                 evidence={t('onboarding.slipCount', { count: slipCount })}
                                 slip={slip}
@@ -54,7 +53,7 @@ export const PocketsStep = ({ step }) => {
                     variant="secondary"
                     icon="add"
                     label={t(`onboarding.addPocket.${kind}`)}
-                    onPress={() => openPocketForm({ kind })}
+                    onPress={() => openPocketForm({ kind, name: kind === 'cash' ? t('pocketKinds.cash') : '' })}
                 />
             ))}
             <ScanStatus />

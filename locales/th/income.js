@@ -115,7 +115,7 @@ export default {
             archive: 'เก็บสลิปเก่า {{count}} ใบเข้าประวัติ',
             archiveUnknownCount: 'เก็บสลิปเก่าเข้าประวัติ',
             archiveHint: 'สลิปก่อน {{date}} จะเข้าประวัติโดยไม่ต้องตรวจ และไม่กระทบยอดเงิน',
-            open: 'ไปหน้าหลัก',
+            open: 'ไปหน้าแรก',
         },
     },
     business: {
