@@ -40,9 +40,13 @@ export async function selectPayments(sql, paymentIds) {
     for (const transaction of await transactionsTable.select(sql, `WHERE id ${IN_ID_LIST}`, params)) {
         paymentsById.set(transaction.id, { id: transaction.id, isDeleted: false, transaction, drafts: [] });
     }
-    for (const { snapshot, ...columns } of await deletedPaymentsTable.select(sql, `WHERE id ${IN_ID_LIST}`, params)) {
+    for (const { snapshot, links, ...columns } of await deletedPaymentsTable.select(
+        sql,
+        `WHERE id ${IN_ID_LIST}`,
+        params,
+    )) {
         const transaction = { ...snapshot, ...columns };
-        paymentsById.set(transaction.id, { id: transaction.id, isDeleted: true, transaction, drafts: [] });
+        paymentsById.set(transaction.id, { id: transaction.id, isDeleted: true, transaction, links, drafts: [] });
     }
     for (const draft of await selectDrafts(sql, paymentIds)) {
         paymentsById.get(draft.transactionId ?? draft.deletedPaymentId).drafts.push(draft);

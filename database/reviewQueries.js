@@ -74,13 +74,10 @@ export async function insertQuestion(sql, question) {
     await questionsTable.insert(sql, question);
 }
 
-/** Deletes the questions on or about a transaction, or only those with `reason`. */
-export async function deleteQuestionsInvolving(sql, transactionId, reason = null) {
-    await sql.run(
-        `DELETE FROM samePaymentQuestions
-         WHERE (transactionId = ?1 OR otherTransactionId = ?1) AND reason = COALESCE(?2, reason)`,
-        [transactionId, reason],
-    );
+export async function deleteQuestionsInvolving(sql, transactionId) {
+    await sql.run('DELETE FROM samePaymentQuestions WHERE transactionId = ?1 OR otherTransactionId = ?1', [
+        transactionId,
+    ]);
 }
 
 /** Deletes a transaction's questions that different QR references on its two sides have since answered. */

@@ -18,6 +18,6 @@ export const evidenceTable = defineTable('evidence', {
     jsonColumns: ['parsedAlert'],
 });
 
-export const deletedPaymentsTable = defineTable('deletedPayments', { jsonColumns: ['snapshot'] });
+export const deletedPaymentsTable = defineTable('deletedPayments', { jsonColumns: ['snapshot', 'links'] });
 
 export const questionsTable = defineTable('samePaymentQuestions');

@@ -1,4 +1,5 @@
 /** Ledger operations that run inside the caller's database transaction. */
+import { selectLinks } from '../database/foreignKeys';
 import { loadPayment, moveEvidenceToTombstone } from '../database/paymentQueries';
 import { hasOpenQuestion } from '../database/reviewQueries';
 import { deletedPaymentsTable, transactionsTable } from '../database/tables';
@@ -40,7 +41,8 @@ export async function removeTransaction(services, sql, transactionId, { isRestor
     const { transaction, drafts } = await loadPayment(sql, transactionId);
     if (isRestorable || drafts.length > 0) {
         const { id, pocketId, toPocketId, ...snapshot } = transaction;
-        await deletedPaymentsTable.insert(sql, { id, pocketId, toPocketId, snapshot });
+        const links = await selectLinks(sql, 'transactions', id);
+        await deletedPaymentsTable.insert(sql, { id, pocketId, toPocketId, snapshot, links });
         await moveEvidenceToTombstone(sql, id);
     }
     await transactionsTable.remove(sql, transactionId);

@@ -1,4 +1,5 @@
 import { selectPocketsWithAliases } from '../database/accountQueries';
+import { restoreLinks } from '../database/foreignKeys';
 import { loadPayment, moveEvidenceFromTombstone, selectPayment } from '../database/paymentQueries';
 import { archivePendingImports, hasOpenQuestion, selectDeletedPayments } from '../database/reviewQueries';
 import { deletedPaymentsTable, transactionsTable } from '../database/tables';
@@ -114,7 +115,7 @@ export async function deleteTransaction(services, transactionId) {
     return transactionId;
 }
 
-/** Brings a deleted transaction back with its edits. It returns as a pending card if its pocket is gone. */
+/** Brings a deleted transaction back with its edits and links. If its pocket is gone, it returns pending and unlinked. */
 export function restoreDeletedTransaction(services, transactionId) {
     return services.database.write(async (sql) => {
         const payment = await selectPayment(sql, transactionId);
@@ -129,6 +130,7 @@ export function restoreDeletedTransaction(services, transactionId) {
         const status = isReviewed(transaction) && isPocketGone ? 'pending' : transaction.status;
         await transactionsTable.insert(sql, { ...transaction, status });
         await moveEvidenceFromTombstone(sql, transactionId);
+        if (status === transaction.status) await restoreLinks(sql, payment.links);
         await deletedPaymentsTable.remove(sql, transactionId);
         await refreshTransaction(services, sql, transactionId, { keepsDirection: true });
         await claimAlerts(services, sql, transactionId);

@@ -11,6 +11,7 @@ import {
     createAlertText,
     createLedgerServices,
     createReading,
+    dumpDatabase,
     importSlip,
     insertKBankPocket,
     listTransactions,
@@ -80,6 +81,37 @@ test('deleting a manual entry can be undone', async () => {
     await deleteTransaction(services, transactionId);
     await restoreDeletedTransaction(services, transactionId);
     expect(await listTransactions(services)).toEqual(transactionsBefore);
+});
+
+describe('restoring a payment that other tables refer to', () => {
+    let transactionId;
+
+    beforeEach(async () => {
+        ({ transactionId } = await importSlip(services, createReading()));
+        await services.database.write(async (sql) => {
+            await sql.exec(`
+                CREATE TABLE trips (id TEXT PRIMARY KEY, depositId TEXT REFERENCES transactions (id) ON DELETE SET NULL);
+                CREATE TABLE tripCosts (
+                    tripId TEXT REFERENCES trips (id), paymentId TEXT REFERENCES transactions (id) ON DELETE CASCADE)`);
+            await sql.run("INSERT INTO trips VALUES ('trip', ?)", [transactionId]);
+            await sql.run("INSERT INTO tripCosts VALUES ('trip', ?)", [transactionId]);
+        });
+        await deleteTransaction(services, transactionId);
+    });
+
+    test('restores their links', async () => {
+        await restoreDeletedTransaction(services, transactionId);
+        expect(await dumpDatabase(services)).toMatchObject({
+            trips: [{ depositId: transactionId }],
+            tripCosts: [{ paymentId: transactionId }],
+        });
+    });
+
+    test('skips a link whose other end is gone', async () => {
+        await services.database.write((sql) => sql.run('DELETE FROM trips'));
+        await restoreDeletedTransaction(services, transactionId);
+        expect(await dumpDatabase(services)).toMatchObject({ transactions: [{ id: transactionId }], tripCosts: [] });
+    });
 });
 
 describe('a slip whose photo is gone', () => {

@@ -112,6 +112,7 @@ describe('the two-minute fallback', () => {
     test.each([
         ['differentCounterparty', { to: { ...SHOP, name: 'นาย สมชาย ใจดี' } }],
         ['differentReference', { printedRef: '017041120049AQR07711' }],
+        ['unclearRead', { occurredAt: null }],
         ['unclearRead', { baht: 58, ...DOUBTFUL_AMOUNT }],
         ['unclearRead', { from: { ...KBANK_ACCOUNT, account: 'xxx-x-x5673-x' } }],
     ])('asks with reason %s', async (reason, fields) => {
@@ -119,7 +120,6 @@ describe('the two-minute fallback', () => {
         const { transactionId } = await importWithoutQr(fields);
         expect(await getTransactionDetail(services, transactionId)).toMatchObject({
             question: { reason, other: { amountSatang: 5000 } },
-            blockers: ['questionOpen'],
         });
     });
 

@@ -117,7 +117,9 @@ CREATE TABLE deletedPayments (
     pocketId TEXT REFERENCES pockets (id) ON DELETE SET NULL,
     toPocketId TEXT REFERENCES pockets (id) ON DELETE SET NULL,
     -- JSON: the transaction's other columns.
-    snapshot TEXT NOT NULL
+    snapshot TEXT NOT NULL,
+    -- JSON: the rows that referred to the transaction, such as a bill's tick.
+    links TEXT NOT NULL DEFAULT '[]'
 ) STRICT;
 
 CREATE INDEX deletedPayments_by_pocket ON deletedPayments (pocketId);
