@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,12 +17,13 @@ export const Page = ({ headerContent, footer, scrollable = true, children, ...he
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();
     const route = useRoute();
+    const isFocused = useIsFocused();
     const isTab = useContext(BottomTabBarHeightContext) !== undefined;
     const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
     const goBack = isTab || isFirstRoute ? undefined : () => navigation.goBack();
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <KeyboardAvoidingView behavior="padding" inert={!isFocused} style={styles.page}>
             <PageHeader onBack={goBack} {...headerProps}>
                 {headerContent}
             </PageHeader>
