@@ -11,6 +11,7 @@ import { ConfirmationDialog, ModalHost } from './components/modals';
 import { FONT_ASSETS } from './config/fonts';
 import { useServices } from './hooks/useServices';
 import { ThemeContext, useSystemTheme } from './hooks/useTheme';
+import { useToastLifecycle } from './hooks/useToastLifecycle';
 import { i18n } from './locales/i18n';
 import { RootStack } from './navigation/RootStack';
 import { useAppStore } from './stores/appStore';
@@ -19,6 +20,7 @@ import { startApp } from './stores/startApp';
 const AppContent = () => {
     const { ReaderHost } = useServices();
     const isDatabaseOpen = useAppStore((state) => state.isDatabaseOpen);
+    useToastLifecycle();
 
     return (
         <SettingsGate>

@@ -61,6 +61,9 @@ export function parseBalance(text) {
 
 /** Machine-readable baht for CSV cells, QR payloads and form defaults: 123450 gives "1234.50". */
 export function toDecimalString(satang) {
+    if (!Number.isSafeInteger(satang)) {
+        throw new TypeError(`satang must be a safe integer, received ${satang}`);
+    }
     const digits = String(Math.abs(satang)).padStart(3, '0');
     return `${satang < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }

@@ -2,6 +2,7 @@ import { getLanguage, i18n } from '../locales/i18n';
 import { toBangkokDate } from '../rules/dates';
 import { invalidateQueries, useAppStore } from './appStore';
 import { dispatchLockEvent } from './lockStore';
+import { dismissToast } from './toastStore';
 import { trackSystemUi } from './trackSystemUi';
 
 const DATE_CHECK_INTERVAL_MS = 15_000;
@@ -23,6 +24,8 @@ function syncToday(services) {
 
 function handleSettingsChange(services, settings) {
     syncLanguage(services);
+    // A toast's text is fixed when it is created, so it could still hold an amount.
+    if (settings.hideAmounts && useAppStore.getState().settings?.hideAmounts === false) dismissToast();
     useAppStore.setState({ settings, settingsError: null });
     dispatchLockEvent({
         type: 'settingsChanged',

@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import { i18n } from '../locales/i18n';
+import { describeError } from '../utils/describeError';
 
 export const useToastStore = create(() => ({ toast: null }));
 
@@ -9,7 +11,7 @@ export function showToast(toast) {
 
 /** Shows a failure that has no field or screen of its own to appear in. */
 export function showError(error) {
-    useToastStore.setState({ toast: { error } });
+    showToast({ message: describeError(i18n.t, error), error });
 }
 
 export function dismissToast() {

@@ -1,16 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
 import { dismissToast, useToastStore } from '../../stores/toastStore';
-import { describeError } from '../../utils/describeError';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { Row } from './Row';
-
-const TOAST_DURATION_MS = 8000;
 
 /** Shows the toast store's message at the bottom of the focused Page. */
 export const Toast = () => {
@@ -18,14 +13,6 @@ export const Toast = () => {
     const styles = useStyles();
     const isFocused = useIsFocused();
     const toast = useToastStore((state) => (isFocused ? state.toast : null));
-    const message = toast?.error ? describeError(t, toast.error) : toast?.message;
-
-    useEffect(() => {
-        if (!toast) return undefined;
-        AccessibilityInfo.announceForAccessibility(message);
-        const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
-        return () => clearTimeout(timer);
-    }, [toast, message]);
 
     function handlePress() {
         dismissToast();
@@ -37,7 +24,7 @@ export const Toast = () => {
         <Row role="alert" style={styles.toast}>
             <Column fill>
                 <AppText variant="label" color="page">
-                    {message}
+                    {toast.message}
                 </AppText>
             </Column>
             <Touchable onPress={handlePress}>

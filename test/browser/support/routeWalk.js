@@ -22,13 +22,14 @@ export async function launchWithEveryFeature(app, settings) {
     const slipUri = await app.callHook('drawSampleSlip', { amountSatang: MARKER_SATANG });
     await app.callHook('addPhoto', slipUri);
     await app.callHook('addPhoto', slipUri);
-    await app.callHook('shareText', '10/02/70 08:15 บช X-2345 เงินเข้า 7,654.32 คงเหลือ 7,654.32 บ.');
     await expect.poll(() => selectId(app, 'evidence WHERE duplicateReason IS NOT NULL')).toBeDefined();
+    await app.callHook('shareText', '10/02/70 08:15 บช X-2345 เงินเข้า 7,654.32 คงเหลือ 7,654.32 บ.');
     await expect.poll(() => selectId(app, `transactions WHERE source = 'sms'`)).toBeDefined();
     await app.page.evaluate(() =>
         window.slipjai.services.database.write((sql) => sql.run(`UPDATE transactions SET note = 'Paid 7654 baht'`)),
     );
 
+    await app.getByRole('alert').getByRole('button').click();
     await app.navigate('Assistant');
     await app.getByRole('textbox').fill('Can I spend 7654 this month?');
     await app.getByRole('textbox').press('Enter');
