@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { eraseAllData } from '../services/privacyService';
 import { useAppStore } from '../stores/appStore';
 import { askConfirmation } from '../stores/confirmationStore';
+import { waitForInboxRun } from '../stores/inboxStore';
 import { confirmIdentity } from '../stores/lockStore';
 import { stopScan } from '../stores/scanStore';
 import { openDatabase } from '../stores/startApp';
@@ -23,7 +24,7 @@ export function useEraseAction() {
 
         useAppStore.setState({ isDatabaseOpen: false });
         try {
-            await stopScan();
+            await Promise.all([stopScan(), waitForInboxRun()]);
             await eraseAllData(services);
             showToast({ message: t('privacy.erased') });
         } finally {

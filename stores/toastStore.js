@@ -11,7 +11,7 @@ export function showToast(toast) {
 
 /** Shows a failure that has no field or screen of its own to appear in. */
 export function showError(error) {
-    showToast({ message: describeError(i18n.t, error), error });
+    showToast({ message: describeError(i18n.t, error) });
 }
 
 export function dismissToast() {

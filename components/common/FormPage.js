@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
@@ -21,6 +22,11 @@ export const FormPage = ({ form, onSubmit, onSaved, submitLabel, deletion, child
     const allowLeaving = useDiscardGuard(isDirty);
     const showFailure = (error) => form.setError('root', { message: describeError(t, error) });
     const hasFieldErrors = Object.keys(errors).some((fieldName) => fieldName !== 'root');
+
+    useEffect(() => {
+        if (!errors.root) return undefined;
+        return form.watch(() => form.clearErrors('root')).unsubscribe;
+    }, [form, errors.root]);
 
     async function saveValues(values) {
         const result = await onSubmit(values);
