@@ -1,10 +1,10 @@
 import { findAmount, findFeeLine } from './fields/amount';
-import { findTimeLines } from './fields/dateTime';
 import { findHeading } from './fields/heading';
 import { findBrandCode } from './fields/issuer';
 import { findParties } from './fields/parties';
 import { findRowLabel, findValueLines, isBelow, isInSameColumn, isOnSameRow } from './fields/positions';
 import { findReferenceLine } from './fields/reference';
+import { findTime } from './fields/time';
 
 const MIN_MEMO_CONFIDENCE = 60;
 
@@ -29,19 +29,19 @@ function getLinesOutsideParties(lines, { sender, recipient }) {
 /** Decides which of a slip's labelled lines, sorted top to bottom, hold each field. It uses no bank's own layout. */
 export function locateFields(lines) {
     const heading = findHeading(lines);
-    const timeLines = findTimeLines(lines);
-    const amount = findAmount(lines.filter((line) => !timeLines.includes(line)));
+    const time = findTime(lines, heading?.line);
+    const amount = findAmount(lines.filter((line) => !time.lines.includes(line)));
     const feeLine = findFeeLine(lines);
     const referenceLine = findReferenceLine(lines);
     const memoLine = findMemoLine(lines);
-    const takenLines = [heading?.line, ...timeLines, amount?.line, feeLine, referenceLine, memoLine];
+    const takenLines = [heading?.line, ...time.lines, amount?.line, feeLine, referenceLine, memoLine];
     const parties = findParties(lines, takenLines);
     const brandLines = getLinesOutsideParties(lines, parties).filter(
         (line) => !takenLines.includes(line) && !findRowLabel(lines, line),
     );
     return {
         heading,
-        timeLines,
+        time,
         amount,
         feeLine,
         referenceLine,

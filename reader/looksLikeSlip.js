@@ -1,5 +1,5 @@
 import { isWalletCode } from '../rules/banks';
-import { parsePrintedTime } from './fields/dateTime';
+import { parsePrintedTime } from './fields/printedTime';
 import { getPhraseSkeleton } from './fields/fuzzyText';
 import { decodeReference, parseReference } from './fields/reference';
 import { NON_SLIP_PHRASES } from './layouts/vocabulary';
@@ -14,9 +14,9 @@ function hasNonSlipPhrase(lines, { memoLine, sender, recipient }) {
 }
 
 /** Shops also start order numbers with the date, so the reference must agree down to the minute. */
-function hasTimedBankReference({ referenceLine, timeLines }, now) {
+function hasTimedBankReference({ referenceLine, time }, now) {
     const decoded = referenceLine && decodeReference(parseReference(referenceLine.value), { now });
-    const { dates, minuteOfDay } = parsePrintedTime(timeLines.map((line) => line.value).join(' '));
+    const { dates, minuteOfDay } = parsePrintedTime(time.lines.map((line) => line.value).join(' '));
     return (
         decoded?.minute != null && dates.includes(decoded.date) && decoded.hour * 60 + decoded.minute === minuteOfDay
     );
@@ -27,7 +27,7 @@ export function countSlipTraits(layout) {
     const traits = [
         layout.heading,
         layout.amount,
-        layout.timeLines[0],
+        layout.time.lines[0],
         layout.referenceLine,
         layout.feeLine,
         layout.sender.accountLine,

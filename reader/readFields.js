@@ -4,7 +4,7 @@ import { isValidAmount } from '../rules/money';
 import { decodeReference } from './fields/reference';
 import { readAccount } from './verification/readAccount';
 import { readAmount, readFee } from './verification/readAmount';
-import { readName } from './verification/readName';
+import { correctText, readName } from './verification/readName';
 import { readReference } from './verification/readReference';
 import { readTime } from './verification/readTime';
 
@@ -24,9 +24,11 @@ async function readPaidAmount(reread, { line, isCertain }) {
     return isValidAmount(value) ? { value, isConfirmed: isConfirmed && isCertain } : MISSING_FIELD;
 }
 
-async function readPaymentTime(reread, timeLines, context) {
-    const { value, isConfirmed } = await readTime(reread, timeLines, getTimeHint(context));
-    return { value, isConfirmed: isConfirmed && value <= context.now + DAY_MS };
+async function readPaymentTime(reread, { lines, isCertain }, context) {
+    const hint = getTimeHint(context);
+    const { value, isConfirmed } = await readTime(reread, lines, hint);
+    const isPlausible = (isCertain || Boolean(hint?.date)) && value <= context.now + DAY_MS;
+    return { value, isConfirmed: isConfirmed && isPlausible };
 }
 
 function getReadState({ amountSatang, occurredAt }) {
@@ -46,14 +48,16 @@ export async function readFields(reread, layout, { slipQr, now }) {
     const { sender, recipient } = layout;
     // With a QR, the printed reference adds nothing.
     const printedRef = !slipQr && layout.referenceLine ? await readReference(reread, layout.referenceLine) : null;
-    const [amountSatang, feeSatang, occurredAt, senderAccount, recipientAccount, recipientName] = await Promise.all([
-        layout.amount ? readPaidAmount(reread, layout.amount) : MISSING_FIELD,
-        layout.feeLine ? readFee(reread, layout.feeLine) : UNPRINTED_FIELD,
-        readPaymentTime(reread, layout.timeLines, { slipQr, printedRef, now }),
-        sender.accountLine ? readAccount(reread, sender.accountLine) : MISSING_FIELD,
-        recipient.accountLine ? readAccount(reread, recipient.accountLine) : UNPRINTED_FIELD,
-        readName(reread, recipient.nameLines),
-    ]);
+    const [amountSatang, feeSatang, occurredAt, senderAccount, recipientAccount, recipientName, memo] =
+        await Promise.all([
+            layout.amount ? readPaidAmount(reread, layout.amount) : MISSING_FIELD,
+            layout.feeLine ? readFee(reread, layout.feeLine) : UNPRINTED_FIELD,
+            readPaymentTime(reread, layout.time, { slipQr, printedRef, now }),
+            sender.accountLine ? readAccount(reread, sender.accountLine) : MISSING_FIELD,
+            recipient.accountLine ? readAccount(reread, recipient.accountLine) : UNPRINTED_FIELD,
+            readName(reread, recipient.nameLines),
+            readName(reread, layout.memoLine ? [layout.memoLine] : []),
+        ]);
     const fields = { amountSatang, feeSatang, occurredAt, senderAccount, recipientAccount, recipientName };
     const referenceIssuerCode = printedRef && decodeReference(printedRef, { now })?.issuerCode;
     return {
@@ -62,9 +66,9 @@ export async function readFields(reread, layout, { slipQr, now }) {
         readState: getReadState(fields),
         printedRef,
         kind: layout.heading?.kind ?? 'transfer',
-        senderName: sender.nameLines.map((line) => line.value).join(' ') || null,
+        senderName: correctText(sender.nameLines),
         recipientBankCode: recipient.bankCode,
-        memo: layout.memoLine?.value ?? null,
+        memo: memo.value,
         doubtfulFields: Object.keys(fields).filter((name) => !fields[name].isConfirmed),
     };
 }

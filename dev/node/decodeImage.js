@@ -7,8 +7,7 @@ sharp.concurrency(1);
 
 /** The Node counterpart of reader/page/decodeImage.js. */
 export async function decodeImage(bytes) {
-    // getWorkingSize applies the app's own pixel limit before anything is decoded.
-    const image = sharp(bytes, { autoOrient: true, limitInputPixels: false });
+    const image = sharp(bytes, { autoOrient: true, ignoreIcc: true });
     const { width, height } = getWorkingSize((await image.metadata()).autoOrient);
     const data = await image
         .resize(width, height, { fit: 'fill', kernel: 'cubic' })

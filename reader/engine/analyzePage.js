@@ -34,7 +34,7 @@ function findClusters(image, levels) {
 }
 
 /**
- * Finds the lines of dark text in a gray image. Returns the page `{ image, background, lines }`, in which `image` is
+ * Finds the lines of dark text in a gray image. Returns the page `{ image, lines }` with its levels, in which `image` is
  * deskewed and `lines` are clusters sorted top to bottom.
  */
 export function analyzePage(sourceImage) {
@@ -47,8 +47,8 @@ export function analyzePage(sourceImage) {
         levels = estimateBackground(image);
         clusters = findClusters(image, levels);
     }
-    const lines = assembleLines(clusters, createWordFilter(clusters, levels.background)).sort(
+    const lines = assembleLines(clusters, createWordFilter(clusters, { image, ...levels })).sort(
         (first, second) => first.baseline - second.baseline,
     );
-    return { image, background: levels.background, lines };
+    return { image, ...levels, lines };
 }

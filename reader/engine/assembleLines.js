@@ -3,11 +3,12 @@ import { findMaxBy, getSimilarity } from '../statistics';
 import { createCluster } from './clusters';
 
 const MAX_MARK_CLUSTER_SIZE = 4;
+const MIN_WORD_COVERAGE = 0.3;
 const MIN_CONTRAST_RATIO = 0.5;
 /** In glyph heights. Thai stacks up to two marks above a letter and one below it. */
 const MAX_ASCENT = 2.15;
 const MAX_DESCENT = 0.8;
-const MAX_PUNCTUATION_GAP = 0.6;
+const MAX_PUNCTUATION_GAP = 0.5;
 const MAX_WORD_GAP = 1.15;
 
 function getBodyBox({ box, baseline, glyphHeight }) {
@@ -25,8 +26,11 @@ function canAttach(word, part) {
     const gap = getHorizontalGap(word.box, part.box) / glyphHeight;
     if (getVerticalGap(getBodyBox(word), part.box) < 0) {
         const isOnBaseline = Math.abs(part.baseline - baseline) <= glyphHeight * 0.12;
-        const isLetterSized = Math.min(getWidth(part.box), getHeight(part.box)) <= glyphHeight * 1.35;
-        return isLetterSized && gap <= (isOnBaseline ? MAX_WORD_GAP : MAX_PUNCTUATION_GAP);
+        const isDash = getHeight(part.box) <= glyphHeight * 0.25 && getWidth(part.box) >= getHeight(part.box) * 2;
+        const isLetterSized =
+            Math.min(getWidth(part.box), getHeight(part.box)) <= glyphHeight * 1.35 &&
+            part.strokeCount <= word.strokeCount * 2;
+        return isLetterSized && gap <= (isOnBaseline || isDash ? MAX_WORD_GAP : MAX_PUNCTUATION_GAP);
     }
     return gap <= 0.1 && part.glyphs.length <= MAX_MARK_CLUSTER_SIZE && getWidth(part.box) <= glyphHeight * 3;
 }
@@ -73,6 +77,11 @@ function joinWords(words) {
     return lines;
 }
 
+/** Artwork grows wide by attaching fragments, while the words of a real line fill much of it. */
+function isMostlyWords({ glyphs, box }) {
+    return glyphs.reduce((sum, glyph) => sum + getWidth(glyph), 0) >= getWidth(box) * MIN_WORD_COVERAGE;
+}
+
 /**
  * Joins the clusters that satisfy `isWord` into lines, and attaches the others as marks and punctuation.
  * A wide gap, as after a label, ends a line.
@@ -89,5 +98,5 @@ export function assembleLines(clusters, isWord) {
         parts = attachParts(lines, parts);
         lines = joinWords(lines);
     }
-    return lines;
+    return lines.filter(isMostlyWords);
 }

@@ -1,5 +1,5 @@
 import { AppError } from '../../rules/AppError';
-import { expandBox, getBoundingBox, getHorizontalGap, getVerticalGap } from '../boxes';
+import { expandBox, getBoundingBox, getWidth } from '../boxes';
 import { analyzePage } from './analyzePage';
 import { containsText } from './containsText';
 import { createQrDecoder } from './createQrDecoder';
@@ -8,14 +8,18 @@ import { eraseBox, invertImage, toGrayImage } from './grayImage';
 import { renderLine } from './renderLine';
 
 const QR_MARGIN_PX = 3;
+/** In glyph heights. */
+const MAX_WHOLE_LINE_WIDTH = 17;
+const TRUNCATED_LINE_WIDTH = 10;
 
-function toRegion({ glyphs, box, baseline, glyphHeight, contrast, strokeWeight }, polarity) {
+function toRegion({ glyphs, box, baseline, glyphHeight, contrast, strokeWeight }) {
     const glyphBoxes = glyphs.map((glyph) => getBoundingBox([glyph])).sort((first, second) => first.left - second.left);
-    return { polarity, box, glyphBoxes, baseline, glyphHeight, contrast, strokeWeight };
+    return { box, glyphBoxes, baseline, glyphHeight, contrast, strokeWeight };
 }
 
-function overlapsAny(box, otherBoxes) {
-    return otherBoxes.some((otherBox) => getHorizontalGap(box, otherBox) < 0 && getVerticalGap(box, otherBox) < 0);
+function truncateRegion(region) {
+    const right = region.box.left + region.glyphHeight * TRUNCATED_LINE_WIDTH;
+    return { ...region, box: { ...region.box, right } };
 }
 
 function rethrowDecodeError(cause) {
@@ -63,17 +67,24 @@ export async function createEngine({ assets, decodeImage }) {
         },
 
         /**
-         * Finds and reads the lines of 'dark' or 'light' text outside `excludedBoxes`, top to bottom. Each is a region
-         * with `text` and `confidence`. A page with more than `maxLineCount` lines is not read, and gives none.
+         * Finds and reads the lines of 'dark' or 'light' text, top to bottom. Each is a region with `text`,
+         * `confidence` and `isTruncated`: of a long line, only the start is read. A page with more than `maxLineCount`
+         * lines is not read, and gives none.
          */
-        async readLines({ polarity, excludedBoxes, maxLineCount, settings }) {
-            const regions = getPage(polarity)
-                .lines.filter((line) => !overlapsAny(line.box, excludedBoxes))
-                .map((line) => toRegion(line, polarity));
+        async readLines({ polarity, maxLineCount, settings }) {
+            const { lines, image } = getPage(polarity);
+            const regions = lines.map((line) => ({ ...toRegion(line), polarity, pageWidth: image.width }));
             if (regions.length > maxLineCount) {
                 return [];
             }
-            return regions.map((region) => ({ ...region, ...readRegion(region, settings) }));
+            return regions.map((region) => {
+                const isTruncated = getWidth(region.box) > region.glyphHeight * MAX_WHOLE_LINE_WIDTH;
+                return {
+                    ...region,
+                    ...readRegion(isTruncated ? truncateRegion(region) : region, settings),
+                    isTruncated,
+                };
+            });
         },
 
         /** Reads each `{ region, settings }`. The settings are those of renderLine and recognizeLine. */

@@ -1,5 +1,3 @@
-import { assertImageSize } from '../../utils/assertImageSize';
-
 const MIN_SHORT_SIDE_PX = 900;
 const MAX_SHORT_SIDE_PX = 1200;
 const RESIZED_SHORT_SIDE_PX = 960;
@@ -7,7 +5,6 @@ const MAX_PIXEL_COUNT = 4_000_000;
 
 /** The size to which a decoder scales an image. The line finder's pixel constants assume this range. */
 export function getWorkingSize({ width, height }) {
-    assertImageSize({ width, height });
     const shortSide = Math.min(width, height);
     const isInRange = shortSide >= MIN_SHORT_SIDE_PX && shortSide <= MAX_SHORT_SIDE_PX;
     const preferredScale = isInRange ? 1 : RESIZED_SHORT_SIDE_PX / shortSide;

@@ -1,23 +1,25 @@
 import { getWidth } from '../boxes';
-import { CELL_SIZE_PX } from './estimateBackground';
 import { samplePixel } from './grayImage';
 
 /** Both models take lines of this height. Rendering at it spares Tesseract a second resampling. */
 const LINE_HEIGHT_PX = 48;
-const BODY_CENTER_Y_PX = 27;
-const MARGIN_PX = 6;
+const MARGIN_PX = 4;
 
 /**
  * Renders `region` of a page as black text on white, for the recognizer.
- * `glyphHeightPx` is the rendered glyph height, `stretch` scales the width further (recognition time is proportional
+ * `glyphHeightPx` is the rendered glyph height, `baselinePx` the baseline's row, `stretch` scales the width further (recognition time is proportional
  * to width), and depths below `noiseFloor`, a fraction of the region's contrast, become white.
  */
-export function renderLine({ image, background }, region, { glyphHeightPx, stretch = 1, noiseFloor = 0.2 }) {
+export function renderLine(
+    { image, background, cellSize },
+    region,
+    { glyphHeightPx, baselinePx = 35, stretch = 1, noiseFloor = 0.2 },
+) {
     const { box, baseline, glyphHeight, contrast } = region;
     const scaleY = Math.min(glyphHeightPx / glyphHeight, (LINE_HEIGHT_PX - 2) / (box.bottom - box.top));
     const scaleX = scaleY * stretch;
-    const centeredTop = baseline - glyphHeight / 2 - BODY_CENTER_Y_PX / scaleY;
-    const top = Math.max(Math.min(centeredTop, box.top - 1 / scaleY), box.bottom - (LINE_HEIGHT_PX - 1) / scaleY);
+    const alignedTop = baseline - baselinePx / scaleY;
+    const top = Math.max(Math.min(alignedTop, box.top - 1 / scaleY), box.bottom - (LINE_HEIGHT_PX - 1) / scaleY);
     const textWidth = Math.ceil((getWidth(box) + 2) * scaleX);
     const width = textWidth + 2 * MARGIN_PX;
     const pixels = new Uint8ClampedArray(width * LINE_HEIGHT_PX).fill(255);
@@ -28,14 +30,17 @@ export function renderLine({ image, background }, region, { glyphHeightPx, stret
         if (sourceY < box.top - 2 || sourceY > box.bottom + 1) {
             continue;
         }
+        const backgroundOffset =
+            Math.min(background.height - 1, Math.max(0, Math.floor(sourceY / cellSize))) * background.width;
         for (let x = 0; x < textWidth; x += 1) {
             const sourceX = box.left - 1 + (x + 0.5) / scaleX - 0.5;
             const level =
                 (samplePixel(image, sourceX - sampleOffset, sourceY - sampleOffset) +
                     samplePixel(image, sourceX + sampleOffset, sourceY + sampleOffset)) /
                 2;
-            const backgroundLevel = samplePixel(background, sourceX / CELL_SIZE_PX - 0.5, sourceY / CELL_SIZE_PX - 0.5);
-            const depth = (backgroundLevel - level) / contrast;
+            const column = (sourceX / cellSize) | 0;
+            const isInside = column >= 0 && column < background.width;
+            const depth = isInside ? (background.pixels[backgroundOffset + column] - level) / contrast : 0;
             pixels[y * width + MARGIN_PX + x] = (255 * (1 - depth)) / (1 - noiseFloor);
         }
     }

@@ -1,30 +1,33 @@
 import { findMaxBy } from '../statistics';
 import { findValueLines } from './positions';
 
-/** A sign or symbol, the baht, optionally two decimals after any separator, then a unit, which OCR often garbles. */
-const MONEY_PATTERN =
-    /^[^\d]{0,7}?(\d{1,3}(?:[,. ] ?\d{3})+|\d+)(?: ?[., ] ?(\d\d))?(?![\d:])(?: ?[^\d\s.,-].{0,7}| \S{1,4}|[.,-]*)$/;
-const DECIMALS_PATTERN = /\d[.,] ?\d\d(?!\d)/;
+/** Both allow a sign or symbol in front. OCR can garble the unit into anything, even digits. */
+const DECIMAL_MONEY_PATTERN =
+    /^\D{0,7}?(\d{1,3}(?:[,. ] ?\d{3})+|\d+)(?: ?\. ?(\d\d)(?![.:/]\d)|[, ](\d\d)(?![\d:])).{0,8}$/;
+const WHOLE_MONEY_PATTERN = /^\D{0,7}?(\d{1,3}(?:, ?\d{3})+|\d+)(?: ?[^\d\s.,:]\D{0,5})?$/;
+const DECIMALS_PATTERN = /\d\. ?\d\d/;
+const MAX_BAHT_DIGIT_COUNT = 8;
 
 /** Parses OCR text such as "1,275.00 บาท" into satang, or returns null. */
 export function parsePrintedAmount(text) {
-    const digitText = text.replace(/[Oo](?=[\dOo.,])|(?<=[\d.][Oo]?)[Oo]/g, '0').replace(/[lI|](?=[\d,])/g, '1');
-    const match = MONEY_PATTERN.exec(digitText);
-    if (!match || /^0[\d,]/.test(match[1])) {
+    const digitText = text.replace(/[Oo](?=[\dOo.,])|(?<=[\d.][Oo]?)[Oo]/g, '0').replace(/[lI](?=[\d,])/g, '1');
+    const match = DECIMAL_MONEY_PATTERN.exec(digitText) ?? WHOLE_MONEY_PATTERN.exec(digitText);
+    // A leading zero means that the digits before it were lost.
+    if (!match || /^0./.test(match[1])) {
         return null;
     }
     const digits = match[1].replace(/\D/g, '');
-    return digits.length <= 8 ? Number(digits + (match[2] ?? '00')) : null;
+    return digits.length <= MAX_BAHT_DIGIT_COUNT ? Number(digits + (match[2] ?? match[3] ?? '00')) : null;
 }
 
 export function hasDecimals(text) {
     return DECIMALS_PATTERN.test(text);
 }
 
-function isMoneyLine(line) {
-    return (
-        parsePrintedAmount(line.value) !== null && (hasDecimals(line.value) || /^\D*[\d,]+ ?[^\d,]{2}/.test(line.value))
-    );
+function isMoneyLine({ value }) {
+    return hasDecimals(value)
+        ? parsePrintedAmount(value) !== null
+        : /^\D{0,2}\d[\d,]{1,8}(?![\d:/]).{0,6}$|^\d \S{2,4}$/.test(value);
 }
 
 function findMoneyLines(lines, role) {

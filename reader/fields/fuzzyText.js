@@ -9,9 +9,9 @@ export function normalizeOcrText(text) {
     return normalizeText(text.replace(/๓/g, 'ต').replace(/[๐-๙]/g, '?'));
 }
 
-/** Keeps letters and digits, in lower case and without the Thai marks above and below, which OCR confuses most. */
+/** Keeps letters and digits, without what OCR confuses most: case, Thai marks and the tops of the tall vowels. */
 export function toSkeleton(text) {
-    return text.toLowerCase().replace(/ำ/g, 'า').replace(IGNORED_CHARACTER_PATTERN, '');
+    return text.toLowerCase().replace(/ำ/g, 'า').replace(/[โใ]/g, 'ไ').replace(IGNORED_CHARACTER_PATTERN, '');
 }
 
 /** toSkeleton, cached. Only for the fixed vocabulary, because the cache is never cleared. */

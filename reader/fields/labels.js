@@ -21,8 +21,7 @@ function skipLetters(text, letterCount) {
 
 function matchEntry(entry, text, skeleton) {
     const labelLength = entry.skeleton.length;
-    const isShortThaiLine =
-        labelLength >= 3 && skeleton.length === 4 && skeleton[0] === entry.skeleton[0] && skeleton[0] > 'z';
+    const isShortThaiLine = labelLength >= 3 && /^[ก-ไ]{3,5}$/.test(skeleton) && skeleton[0] === entry.skeleton[0];
     const allowance = Math.max(getErrorAllowance(entry.skeleton), isShortThaiLine ? 1 : 0);
     if (distance(skeleton.slice(0, labelLength), entry.skeleton) > allowance * 2) {
         return [];

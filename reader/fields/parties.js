@@ -13,7 +13,9 @@ const MAX_BLOCK_LINE_COUNT = 4;
 /** In glyph heights: the largest distance between the baselines of one party's lines. */
 const MAX_LINE_PITCH = 4.5;
 /** In glyph heights: a shorter line had room for more, so the next line is not its continuation. */
-const MIN_WRAPPED_LINE_WIDTH = 15;
+const MIN_WRAPPED_LINE_WIDTH = 18;
+/** As a fraction of the page's width: lines wrap near the right margin. */
+const MIN_WRAP_POSITION = 0.78;
 
 function isAccountLine(line) {
     return line.role === 'accountId' || isMaskedAccount(line.value);
@@ -42,7 +44,10 @@ function continuesName(line, previousLine) {
     const hasSameStyle =
         getSimilarity(line.strokeWeight, previousLine.strokeWeight) >= 0.86 &&
         getSimilarity(line.contrast, previousLine.contrast) >= 0.88;
-    const isPreviousLineFull = getWidth(previousLine.box) >= previousLine.glyphHeight * MIN_WRAPPED_LINE_WIDTH;
+    const firstWordWidth = (getWidth(line.box) * line.value.split(' ')[0].length) / line.value.length;
+    const isPreviousLineFull =
+        getWidth(previousLine.box) + firstWordWidth >= previousLine.glyphHeight * MIN_WRAPPED_LINE_WIDTH &&
+        previousLine.box.right + firstWordWidth >= previousLine.pageWidth * MIN_WRAP_POSITION;
     const closesBracket = /\([^)]*$/.test(previousLine.value) && /^[^(]*\)/.test(line.value);
     return closesBracket || (hasSameStyle && isPreviousLineFull);
 }

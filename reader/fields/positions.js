@@ -45,7 +45,8 @@ export function findValueLine(lines, labelLine, isValue) {
     const linesBelow = unlabelledLines.filter(
         (line) =>
             isBelow(line, labelLine) &&
-            line.baseline - line.glyphHeight - labelLine.baseline <= labelLine.glyphHeight * MAX_VALUE_DISTANCE &&
+            line.box.top - labelLine.baseline <=
+                Math.max(line.glyphHeight, labelLine.glyphHeight) * MAX_VALUE_DISTANCE &&
             !findRowLabel(lines, line),
     );
     return [labelLine, ...findLinesToRight(unlabelledLines, labelLine), ...linesBelow].find(isValue);
@@ -64,5 +65,6 @@ export function mergeLines(lines) {
             .join(' ')
             .trim();
     const box = getBoundingBox(lines.map((line) => line.box));
-    return { ...lines[0], box, text: joinProperty('text'), value: joinProperty('value') };
+    const glyphBoxes = lines.flatMap((line) => line.glyphBoxes);
+    return { ...lines[0], box, glyphBoxes, text: joinProperty('text'), value: joinProperty('value') };
 }

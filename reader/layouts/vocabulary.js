@@ -38,15 +38,16 @@ export const LABELS = {
     to: ['ไปยัง', 'ไปที่', 'ไป', 'ถึง', 'ผู้รับ', 'to'],
     accountId: ['biller id', 'g-wallet id', 'บัญชีทรูมันนี่', 'เลขที่บัญชี', 'account no'],
     memo: ['บันทึกช่วยจำ', 'บันทึก', 'หมายเหตุ', 'ข้อความ', 'memo', 'note'],
-    /** Lines that hold no field, and must not be taken for a name. */
+    /** The starts of lines that hold no field, and must not be taken for a name. */
     other: [
         'สแกนตรวจสอบ',
         'สแกนเพื่อ',
         'สแกนคิวอาร์',
+        'โค้ดนี้เพื่อ',
         'สแกน qr',
         'ตรวจสอบสลิป',
-        'ตรวจสอบสถานะ',
-        'ผู้รับเงินสามารถ',
+        'ตรวจสอบสถา',
+        'ผู้รับเงินสา',
         'จากวอลเล็ท',
         'สถานที่ทำรายการ',
         'ช่องทางการชำระเงิน',

@@ -3,7 +3,7 @@ import { getWorkingSize } from '../engine/getWorkingSize';
 /** Decodes an image file to upright, opaque RGBA pixels at the engine's working size. Runs in a page or a worker. */
 export async function decodeImage(bytes) {
     // createImageBitmap applies the EXIF orientation by default.
-    const bitmap = await createImageBitmap(new Blob([bytes]));
+    const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' });
     const { width, height } = getWorkingSize(bitmap);
     const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
     context.fillStyle = 'white';

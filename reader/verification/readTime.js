@@ -1,6 +1,6 @@
 import { getDayStart, MINUTE_MS } from '../../rules/dates';
 import { MONTH_NAMES } from '../../rules/months';
-import { parsePrintedTime } from '../fields/dateTime';
+import { parsePrintedTime } from '../fields/printedTime';
 import { countVotes } from '../statistics';
 import { CONFIRMING_MARGIN } from './voteInRounds';
 

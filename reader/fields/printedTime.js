@@ -1,9 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { BUDDHIST_ERA_OFFSET_YEARS, fromBangkokParts, toBangkokDate } from '../../rules/dates';
 import { MONTH_NAMES } from '../../rules/months';
-import { findMaxBy } from '../statistics';
 import { equalsPhrase, getPhraseSkeleton, toSkeleton } from './fuzzyText';
-import { findLinesToRight, findRowLabel, findValueLine } from './positions';
 
 const NAMED_DATE_PATTERN = /(?<!\d)(\d{1,2}) ?([^\d\s]\D{1,13}?) ?(25[5-9]\d|20[1-4]\d(?!:)|\d\d)/;
 const NUMERIC_DATE_PATTERN = /(?<!\d)(\d{1,2})\/(\d{1,2})\/(25[5-9]\d|20[1-4]\d(?!:)|\d\d)/;
@@ -106,25 +104,7 @@ export function parsePrintedTime(ocrText) {
     return { dates, minuteOfDay: parseMinuteOfDay(timeMatch) };
 }
 
-function hasTime(line) {
-    return line.value.length <= 20 && /\d:\d/.test(line.value) && TIME_PATTERN.test(line.value);
-}
-
-/** Returns the line with the date, followed by the line with the time when a gap separates them. Empty if none. */
-export function findTimeLines(lines) {
-    const candidates = lines
-        .filter((line) => /\d/.test(line.value) && [null, 'date'].includes(line.role))
-        .filter((line) => [undefined, 'date'].includes(findRowLabel(lines, line)?.role))
-        .map((line) => {
-            const { dates, minuteOfDay } = parsePrintedTime(line.value);
-            const hasDateShape = NAMED_DATE_PATTERN.test(line.value) || /\d\d\D{1,3}\d{1,2}:\d\d/.test(line.value);
-            const searchedLines = dates.length > 0 ? lines : findLinesToRight(lines, line);
-            const timeLine =
-                minuteOfDay === null && hasDateShape ? findValueLine(searchedLines, line, hasTime) : undefined;
-            const hasDatedTime = hasDateShape && (minuteOfDay !== null || timeLine !== undefined);
-            const score = (dates.length > 0 ? 2 : 0) + (hasDatedTime ? 1 : 0);
-            return { timeLines: timeLine && timeLine !== line ? [line, timeLine] : [line], score };
-        })
-        .filter((candidate) => candidate.score > 0);
-    return findMaxBy(candidates, (candidate) => candidate.score)?.timeLines ?? [];
+/** Whether `text` resembles a date, even one too garbled to parse. */
+export function hasDateShape(text) {
+    return NAMED_DATE_PATTERN.test(text) || NUMERIC_DATE_PATTERN.test(text) || /\d\d\D{1,3}\d{1,2}:\d\d/.test(text);
 }

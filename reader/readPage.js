@@ -1,0 +1,76 @@
+import { getHeight, getWidth } from './boxes';
+import { isWellFormedAccount } from './fields/account';
+import { labelLine } from './fields/labels';
+import { locateFields } from './locateFields';
+import { countSlipTraits } from './looksLikeSlip';
+
+/** The first pass only has to find the fields, so it reads small. Every value is then read again. */
+const FIRST_PASS_SETTINGS = { model: 'script', glyphHeightPx: 15, baselinePx: 32, stretch: 0.92, noiseFloor: 0.2 };
+const NUMBER_SETTINGS = { model: 'script', glyphHeightPx: 24, stretch: 1.1, noiseFloor: 0.25 };
+/** A slip inside a chat screenshot has about half as many lines. A page with more is a document. */
+const MAX_LINE_COUNT = 90;
+const MIN_TEXT_CONFIDENCE = 70;
+const MIN_ACCOUNT_CONFIDENCE = 80;
+const MIN_TEXT_LINE_COUNT = 6;
+const MIN_PROMISING_TRAIT_COUNT = 2;
+
+/** Judges by its start whether the rest of a long line can hold a field. A QR makes references redundant. */
+function isWorthCompleting(line, hasSlipQr) {
+    const isReference = line.role === 'reference' || /^\d{7}/.test(line.text);
+    return line.role !== 'other' && !(hasSlipQr && isReference);
+}
+
+/** Small digits and runs of "x" merge in the first pass, often so badly that an account number is not recognised. */
+function mayBeGarbledAccount({ role, text, confidence, isTruncated, box }) {
+    const hasAccountCharacters = /\d.*\d|-.*\d|xx/i.test(text) && !/[ก-๎]{2}|\d[.:]\d\d/.test(text);
+    return (
+        role === null &&
+        !isTruncated &&
+        confidence < MIN_ACCOUNT_CONFIDENCE &&
+        hasAccountCharacters &&
+        getWidth(box) >= getHeight(box) * 4
+    );
+}
+
+async function improveLine({ reread, hasSlipQr }, line) {
+    const toLine = ([result]) => labelLine({ ...line, ...result, isTruncated: false });
+    if (line.isTruncated && isWorthCompleting(line, hasSlipQr)) {
+        return toLine(await reread(line, [FIRST_PASS_SETTINGS]));
+    }
+    if (mayBeGarbledAccount(line) && !isWellFormedAccount(line.text)) {
+        return toLine(await reread({ ...line, glyphHeight: getHeight(line.box) }, [NUMBER_SETTINGS]));
+    }
+    return line;
+}
+
+function sortLines(lines) {
+    return lines.sort((first, second) => first.baseline - second.baseline);
+}
+
+/** Adds the lines of one polarity to `knownLines`. */
+async function extendPage(context, knownLines, polarity) {
+    const request = { polarity, maxLineCount: MAX_LINE_COUNT, settings: FIRST_PASS_SETTINGS };
+    let newLines = (await context.engine.readLines(request)).map(labelLine);
+    const isPromising =
+        context.hasSlipQr ||
+        countSlipTraits(locateFields(sortLines([...knownLines, ...newLines]))) >= MIN_PROMISING_TRAIT_COUNT;
+    if (isPromising) {
+        newLines = await Promise.all(newLines.map((line) => improveLine(context, line)));
+    }
+    const lines = sortLines([...knownLines, ...newLines]);
+    return { lines, layout: locateFields(lines), isPromising };
+}
+
+/**
+ * Reads the open image into `{ lines, layout }`. It reads the dark text first, and the light text only when a dark
+ * theme, a coloured header or a white logo may hold what is missing. `context` is `{ engine, reread, hasSlipQr }`.
+ */
+export async function readPage(context) {
+    const page = await extendPage(context, [], 'dark');
+    const { amount, time, sender, brandCode } = page.layout;
+    const isComplete =
+        amount && time.lines.length > 0 && (context.hasSlipQr || (sender.bankCode ?? brandCode) !== null);
+    const textLineCount = page.lines.filter((line) => line.confidence >= MIN_TEXT_CONFIDENCE).length;
+    const isUnrelated = !page.isPromising && textLineCount >= MIN_TEXT_LINE_COUNT;
+    return isComplete || isUnrelated ? page : extendPage(context, page.lines, 'light');
+}
