@@ -42,8 +42,12 @@ export async function upsertDeferredPhoto(sql, { assetId, attemptCount, retryAt 
     );
 }
 
-export async function updateDeferralReason(sql, assetId, reason) {
-    await sql.run('UPDATE deferredPhotos SET reason = ? WHERE assetId = ?', [reason, assetId]);
+export async function updateDeferralReason(sql, { assetId, reason, errorMessage }) {
+    await sql.run('UPDATE deferredPhotos SET reason = ?, errorMessage = ? WHERE assetId = ?', [
+        reason,
+        errorMessage,
+        assetId,
+    ]);
 }
 
 export async function deleteDeferredPhoto(sql, assetId) {

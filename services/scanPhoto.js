@@ -54,7 +54,8 @@ function recordFailedAttempt(services, { assetId, attemptCount, error }) {
         }
         const retryAt = services.clock.now() + getRetryDelayMs(attemptCount);
         await upsertDeferredPhoto(sql, { assetId, attemptCount, retryAt });
-        await updateDeferralReason(sql, assetId, DEFERRAL_REASON_BY_ERROR_CODE[error.code] ?? 'unreadable');
+        const reason = DEFERRAL_REASON_BY_ERROR_CODE[error.code] ?? 'unreadable';
+        await updateDeferralReason(sql, { assetId, reason, errorMessage: error.message });
     });
 }
 

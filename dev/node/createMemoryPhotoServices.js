@@ -10,6 +10,7 @@ export function createMemoryPhotoServices(library) {
     const { listAlbums, listPhotos, findPhoto, openPhoto } = createPhotoCatalog({
         getAccess,
         loadPhotos: async () => library.photos,
+        loadPhoto: async (assetId) => library.photos.find((photo) => photo.assetId === assetId),
     });
     const loadedAssetIds = [];
 

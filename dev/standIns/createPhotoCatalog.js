@@ -1,20 +1,23 @@
 import { AppError } from '../../rules/AppError';
 
+function isAccessible(photo, access) {
+    return access === 'granted' || (access === 'limited' && photo.isAllowed);
+}
+
 /**
  * The queries of a photo library over plain records, for the browser and for Node.
  * `loadPhotos()` resolves to `{ assetId, savedAt, fileName?, width?, height?, albumTitle?, isAllowed?, isInCloud? }`
- * records, where `isAllowed` marks the photos that limited access includes.
+ * records, where `isAllowed` marks the photos that limited access includes. `loadPhoto(assetId)` resolves to one.
  */
-export function createPhotoCatalog({ loadPhotos, getAccess }) {
+export function createPhotoCatalog({ loadPhotos, loadPhoto, getAccess }) {
     async function listAccessiblePhotos() {
         const access = await getAccess();
-        return (await loadPhotos()).filter(
-            (photo) => access === 'granted' || (access === 'limited' && photo.isAllowed),
-        );
+        return (await loadPhotos()).filter((photo) => isAccessible(photo, access));
     }
 
     async function findPhoto(assetId) {
-        return (await listAccessiblePhotos()).find((photo) => photo.assetId === assetId) ?? null;
+        const photo = await loadPhoto(assetId);
+        return photo && isAccessible(photo, await getAccess()) ? photo : null;
     }
 
     return {

@@ -14,7 +14,8 @@ async function loadSourceBlob({ assetId, uri }) {
 
 async function findSlipBlob({ assetId, fileName }) {
     const copyBlob = fileName ? await get(fileName, copyStore) : null;
-    return copyBlob ?? (await photoCatalog.findPhoto(assetId))?.blob ?? null;
+    const photo = assetId ? await photoCatalog.findPhoto(assetId) : null;
+    return copyBlob ?? photo?.blob ?? null;
 }
 
 /** The `images` service (see device/scan/createImages.js) over IndexedDB. */

@@ -1,4 +1,4 @@
-import { clear, createStore, del, set, values } from 'idb-keyval';
+import { clear, createStore, del, get, set, values } from 'idb-keyval';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { createEmitter } from '../../utils/createEmitter';
@@ -73,7 +73,11 @@ function answerAccessPrompt() {
     return getAccess();
 }
 
-export const photoCatalog = createPhotoCatalog({ loadPhotos, getAccess });
+export const photoCatalog = createPhotoCatalog({
+    loadPhotos,
+    getAccess,
+    loadPhoto: (assetId) => get(assetId, photoStore),
+});
 
 export const photoLibrary = {
     getAccess,

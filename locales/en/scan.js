@@ -9,7 +9,7 @@ export default {
         pause: 'Pause scanning',
         paused: 'Scanning is paused, so new slips are not being found.',
         resume: 'Resume scanning',
-        denied: 'Photo access is off, so slips are not found by themselves. You can still pick, share or type them.',
+        denied: 'Photo access is off, so Slipjai cannot find slips for you. You can still pick, share or type them.',
         openSettings: 'Open settings',
         limited: 'Only the photos that you allowed are scanned.',
         allowMore: 'Allow more photos',

@@ -11,6 +11,8 @@ CREATE TABLE deferredPhotos (
     retryAt INTEGER NOT NULL,
     -- NULL until an attempt has ended with an error.
     reason TEXT CHECK (reason IN ('inCloud', 'tooLarge', 'unreadable')),
+    -- The last error's technical message, for diagnosis. No screen shows it.
+    errorMessage TEXT,
     isDismissed INTEGER NOT NULL DEFAULT 0
 ) STRICT, WITHOUT ROWID;
 
