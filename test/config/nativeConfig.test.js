@@ -162,7 +162,7 @@ describe('generated iOS project', () => {
 
     beforeAll(() => {
         iosProject = createExpoProject();
-        iosProject.prebuildIos();
+        iosProject.prebuild('ios');
     });
 
     afterAll(() => iosProject.removeDirectory());

@@ -36,7 +36,7 @@ export function createExpoProject() {
     return {
         introspectConfig: (buildSettings) =>
             JSON.parse(runExpo(['config', '--type', 'introspect', '--json'], buildSettings)),
-        prebuildIos: () => runExpo(['prebuild', '--no-install', '--platform', 'ios']),
+        prebuild: (platform) => runExpo(['prebuild', '--no-install', '--platform', platform]),
         readFile: (relativePath) => readFileSync(path.join(directory, relativePath), 'utf8'),
         removeDirectory: () => rmSync(directory, { recursive: true }),
     };
