@@ -2,11 +2,10 @@ const { readBuildSettings } = require('./config/buildSettings');
 const englishTexts = require('./locales/native/en.json');
 const thaiTexts = require('./locales/native/th.json');
 const { version } = require('./package.json');
-const { createIntakeConfig } = require('./plugins/intakeConfig');
+const { INTAKE_PLUGINS } = require('./plugins/intakeConfig');
 const { PALETTES } = require('./utils/palette');
 
 const { appId, appleTeamId, isDevelopmentBuild, isInternetAllowed, supportEmail } = readBuildSettings(process.env);
-const intakeConfig = createIntakeConfig({ appId });
 
 /** Blocking also removes a permission that a library's own manifest adds when Gradle merges the manifests. */
 const BLOCKED_PERMISSIONS = [
@@ -64,7 +63,6 @@ module.exports = {
     ios: {
         bundleIdentifier: appId,
         appleTeamId,
-        entitlements: intakeConfig.entitlements,
         infoPlist: { ...englishTexts.ios, CFBundleAllowMixedLocalizations: true },
         privacyManifests: {
             NSPrivacyTracking: false,
@@ -102,6 +100,6 @@ module.exports = {
                 dark: { image: './assets/icons/logo.png', backgroundColor: PALETTES.dark.gradientTop },
             },
         ],
-        ...intakeConfig.plugins,
+        ...INTAKE_PLUGINS,
     ],
 };

@@ -20,26 +20,23 @@ const androidWidgets = Object.entries(ANDROID_WIDGETS).map(([name, { columnCount
 }));
 
 /** The config plugins for sharing, widgets and App Intents. */
-function createIntakeConfig() {
-    return {
-        plugins: [
-            [
-                'expo-share-intent',
-                {
-                    androidIntentFilters: ['text/plain', 'image/*'],
-                    androidMultiIntentFilters: ['image/*'],
-                    iosShareExtensionName: 'Save to Slipjai',
-                    iosActivationRules: {
-                        NSExtensionActivationSupportsImageWithMaxCount: MAX_SHARED_IMAGE_COUNT,
-                        NSExtensionActivationSupportsText: true,
-                    },
-                },
-            ],
-            ['react-native-android-widget', { widgets: androidWidgets }],
-            '@bacons/apple-targets',
-            './plugins/withAppIntents',
-        ],
-    };
-}
+const INTAKE_PLUGINS = [
+    [
+        'expo-share-intent',
+        {
+            androidIntentFilters: ['text/plain', 'image/*'],
+            androidMultiIntentFilters: ['image/*'],
+            iosShareExtensionName: 'Save to Slipjai',
+            iosActivationRules: {
+                NSExtensionActivationSupportsImageWithMaxCount: MAX_SHARED_IMAGE_COUNT,
+                NSExtensionActivationSupportsText: true,
+            },
+        },
+    ],
+    ['react-native-android-widget', { widgets: androidWidgets }],
+    './plugins/withPrivateWidgetImages',
+    '@bacons/apple-targets',
+    './plugins/withAppIntents',
+];
 
-module.exports = { createIntakeConfig };
+module.exports = { INTAKE_PLUGINS };

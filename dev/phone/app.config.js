@@ -10,5 +10,5 @@ module.exports = {
     userInterfaceStyle,
     extra,
     android: { package: android.package },
-    ios: { bundleIdentifier: ios.bundleIdentifier, entitlements: ios.entitlements },
+    ios: { bundleIdentifier: ios.bundleIdentifier },
 };
