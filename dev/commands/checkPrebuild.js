@@ -30,6 +30,11 @@ const CHECKS = [
             /updatePeriodMillis="[1-9]/,
         ],
     ]),
+    [
+        'Other apps cannot read the widget pictures',
+        MANIFEST_PATH,
+        /RNWidgetImageProvider"[^>]*android:exported="false"/,
+    ],
     ['Android accepts shared text', MANIFEST_PATH, /action\.SEND"\/>\s*<data android:mimeType="text\/plain"/],
     ['Android accepts several images', MANIFEST_PATH, /action\.SEND_MULTIPLE"\/>\s*<data android:mimeType="image\/\*"/],
     ['Android opens slipjai:// links', MANIFEST_PATH, /android:scheme="slipjai"/],
