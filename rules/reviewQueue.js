@@ -12,3 +12,8 @@ export function arrangeReviewItems({ cards, duplicates, pendingCount }) {
     }
     return [...groupsByCardId.values(), cards.length === pendingCount ? trailingItems : []].flat();
 }
+
+/** True when so little was read that the card can only be filled in by hand. */
+export function isUnreadable({ amountSatang, occurredAt }) {
+    return amountSatang === null && occurredAt === null;
+}

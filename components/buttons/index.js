@@ -3,4 +3,4 @@ export { Chip } from './Chip';
 export { HideAmountsButton } from './HideAmountsButton';
 export { RoundButton } from './RoundButton';
 export { TickButton } from './TickButton';
-export { Touchable } from './Touchable';
+export { IsPressIgnoredContext, Touchable } from './Touchable';

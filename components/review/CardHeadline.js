@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { toBangkokDate } from '../../rules/dates';
+import { SATANG_PER_BAHT } from '../../rules/money';
+import { isUnreadable } from '../../rules/reviewQueue';
 import { AppText } from '../common';
 import { DoubtMark } from './DoubtMark';
 import { PaymentAmount } from './PaymentAmount';
+
+/** From this amount on, the largest type no longer fits beside the thumbnail on a small phone. */
+const LONG_AMOUNT_SATANG = 100_000 * SATANG_PER_BAHT;
 
 const TextHeadline = ({ title, detail }) => (
     <>
@@ -27,13 +32,17 @@ export const CardHeadline = ({ card }) => {
                 : t('review.didAmountArrive', { amount: formatAmount(amountSatang) });
         return <TextHeadline title={title} detail={`${counterparty} · ${formatDate(toBangkokDate(occurredAt))}`} />;
     }
-    if (amountSatang === null && occurredAt === null) {
+    if (isUnreadable(card)) {
         return <TextHeadline title={t('review.failedTitle')} detail={t('review.failedDetail')} />;
     }
     return (
         <>
             <DoubtMark isDoubtful={doubtfulFields.includes('amount')}>
-                <PaymentAmount payment={card} variant="h2" color={direction === 'in' ? 'green' : 'text'} />
+                <PaymentAmount
+                    payment={card}
+                    variant={amountSatang < LONG_AMOUNT_SATANG ? 'h2' : 'h3'}
+                    color={direction === 'in' ? 'green' : 'text'}
+                />
             </DoubtMark>
             {Boolean(counterparty) && (
                 <DoubtMark isDoubtful={doubtfulFields.includes('counterparty')}>

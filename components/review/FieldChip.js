@@ -5,7 +5,7 @@ import { AppText, Icon, Row } from '../common';
 /** A pill that shows the value of the field `label` and changes it when pressed. */
 export const FieldChip = ({ label, valueText, icon, needsAttention = false, onPress }) => {
     const styles = useStyles();
-    const color = needsAttention ? 'warningText' : 'secondary';
+    const color = needsAttention ? 'warningText' : 'text';
 
     return (
         <Touchable label={`${label}: ${valueText}`} onPress={onPress} style={styles.shrinkable}>
@@ -14,7 +14,6 @@ export const FieldChip = ({ label, valueText, icon, needsAttention = false, onPr
                 <AppText variant="detail" weight="semibold" color={color} numberOfLines={1} style={styles.shrinkable}>
                     {valueText}
                 </AppText>
-                <Icon name="chevron-down" size="sm" color={color} />
             </Row>
         </Touchable>
     );
@@ -23,7 +22,8 @@ export const FieldChip = ({ label, valueText, icon, needsAttention = false, onPr
 const useStyles = createStyles((theme) => ({
     shrinkable: { flexShrink: 1 },
     chip: {
-        paddingHorizontal: theme.spacing.sm,
+        paddingLeft: theme.spacing.sm,
+        paddingRight: theme.spacing.md,
         paddingVertical: theme.spacing.xs,
         borderRadius: theme.radii.round,
         borderWidth: theme.sizes.hairline,

@@ -6,6 +6,11 @@ import { SlipImage } from '../scan';
 import { PaymentAmount } from './PaymentAmount';
 import { PaymentThumbnail } from './PaymentThumbnail';
 
+/** Groups of four characters are easier to compare, and let a long reference wrap between groups. */
+function formatReference(qrRef) {
+    return qrRef.match(/.{1,4}/g).join(' ');
+}
+
 function renderEvidence(payment) {
     if (payment.slip) return <SlipImage slip={payment.slip} />;
     if (payment.alertText) return <PrivateText variant="detail">{payment.alertText}</PrivateText>;
@@ -39,7 +44,7 @@ export const PairComparison = ({ duplicate }) => {
         reference: ({ slip }) =>
             slip && (
                 <AppText variant="caption" color="secondary">
-                    {slip.qrRef ?? t('duplicates.noReference')}
+                    {slip.qrRef ? formatReference(slip.qrRef) : t('duplicates.noReference')}
                 </AppText>
             ),
     };

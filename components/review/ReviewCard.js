@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
+import { isUnreadable } from '../../rules/reviewQueue';
 import { confirmWithUndo, deleteWithUndo } from '../../stores/undoableActions';
 import { BillMatchAction } from '../bills';
 import { Button } from '../buttons';
@@ -66,9 +67,13 @@ export const ReviewCard = ({ card }) => {
                     <CardHeadline card={card} />
                 </Column>
             </Row>
-            <CardNotes card={card} />
-            <CardAssumptions card={card} />
-            <CardChips card={card} onEdit={openForm} />
+            {!isUnreadable(card) && (
+                <>
+                    <CardNotes card={card} />
+                    <CardAssumptions card={card} />
+                    <CardChips card={card} onEdit={openForm} />
+                </>
+            )}
             {card.question && <SamePaymentQuestion card={card} />}
             {isConfirmable && card.direction !== 'in' && <BillMatchAction transaction={card} />}
             {!card.question && <ShareMatchAction key={card.id} transaction={card} />}

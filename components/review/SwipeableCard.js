@@ -1,20 +1,20 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStyles } from '../../hooks/useTheme';
+import { IsPressIgnoredContext } from '../buttons';
 import { Card } from '../cards';
 import { SwipeHint } from './SwipeHint';
 
 /** A Card that follows `swipe`, the result of useCardSwipe. Each hint is the `{ icon, tone }` of a SwipeHint. */
 export const SwipeableCard = ({ swipe, rightHint, leftHint, ...cardProps }) => {
     const { gesture, offsetX, handleLayout } = swipe;
-    const styles = useStyles();
     const [isDisplaced, setIsDisplaced] = useState(false);
+    // With reduced motion the card is back at rest before the release reaches the control under the pointer.
+    const wasDisplaced = useDeferredValue(isDisplaced);
     const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
-    // A displaced card's controls are disabled, so that a drag which starts on one does not also press it.
     useAnimatedReaction(
         () => offsetX.get() !== 0,
         (hasOffset, hadOffset) => {
@@ -28,11 +28,11 @@ export const SwipeableCard = ({ swipe, rightHint, leftHint, ...cardProps }) => {
                 <SwipeHint offsetX={offsetX} direction="right" {...rightHint} />
                 <SwipeHint offsetX={offsetX} direction="left" {...leftHint} />
                 <Animated.View style={slideStyle}>
-                    <Card inert={isDisplaced} style={isDisplaced && styles.displaced} {...cardProps} />
+                    <IsPressIgnoredContext value={isDisplaced || wasDisplaced}>
+                        <Card {...cardProps} />
+                    </IsPressIgnoredContext>
                 </Animated.View>
             </View>
         </GestureDetector>
     );
 };
-
-const useStyles = createStyles(() => ({ displaced: { pointerEvents: 'none' } }));

@@ -1,6 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
+import { isUnreadable } from '../../rules/reviewQueue';
 import { MAX_COUNTERPARTY_LENGTH, MAX_NOTE_LENGTH } from '../../rules/transactionChecks';
 import { saveTransaction } from '../../services/transactionService';
 import { openTab } from '../../stores/navigationStore';
@@ -15,6 +16,7 @@ import {
     toFormValues,
 } from '../../utils/transactionForm';
 import { HideAmountsButton } from '../buttons';
+import { Card } from '../cards';
 import { FormPage } from '../common';
 import { AmountField, DateTimeField, TextField } from '../inputs';
 import { SlipImage } from '../scan';
@@ -41,7 +43,8 @@ export const TransactionForm = ({ title, transaction, pockets, categories }) => 
     const proposal = getProposal(direction);
     const { id, slip } = transaction;
     const isConfirmedOnSave = transaction.status === 'pending' && !transaction.question;
-    const getHint = (field) => transaction.doubtfulFields.includes(field) && t('transactionForm.doubtful');
+    const doubtfulFields = isUnreadable(transaction) ? [] : transaction.doubtfulFields;
+    const getHint = (field) => doubtfulFields.includes(field) && t('transactionForm.doubtful');
 
     async function saveValues(values) {
         const { hasQuestion } = await saveTransaction(services, fromFormValues(values, transaction, proposal));
@@ -73,54 +76,58 @@ export const TransactionForm = ({ title, transaction, pockets, categories }) => 
         >
             {slip && <SlipImage slip={slip} />}
             <DirectionField form={form} transaction={transaction} />
-            <AmountField control={control} name="amount" label={t('common.amount')} hint={getHint('amount')} />
-            {hasFeeField(transaction, direction) && (
-                <AmountField
+            <Card gap="lg">
+                <AmountField control={control} name="amount" label={t('common.amount')} hint={getHint('amount')} />
+                {hasFeeField(transaction, direction) && (
+                    <AmountField
+                        control={control}
+                        name="fee"
+                        label={t('transactionForm.fee')}
+                        required={false}
+                        validate={parseFee}
+                    />
+                )}
+                {direction !== 'transfer' && (
+                    <TextField
+                        control={control}
+                        name="counterparty"
+                        label={t(`transactionForm.counterparty.${direction}`)}
+                        hint={getHint('counterparty')}
+                        maxLength={MAX_COUNTERPARTY_LENGTH}
+                    />
+                )}
+                <DateTimeField
+                    required
                     control={control}
-                    name="fee"
-                    label={t('transactionForm.fee')}
-                    required={false}
-                    validate={parseFee}
+                    name="occurredAt"
+                    label={t('transactionForm.dateAndTime')}
+                    hint={getHint('date')}
+                    validate={(occurredAt) => assertNotFuture(occurredAt, services.clock.now())}
                 />
-            )}
-            {direction !== 'transfer' && (
+                <PocketFields
+                    control={control}
+                    transaction={transaction}
+                    direction={direction}
+                    proposal={proposal}
+                    hint={getHint('pocket')}
+                />
+            </Card>
+            <Card gap="lg">
+                <ClassificationFields
+                    control={control}
+                    transaction={transaction}
+                    pockets={pockets}
+                    categories={categories}
+                />
                 <TextField
+                    isPrivate
+                    multiline
                     control={control}
-                    name="counterparty"
-                    label={t(`transactionForm.counterparty.${direction}`)}
-                    hint={getHint('counterparty')}
-                    maxLength={MAX_COUNTERPARTY_LENGTH}
+                    name="note"
+                    label={t('common.note')}
+                    maxLength={MAX_NOTE_LENGTH}
                 />
-            )}
-            <DateTimeField
-                required
-                control={control}
-                name="occurredAt"
-                label={t('transactionForm.dateAndTime')}
-                hint={getHint('date')}
-                validate={(occurredAt) => assertNotFuture(occurredAt, services.clock.now())}
-            />
-            <PocketFields
-                control={control}
-                transaction={transaction}
-                direction={direction}
-                proposal={proposal}
-                hint={getHint('pocket')}
-            />
-            <ClassificationFields
-                control={control}
-                transaction={transaction}
-                pockets={pockets}
-                categories={categories}
-            />
-            <TextField
-                isPrivate
-                multiline
-                control={control}
-                name="note"
-                label={t('common.note')}
-                maxLength={MAX_NOTE_LENGTH}
-            />
+            </Card>
             <EvidenceSection transaction={transaction} />
             {slip && slip.readState !== 'read' && <SupportCard slip={slip} />}
         </FormPage>

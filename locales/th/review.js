@@ -80,7 +80,7 @@ export default {
         addTitle: 'เพิ่มรายการ',
         editTitle: 'แก้ไขรายการ',
         direction: 'ประเภทรายการ',
-        fee: 'ค่าธรรมเนียม',
+        fee: 'ค่าธรรมเนียม (ถ้ามี)',
         dateAndTime: 'วันและเวลา',
         counterparty: { out: 'จ่ายให้', in: 'รับจาก' },
         fromPocket: 'จากกระเป๋า',
