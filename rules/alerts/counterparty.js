@@ -1,10 +1,10 @@
 const NAME_END_SOURCE =
-    /(?= ?(?:[§¶¤¦(;]|$|ยอด|(?:คง)?เหลือ|วงเงิน|วันที่|เวลา|เมื่อ|ผ่าน|จำนวน|ใช้ได้|เข้า ?(?:บ|¶)|หาก|(?:ไม่)?สำเร็จ|ไม่|ถูก|ด้วยบัตร)|\. | (?:บัตร|บัญชี|บ\/?ช|รหัส|OTP)| (?:on [§¶]|(?:amt|amount|from|via|with|using|was|is|has|declined|failed|ref|avail\w*|outstanding|bal)\b|to (?:your|a\/c|¶)|(?:for |balance:? )?(?:thb|bt|฿)? ?[¤¦]))/
+    /(?= ?(?:[§¶¤¦(;]|$|ยอด|(?:คง)?เหลือ|วงเงิน|วันที่|เวลา|เมื่อ|ผ่าน|จำนวน|ใช้ได้|เข้า ?(?:บ|¶)|หาก|(?:ไม่)?สำเร็จ|ไม่|ถูก|ด้วยบัตร)| (?:บัตร|บัญชี|บ\/?ช|รหัส|OTP)| (?:on [§¶]|(?:amt|amount|from|via|with|using|if|was|is|has|declined|failed|ref|avail\w*|outstanding|bal)\b|to (?:your|card|a\/c|¶)|(?:for |balance:? )?(?:thb|bt|฿)? ?[¤¦]))/
         .source;
 const NAME_START_SOURCES = [
     /@ ?/,
     /(?:\bat|ที่ร้าน|(?<![ก-๙])ที่) /,
-    /purchase ¤ (?:thb|baht) (?!from )/,
+    /(?:purchase|refund) ¤ (?:thb|baht) (?!from |to )/,
     /(?:(?<![ก-๙])ให้|ไปยัง|จาก) ?(?!บ\/?ช|บัญชี|บัตร|พร้อมเพย์)/,
     /\b(?:to|from) (?!your |a\/c|acc|card )/,
 ].map((pattern) => pattern.source);

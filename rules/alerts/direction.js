@@ -34,8 +34,9 @@ function inferFromPrepositions(wording, accounts) {
     const source = findByRole(accounts, 'source');
     const isSentByUser = source && !source.bankCode && /โอน|transfer/i.test(wording);
     if (/ไป|ให้/.test(wording) || isSentByUser) return 'out';
-    if (accounts[0]?.isCard) return 'out';
-    if (findByRole(accounts, 'destination') || /เข้า/.test(wording)) return 'in';
+    if (accounts[0]?.isCard) return /@|\bat |ที่ /.test(wording) ? 'out' : null;
+    const isWalletTopUp = accounts.length === 0 && /เติมเงิน ?¤/.test(wording);
+    if (findByRole(accounts, 'destination') || /เข้า/.test(wording) || isWalletTopUp) return 'in';
     return source ? 'out' : null;
 }
 

@@ -19,7 +19,8 @@ const SENDER_PREFIX_PATTERN = /^\[?[^:\]§¶¤]{2,20}[:\]]/;
 const OTHER_PARTY_PATTERN = /(?:จาก|เข้า|ไป|ให้|ผ่าน|\b(?:from|to|via)\b)[^§¶¤¦]*/gi;
 const CARD_ISSUER_PATTERN = /KTC|CardX|AEON|First Choice/i;
 /** A debit card spends from a bank account, and its alert says so or prints that account's balance. */
-const DEBIT_CARD_PATTERN = /be1st|เดบิต|debit card|^purchase .* from card|(?<!วงเงิน[^¦]*)เหลือ ?¦/i;
+const DEBIT_CARD_PATTERN =
+    /be1st|เดบิต|debit card|(?:from|to) card ¶ \(§|^purchase .* from card|(?<!วงเงิน[^¦]*)เหลือ ?¦/i;
 
 /** Krungsri's code BAY counts only in capitals, since it is also a word. */
 export function findNamedBankCode(text) {

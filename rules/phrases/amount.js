@@ -12,12 +12,13 @@ const PRICE_LABEL_PATTERN =
     /(?:(?:ราคา|(?<![ก-๙])รวม|ทั้งหมด|เป็นเงิน|จ่าย(?:ไป)?|หมดไป|เหลือ|ยอด|=|\b(?:total|costs?|price|paid|spent|was)) ?)+$/i;
 /** Words after which a number is a model, size, route or address. */
 const IDENTIFIER_LABEL_PATTERN =
-    /(?:เบอร์|ไซ[สซ]์|รุ่น|สาย|ชั้น|ซอย|ที่|ปี|ห้อง|โต๊ะ|ลงท้าย|\b(?:size|no\.?|number|model|route|bus|floor|soi|room|table|ending)|#) ?$/i;
+    /(?:เบอร์|ไซ[สซ]์|รุ่น|สาย|ชั้น|ซอย|ที่|ปี|ลงท้าย|\b(?:size|no\.?|number|model|route|bus|floor|soi|ending)|#) ?$/i;
 const PRODUCT_LINE_PATTERN =
     /(?:ไอโฟน|ไอแพด|โซฮอล์?|วันที่|งวดที่|\b(?:iphone|ipad|galaxy|pixel|ps|gen|series|gasohol|windows)) ?$/i;
 const RATE_BEFORE_PATTERN = /(?:(?:เดือน|งวด)?(?<!ส)ละ|@|(?<=¦ )of) ?$/i;
 const RATE_AFTER_PATTERN =
     /^ ?(?:each|apiece|(?:per |a |\/ ?)(?:month|install?ment)|per [a-z]+|monthly|(?:ต่อ|\/)(?:เดือน|งวด))/i;
+const SMALL_COUNTER_PATTERN = /^(?:เดือน|ปี|งวด|ห้อง|ที่|รอบ|month|year)$/i;
 const MULTIPLICATION_SIGN_PATTERN = /^ ?[x×*] ?$/i;
 
 function readUnitSatang(number, text) {
@@ -59,6 +60,8 @@ function readMoney(number, nextNumber, text) {
 }
 
 function isNeverPrice(number, precedingText, text) {
+    // In "ค่าเช่า 4500 เดือน 12" the counter introduces the next number.
+    if (number.value >= 100 && SMALL_COUNTER_PATTERN.test(number.counter?.word ?? '')) return false;
     if (number.counter) return number.value < 20 || !/^[ก-๙]/.test(text.slice(number.counter.endIndex));
     const isDigitWordMidPhrase = number.isSingleWord && number.value < 10 && number.endIndex < text.length;
     return isDigitWordMidPhrase || (number.value < 100 && PRODUCT_LINE_PATTERN.test(precedingText));

@@ -31,6 +31,10 @@ function readScaledNumber(tokens, [scale, ...smallerScales]) {
     const tailIndex = scaled.tokenCount + (tokens[scaled.tokenCount]?.type === 'and' ? 1 : 0);
     const tail = readScaledNumber(tokens.slice(tailIndex), smallerScales);
     const isBareNumeral = tail.tokenCount === 1 && tokens[tailIndex].type === 'numeral';
+    // "1k5" is 1,500.
+    if (isBareNumeral && tail.value < 10 && tokens[tailIndex].startIndex === scaleToken.endIndex) {
+        return { value: scaled.value + (tail.value * scale) / 10, tokenCount: tailIndex + 1 };
+    }
     if (tail.tokenCount === 0 || tail.value >= scale || (isBareNumeral && /^k$/i.test(scaleToken.text))) return scaled;
     return { value: scaled.value + tail.value, tokenCount: tailIndex + tail.tokenCount };
 }

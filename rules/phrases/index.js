@@ -16,7 +16,7 @@ const DAY_PATTERN = new RegExp(
     'i',
 );
 const POLITE_ENDING_PATTERN =
-    /(?:(?:ให้)?(?:หน่อย|ด้วย))?(?:นะ)?(?:ครับ(?:ผม)?|คับ|ค่ะ|คะ|ค่า(?<=[\d ]ค่า)|จ้า|จ้ะ|\bplease|\bthanks)?[ .!]*$/i;
+    /(?:(?:ให้)?(?:หน่อย|ด้วย))?(?:นะ)?(?:คับ|คะ|ค่า(?<=[\d ]ค่า)|จ้า|จ้ะ|\bplease|\bthanks)?[ .!]*$/i;
 const CONTRACTED_TWENTY_PATTERN = /(?<![หะ])ยิบ(?=เอ็ด|สอง|สาม|สี่|ห้า|หก|เจ็ด|แปด|เก้า|บาท)/g;
 const LEADING_FILLER_PATTERN =
     /^(?:(?:ช่วย)?(?:บันทึก|จด(?!หมาย|ทะเบียน))(?:ว่า)? ?)?(?:(?:ผม|ฉัน|เรา)?(?:เพิ่ง)?(?:ไป)?(?:ซื้อ|จ่าย(?:เงิน(?!เดือน))?(?:ไป)?) ?|(?:i )?(?:just )?(?:add|record|log|bought|buy|paid|pay|spent|spend)(?: |$)|i(?: just)?$)?/i;
@@ -32,6 +32,14 @@ const INCOME_PATTERN = new RegExp(
 );
 const REFUND_PATTERN = /ได้(?:รับ)?(?:เงิน)?คืน|^เงินคืน|\brefund|\bcashback/i;
 const EXPENSE_PATTERN = /^(?:จ่าย|ซื้อ|ค่า|ภาษี|โอน(?!มา)|(?:i )?(?:paid|pay|bought|spent)\b)/i;
+
+function normalizePhrase(phrase) {
+    return normalizeText(phrase.replace(/["“”()]|(?:นะ)?(?:ครับ(?:ผม)?|ค่ะ)/g, ' '))
+        .replace(/[‐-―−]/g, '-')
+        .replace(POLITE_ENDING_PATTERN, '')
+        .replace(CONTRACTED_TWENTY_PATTERN, 'ยี่สิบ')
+        .trim();
+}
 
 function extractItem(text, parsedSpans) {
     return blankSpans(text, parsedSpans)
@@ -63,7 +71,7 @@ export function parsePhrase(phrase, { pockets = [] } = {}) {
             params: { maxLength: MAX_PHRASE_LENGTH },
         });
     }
-    const text = normalizeText(phrase).replace(POLITE_ENDING_PATTERN, '').replace(CONTRACTED_TWENTY_PATTERN, 'ยี่สิบ');
+    const text = normalizePhrase(phrase);
     const dayMatch = DAY_PATTERN.exec(text);
     const daySpans = dayMatch ? [toSpan(dayMatch)] : [];
     const textWithNumbers = blankSpans(text, [...daySpans, ...findNumberedPocketNames(text, pockets)]);

@@ -13,6 +13,11 @@ const COUNTER_SOURCE = joinAsWords(
     /g(?![ -]wallet)|mg|ml|cc|l|[ckm]m|gb|tb|oz|btu|mah|w|hz|mbps|am|pm|st|nd|rd|th|x/,
 );
 const COUNTER_PATTERN = new RegExp(`^[ -]?(${COUNTER_SOURCE})(?!ละ|ใหญ่|เล็ก|เดียว|นึง|นี้|ก่อน)`, 'i');
+/** A counter that does not begin a longer word, as เดือน does in เดือนมกรา. */
+const FINAL_COUNTER_PATTERN = new RegExp(
+    `^ ?(?:งวด(?!ที่|แรก|นี้|ละ)|(?:${COUNTER_SOURCE})(?=$|[^ก-๙]|บัตร|เงินสด|จ่าย|ผ่อน|โอน|ด้วย|ใช้))`,
+    'i',
+);
 const COMMON_TERM_MONTHS = [12, 18, 24, 36, 48];
 
 function readWholeNumber(tokens, isBahtNext) {
@@ -46,7 +51,7 @@ function readNumber(tokens, isBahtNext) {
 
 /** Speech runs a price into the count after it: หกพันสามงวด is 6,000 in 3 instalments, not 6,300 instalments. */
 function splitTrailingCount(run, text) {
-    const isFollowedByCounter = COUNTER_PATTERN.test(text.slice(run.at(-1).endIndex));
+    const isFollowedByCounter = FINAL_COUNTER_PATTERN.test(text.slice(run.at(-1).endIndex));
     if (!isFollowedByCounter || run.at(-1).value >= 100 || readNumber(run).value < 100) return [run];
 
     const countLength =

@@ -29,6 +29,10 @@ function readFinalToken(token, { total, scale, isSpelledOut }) {
  * start with no scale word. `isBahtNext` tells whether the word บาท follows them: ร้อยห้าบาท is 105.
  */
 export function readThaiNumber(tokens, isBahtNext) {
+    // Elsewhere a numeral of two digits before a scale is a model number, as in "ไอโฟน 15 หมื่นห้า".
+    const isCountOfThousands = tokens.length === 2 && tokens[0].type === 'numeral' && tokens[1].text === 'พัน';
+    if (isCountOfThousands) return { value: tokens[0].value * 1000, tokenCount: 2 };
+
     let total = 0;
     let scale = Infinity;
     let tokenCount = 0;

@@ -22,6 +22,7 @@ describe('direction, amount, account and bank', () => {
         ['02/01/70 09:14 บช X-1180 โอนเข้า X-9921 75.5 คงเหลือ 0.00 บ.', 'out', 75.5, '1180', '004'],
         ['02/01/27 09:14 A/C X-1180 transferred 900.00 Baht to A/C X-9921 Outstanding Balance 10.00 Baht.', 'out', 900, '1180', '004'],
         ['02/01/27 09:14 A/C X123456X Withdrawal195.00 Outstanding Balance4695.81 Baht.', 'out', 195, '123456', '004'],
+        ['02/01/70 09:14 บช X-1180 ชำระสินเชื่อ 5,500.00 คงเหลือ 100.00 บ.', 'out', 5500, '1180', '004'],
         ['02/01@09:14 50 จากKBNK/x111222เข้าx333444 ใช้ได้1,001.00บ', 'in', 50, '333444', '014'],
         ['โอนเงิน 500.00บ จากบ/ชx333444 เข้า KBANK/x111222 02/01@09:14 ใช้ได้1.00บ', 'out', 500, '333444', '014'],
         ['Transfer from KBNK/x111222 amount THB 500.00 to your account x333444 on 02/01@09:14', 'in', 500, '333444', '014'],
@@ -87,6 +88,13 @@ describe('cards', () => {
 
         expect(parseText(text)).toMatchObject({ direction: 'out', amountSatang: 89_900 });
     });
+
+    test.each(['หากไม่ใช่ท่าน โทร 1234 เพื่อยกเลิกบัตร', 'ห้ามให้ OTP กับผู้อื่น'])(
+        'the warning "%s" does not hide a purchase',
+        (warning) => {
+            expect(parseText(`ขอบคุณที่ใช้บัตร X-1122@SHOP ยอด 899 บาท ${warning}`).amountSatang).toBe(89_900);
+        },
+    );
 
     test('unused credit is not a balance', () => {
         const text = 'รายการใช้จ่าย บัตร KTC X-1122 ยอด 45 THB @SHOP วงเงินคงเหลือ 20,000.00 บาท';
