@@ -1,11 +1,11 @@
 import { selectPocketsWithAliases } from '../database/accountQueries';
 import { selectCommitments } from '../database/commitmentQueries';
 import { selectPendingSlipCounts, selectRecentSlipPayments } from '../database/onboardingQueries';
-import { selectPocketBalances } from '../database/pocketQueries';
 import { getDayStart } from '../rules/dates';
 import { suggestBills, suggestPockets } from '../rules/onboarding';
 import { getCurrentCycle, loadCurrentCycle } from './cycleService';
 import { createPocketProposal } from './derivedFields';
+import { listPocketBalances } from './pocketService';
 import { archiveOlderSlips } from './transactionService';
 
 /** Suggestions are recomputed after each scanned slip, so their input is bounded. */
@@ -13,17 +13,19 @@ const MAX_SLIP_COUNT = 300;
 const MAX_SUGGESTION_COUNT = 6;
 
 /** The `pockets` of `pocketKinds`, and `suggestions` for those that the slips show but that do not exist yet. */
-export function getPocketSetup(services, pocketKinds) {
+export async function getPocketSetup(services, pocketKinds) {
     const proposePocket = (party) => createPocketProposal(services, party);
-    return services.database.read(async (sql) => {
+    const pockets = await listPocketBalances(services);
+    const suggestions = await services.database.read(async (sql) => {
         const payments = await selectRecentSlipPayments(sql, MAX_SLIP_COUNT);
-        return {
-            pockets: (await selectPocketBalances(sql)).filter((pocket) => pocketKinds.includes(pocket.kind)),
-            suggestions: suggestPockets(payments, await selectPocketsWithAliases(sql), proposePocket)
-                .filter(({ defaults }) => pocketKinds.includes(defaults.kind))
-                .slice(0, MAX_SUGGESTION_COUNT),
-        };
+        return suggestPockets(payments, await selectPocketsWithAliases(sql), proposePocket);
     });
+    return {
+        pockets: pockets.filter((pocket) => pocketKinds.includes(pocket.kind)),
+        suggestions: suggestions
+            .filter(({ defaults }) => pocketKinds.includes(defaults.kind))
+            .slice(0, MAX_SUGGESTION_COUNT),
+    };
 }
 
 /** The `bills` and `plans`, and `suggestions` for the bills that the slips show. */

@@ -1,10 +1,10 @@
 import { EMPTY_FLOW_TOTALS, selectFlowsByCategory, selectFlowsByDay, selectFlowTotals } from '../database/flowQueries';
-import { selectPocketBalances } from '../database/pocketQueries';
 import { getRecentCycles, listMonths } from '../rules/cycles';
 import { addMonths, getMonth } from '../rules/dates';
 import { getMonthPeriod, listDates, toInstantRange } from '../rules/periods';
 import { listObservations, rankBySpending, STATS_MONTH_COUNT } from '../rules/stats';
 import { getToday, loadCurrentCycle, loadPaySchedule } from './cycleService';
+import { listPocketBalances } from './pocketService';
 import { assertFeature } from './premiumService';
 
 async function loadPeriodStats(sql, period) {
@@ -64,5 +64,5 @@ export async function getBusinessStats(services, month) {
 
 /** Balances stay visible without premium. */
 export async function listBusinessPockets(services) {
-    return (await services.database.read(selectPocketBalances)).filter((pocket) => pocket.isBusiness);
+    return (await listPocketBalances(services)).filter((pocket) => pocket.isBusiness);
 }

@@ -12,7 +12,7 @@ import {
 } from '../../services/incomeService';
 import { askConfirmation } from '../../stores/confirmationStore';
 import { toAmountText } from '../../utils/formatMoney';
-import { ListCard } from '../cards';
+import { Card } from '../cards';
 import { FormPage } from '../common';
 import { AmountField, ChoiceField, PocketField, SwitchField, TextField } from '../inputs';
 import { PayDaysField } from './PayDaysField';
@@ -73,52 +73,58 @@ export const IncomeForm = ({ title, source }) => {
 
     return (
         <FormPage title={title} form={form} onSubmit={saveValues} deletion={deletion}>
-            <ChoiceField
-                control={control}
-                name="kind"
-                label={t('income.form.kind')}
-                hint={t(`income.form.kindHints.${kind}`)}
-                options={kindOptions}
-            />
-            <AmountField
-                control={control}
-                name="amountText"
-                required={false}
-                label={t(kind === 'shopSales' ? 'income.form.dailyAmount' : 'income.form.amount')}
-                hint={t('income.form.amountHint')}
-            />
-            {kind !== 'shopSales' && <PayDaysField control={control} name="payDays" />}
-            {kind === 'salary' && (
-                <ListCard>
-                    <SwitchField
-                        control={control}
-                        name="usesPreviousWorkingDay"
-                        label={t('income.form.previousWorkingDay')}
-                        hint={t('income.form.previousWorkingDayHint')}
-                    />
-                </ListCard>
-            )}
-            <PocketField
-                control={control}
-                name="pocketId"
-                label={t('income.form.pocket')}
-                filter={(pocket) => !isCreditKind(pocket.kind)}
-            />
-            <TextField
-                control={control}
-                name="name"
-                label={t('income.form.name')}
-                placeholder={kindLabel}
-                validate={parseDisplayName}
-            />
+            <Card>
+                <ChoiceField
+                    control={control}
+                    name="kind"
+                    label={t('income.form.kind')}
+                    hint={t(`income.form.kindHints.${kind}`)}
+                    options={kindOptions}
+                />
+                <AmountField
+                    control={control}
+                    name="amountText"
+                    required={false}
+                    label={t(kind === 'shopSales' ? 'income.form.dailyAmount' : 'income.form.amount')}
+                    hint={t('income.form.amountHint')}
+                />
+            </Card>
             {kind !== 'shopSales' && (
+                <Card>
+                    <PayDaysField control={control} name="payDays" />
+                    {kind === 'salary' && (
+                        <SwitchField
+                            control={control}
+                            name="usesPreviousWorkingDay"
+                            label={t('income.form.previousWorkingDay')}
+                            hint={t('income.form.previousWorkingDayHint')}
+                        />
+                    )}
+                </Card>
+            )}
+            <Card>
+                <PocketField
+                    control={control}
+                    name="pocketId"
+                    label={t('income.form.pocket')}
+                    filter={(pocket) => !isCreditKind(pocket.kind)}
+                />
                 <TextField
                     control={control}
-                    name="counterparty"
-                    label={t('income.form.sender')}
-                    hint={t('income.form.senderHint')}
+                    name="name"
+                    label={t('income.form.name')}
+                    placeholder={kindLabel}
+                    validate={parseDisplayName}
                 />
-            )}
+                {kind !== 'shopSales' && (
+                    <TextField
+                        control={control}
+                        name="counterparty"
+                        label={t('income.form.sender')}
+                        hint={t('income.form.senderHint')}
+                    />
+                )}
+            </Card>
         </FormPage>
     );
 };

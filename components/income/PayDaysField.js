@@ -57,7 +57,8 @@ export const PayDaysField = ({ control, name }) => {
 };
 
 const useStyles = createStyles((theme) => ({
-    grid: { gap: 0 },
+    // Seven touch targets are wider than a card's content on a small phone.
+    grid: { gap: 0, marginHorizontal: -theme.spacing.sm },
     cell: { width: '14.28%' },
     wideCell: { flexGrow: 1 },
     day: {
