@@ -1,11 +1,11 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ExamplePhrases, OtherWaysList, PhrasePreview, VoiceInput } from '../components/add';
 import { Card } from '../components/cards';
 import { FormPage } from '../components/common';
 import { TextField } from '../components/inputs';
 import { useServices } from '../hooks/useServices';
-import { recordPhrase } from '../services/phraseService';
+import { interpretPhrase, recordPhrase } from '../services/phraseService';
 import { openTab } from '../stores/navigationStore';
 
 export default function AddScreen() {
@@ -13,6 +13,8 @@ export default function AddScreen() {
     const services = useServices();
     const form = useForm({ defaultValues: { phrase: '' } });
     const phrase = useWatch({ control: form.control, name: 'phrase' });
+    const { errors } = useFormState({ control: form.control });
+    const isBlank = phrase.trim() === '';
     const setPhrase = (text) => form.setValue('phrase', text, { shouldDirty: true, shouldValidate: true });
 
     return (
@@ -32,12 +34,13 @@ export default function AddScreen() {
                     placeholder={t('add.placeholder')}
                     autoCapitalize="none"
                     returnKeyType="done"
+                    validate={(text) => interpretPhrase(services, text, [])}
                     required
                     isPrivate
                 />
-                {phrase.trim() === '' && <ExamplePhrases onChoose={setPhrase} />}
+                {isBlank && <ExamplePhrases onChoose={setPhrase} />}
             </Card>
-            {phrase.trim() !== '' && <PhrasePreview text={phrase} />}
+            {!isBlank && !errors.phrase && <PhrasePreview text={phrase} />}
             <OtherWaysList />
         </FormPage>
     );

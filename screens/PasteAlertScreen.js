@@ -4,7 +4,8 @@ import { Card } from '../components/cards';
 import { FormPage, Notice } from '../components/common';
 import { TextField } from '../components/inputs';
 import { useServices } from '../hooks/useServices';
-import { importPastedAlert } from '../services/inboxService';
+import { importAlert } from '../services/importService';
+import { assertRecordableAlert } from '../services/inboxService';
 import { openTab } from '../stores/navigationStore';
 import { showImportResults } from '../stores/showImportResults';
 
@@ -23,7 +24,7 @@ export default function PasteAlertScreen({ navigation }) {
             title={t('add.ways.PasteAlert.title')}
             form={form}
             submitLabel={t('add.submit')}
-            onSubmit={({ alertText }) => importPastedAlert(services, alertText)}
+            onSubmit={({ alertText }) => importAlert(services, alertText)}
             onSaved={showResult}
         >
             <Card>
@@ -34,6 +35,7 @@ export default function PasteAlertScreen({ navigation }) {
                     placeholder={t('pasteAlert.placeholder')}
                     hint={t('pasteAlert.hint')}
                     autoCorrect={false}
+                    validate={(text) => assertRecordableAlert(services, text)}
                     multiline
                     required
                     isPrivate

@@ -59,11 +59,9 @@ export async function importInboxItem(services, { id, alertText, fileName, recei
     return result;
 }
 
-/** Imports an alert that the user pasted. The app is unlocked then, so it needs no queue. */
-export async function importPastedAlert(services, text) {
-    const receivedAt = services.clock.now();
-    if (parseAlert(text, { receivedAt }) === null) {
-        throw new AppError('inbox.notAnAlert', 'text does not report a completed payment in baht');
+/** The form rule for a pasted alert. */
+export function assertRecordableAlert(services, text) {
+    if (parseAlert(text, { receivedAt: services.clock.now() }) === null) {
+        throw new AppError('inbox.notAnAlert', 'text does not report exactly one completed payment in baht');
     }
-    return importAlert(services, text, { receivedAt });
 }

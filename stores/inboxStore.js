@@ -2,6 +2,7 @@ import { i18n } from '../locales/i18n';
 import { isUnlocked } from '../rules/lock';
 import { importInboxItem, listInboxItems, queueAlert, queueImages } from '../services/inboxService';
 import { createTaskQueue } from '../utils/createTaskQueue';
+import { useAppStore } from './appStore';
 import { useLockStore } from './lockStore';
 import { showImportResults } from './showImportResults';
 import { showError, showToast } from './toastStore';
@@ -17,6 +18,7 @@ async function importQueuedItems(services) {
     const results = [];
     const errors = [];
     for (const [index, item] of items.entries()) {
+        if (!useAppStore.getState().isDatabaseOpen) return;
         showToast({ message: i18n.t('inbox.reading', { position: index + 1, total: items.length }) });
         try {
             results.push(await importInboxItem(services, item));
@@ -47,4 +49,9 @@ export async function receiveShare(services, { uris, text, receivedAt }) {
         showToast({ message: i18n.t('inbox.notAnAlert') });
     }
     processInbox(services).catch(showError);
+}
+
+/** Resolves when no item is being imported. Once `isDatabaseOpen` is false, a run ends after its current item. */
+export function waitForInboxRun() {
+    return enqueueRun(() => {});
 }

@@ -14,8 +14,11 @@ const ERROR_CODES = {
 
 /** iOS silently uses Apple's servers for a locale without a model, and reports on the phone's own locale only. */
 function findIosLocale({ locales }) {
-    const { languageCode, languageTag } = getLocales()[0];
-    return PHRASE_LANGUAGES.includes(languageCode) && locales.includes(languageTag) ? languageTag : null;
+    const { languageCode, languageTag, regionCode } = getLocales()[0];
+    const isSystemLocale = languageTag === `${languageCode}-${regionCode}`;
+    return isSystemLocale && PHRASE_LANGUAGES.includes(languageCode) && locales.includes(languageTag)
+        ? languageTag
+        : null;
 }
 
 export const speech = {

@@ -10,7 +10,7 @@ export default {
             quantity: '2 lunches 120 cash',
             plan: 'phone 12k card 10 instalments',
         },
-        idle: { label: 'Tap to speak', detail: 'Your voice never leaves this phone' },
+        idle: { label: 'Tap to speak', detail: 'Your voice stays on this phone' },
         listening: { label: 'Listening…', detail: 'Tap when you have finished' },
         speechUnavailable:
             'This phone cannot recognise your speech offline, and Slipjai never uploads it. Please type instead.',
@@ -33,7 +33,7 @@ export default {
             noAmount: 'Add how much it was, in digits or words.',
             foreignCurrency: 'Slipjai records baht only. Give the amount in baht.',
             phraseTooLong: 'That is too long for one payment. Use at most {{maxLength}} characters.',
-            microphoneDenied: 'Slipjai may not use the microphone. Allow it in settings, or type instead.',
+            microphoneDenied: 'Microphone access is off. Turn it on, or type instead.',
             noSpeech: 'Nothing was heard. Try again, or type instead.',
             speechFailed: 'Speech is not working right now. Please type instead.',
         },

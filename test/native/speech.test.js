@@ -8,10 +8,17 @@ jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} })
 
 const listenersByEvent = new Map();
 
-function setPhone({ system, version = 34, isOnDevice = true, installedLocales = ['th-TH'], languageTag = 'th-TH' }) {
+function setPhone({
+    system,
+    version = 34,
+    isOnDevice = true,
+    installedLocales = ['th-TH'],
+    languageTag = 'th-TH',
+    regionCode = 'TH',
+}) {
     jest.replaceProperty(Platform, 'OS', system);
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
-    getLocales.mockReturnValue([{ languageTag, languageCode: languageTag.slice(0, 2) }]);
+    getLocales.mockReturnValue([{ languageTag, regionCode, languageCode: languageTag.slice(0, 2) }]);
     recognizer.supportsOnDeviceRecognition = () => isOnDevice;
     recognizer.getSupportedLocales = async () => ({ locales: ['en-US', 'th-TH'], installedLocales });
 }
@@ -30,7 +37,8 @@ test.each([
     [{ system: 'android', installedLocales: ['en-US'] }, null],
     [{ system: 'ios' }, 'th-TH'],
     [{ system: 'ios', isOnDevice: false }, null],
-    [{ system: 'ios', languageTag: 'en-US' }, 'en-US'],
+    [{ system: 'ios', languageTag: 'en-US', regionCode: 'US' }, 'en-US'],
+    [{ system: 'ios', languageTag: 'en-US' }, null],
     [{ system: 'ios', languageTag: 'en-TH' }, null],
 ])('with a Thai interface on %j the on-device locale is %s', async (phone, expectedLocale) => {
     setPhone(phone);
