@@ -3,7 +3,7 @@ import { recordInstallDate } from '../services/baselineService';
 import { syncPaydayCards } from '../services/paydayService';
 import { refreshPremiumStatus } from '../services/premiumService';
 import { clearConversation } from '../stores/assistantStore';
-import { archiveDuringFirstScan } from '../stores/onboardingArchive';
+import { archiveDuringScan } from '../stores/onboardingArchive';
 import { useForegroundTask } from './useForegroundTask';
 import { useServices } from './useServices';
 import { useSetting } from './useSetting';
@@ -18,7 +18,7 @@ function useConversationReset() {
 
 function useOnboardingArchive() {
     const services = useServices();
-    useEffect(() => archiveDuringFirstScan(services), [services]);
+    useEffect(() => archiveDuringScan(services), [services]);
 }
 
 export function useIncomeTasks() {

@@ -3,7 +3,8 @@
  * A payment is a transaction with its `slip`; payments are ordered newest first.
  * A suggestion is `{ id, defaults, slip, slipCount }`, where `slip` is the latest matching one.
  */
-import { compareAccounts } from './accounts';
+import { compareAccounts, createParty, findBankCodeInText } from './accounts';
+import { isWalletCode } from './banks';
 import { getDayOfMonth, getMonth, toBangkokDate } from './dates';
 import { createSlipDraft } from './drafts';
 import { groupByKey } from './grouping';
@@ -46,7 +47,11 @@ function listOwnParties(payments) {
             direction === 'in' ||
             listPaidFrom(payee).length > listPaidFrom(payer).length ||
             new Set(listPaidInto(payee).map((draft) => draft.payerName)).size >= MIN_CUSTOMER_COUNT;
-        return [isIncoming ? payee : payer];
+        if (isIncoming) return [payee];
+
+        // A payment to a wallet's own name, unlike one to a person's wallet, shows that the user has that app.
+        const namedBankCode = findBankCodeInText(payee.name);
+        return isWalletCode(namedBankCode) ? [payer, createParty({ bankCode: namedBankCode })] : [payer];
     }
 
     return drafts.flatMap((draft) => listOwnSides(draft).map((party) => ({ party, slip: draft.slip })));

@@ -11,11 +11,20 @@ export async function recordInstallDate(services) {
     }
 }
 
+function getInstallDate(services) {
+    return services.settings.get().installDate ?? getToday(services);
+}
+
+/** The cycle in which the app was installed. */
+export async function loadFirstCycle(services, sql) {
+    return getCycleForDate(getInstallDate(services), await loadPaySchedule(sql));
+}
+
 /** The first scan reads back to the start of the cycle, so income that it found was tracked from that date. */
 async function loadTrackingStartDate(services, sql, firstIncome) {
-    const installDate = services.settings.get().installDate ?? getToday(services);
+    const installDate = getInstallDate(services);
     const isFromFirstScan = firstIncome.source === 'slip' && toBangkokDate(firstIncome.occurredAt) < installDate;
-    return isFromFirstScan ? getCycleForDate(installDate, await loadPaySchedule(sql)).startDate : installDate;
+    return isFromFirstScan ? (await loadFirstCycle(services, sql)).startDate : installDate;
 }
 
 /** `{ baselineSatang, months }`: the lowest personal income of up to three full months. It never adds to any budget. */

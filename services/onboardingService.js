@@ -3,7 +3,8 @@ import { selectCommitments } from '../database/commitmentQueries';
 import { selectPendingSlipCounts, selectRecentSlipPayments } from '../database/onboardingQueries';
 import { getDayStart } from '../rules/dates';
 import { suggestBills, suggestPockets } from '../rules/onboarding';
-import { getCurrentCycle, loadCurrentCycle } from './cycleService';
+import { loadFirstCycle } from './baselineService';
+import { loadCurrentCycle } from './cycleService';
 import { createPocketProposal } from './derivedFields';
 import { listPocketBalances } from './pocketService';
 import { archiveOlderSlips } from './transactionService';
@@ -37,10 +38,17 @@ export function getBillSetup(services) {
     });
 }
 
-/** `{ cycle, olderCount, currentCount }`: the current cycle, and the pending slips before and in it. */
+/** Slips from before this cycle are history. Later ones must move balances, so they are never archived unreviewed. */
+function loadSetupCycle(services, sql) {
+    return services.settings.get().isOnboardingComplete
+        ? loadFirstCycle(services, sql)
+        : loadCurrentCycle(services, sql);
+}
+
+/** `{ cycle, olderCount, currentCount }`: the setup cycle, and the pending slips before it and since its start. */
 export function getArchivePreview(services) {
     return services.database.read(async (sql) => {
-        const cycle = await loadCurrentCycle(services, sql);
+        const cycle = await loadSetupCycle(services, sql);
         return { cycle, ...(await selectPendingSlipCounts(sql, getDayStart(cycle.startDate))) };
     });
 }
@@ -49,7 +57,7 @@ export function completeOnboarding(services) {
     return services.settings.update({ isOnboardingComplete: true, onboardingStep: null });
 }
 
-/** Archives the older slips that the first scan has found so far. It stops doing so once `isScanComplete`. */
+/** Archives the older slips that the scan has found so far. It stops doing so once `isScanComplete`. */
 export async function continueArchiving(services, { isScanComplete }) {
     const { pendingArchiveBeforeAt } = services.settings.get();
     if (pendingArchiveBeforeAt === null) return;
@@ -58,9 +66,9 @@ export async function continueArchiving(services, { isScanComplete }) {
     if (isScanComplete) await services.settings.update({ pendingArchiveBeforeAt: null });
 }
 
-/** Archives the slips from before the current cycle. A scan reaches those last, so continueArchiving takes the rest. */
+/** Archives the slips from before the setup cycle. A scan reaches those last, so continueArchiving takes the rest. */
 export async function startArchiving(services, { isScanComplete }) {
-    const { startDate } = await getCurrentCycle(services);
+    const { startDate } = await services.database.read((sql) => loadSetupCycle(services, sql));
     await services.settings.update({ pendingArchiveBeforeAt: getDayStart(startDate) });
     await continueArchiving(services, { isScanComplete });
 }

@@ -9,13 +9,17 @@ function getScanCompletion(services) {
     return { isScanComplete: !isScanning && !isInterrupted };
 }
 
+export function archiveHistory(services) {
+    return startArchiving(services, getScanCompletion(services));
+}
+
 export async function finishOnboarding(services, { shouldArchive }) {
-    if (shouldArchive) await startArchiving(services, getScanCompletion(services));
+    if (shouldArchive) await archiveHistory(services);
     await completeOnboarding(services);
 }
 
-/** Archives the older slips that the first scan finds after onboarding has ended. Returns the unsubscribe function. */
-export function archiveDuringFirstScan(services) {
+/** Archives the older slips that a running scan finds after archiveHistory. Returns the unsubscribe function. */
+export function archiveDuringScan(services) {
     return useScanStore.subscribe((scan, previousScan) => {
         const hasNewSlip = scan.progress.slipCount > previousScan.progress.slipCount;
         const hasStopped = previousScan.isScanning && !scan.isScanning;

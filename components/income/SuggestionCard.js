@@ -21,7 +21,6 @@ export const SuggestionCard = ({ icon, title, detail, evidence, slip, onAdd }) =
                 </Column>
             </Row>
             <Button
-                variant="secondary"
                 compact
                 icon="add"
                 label={t('common.add')}

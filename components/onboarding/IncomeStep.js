@@ -7,6 +7,7 @@ import { Button } from '../buttons';
 import { QueryView } from '../common';
 import { IncomeSourceList, IncomeSuggestionCard, VariableIncomeSection } from '../income';
 import { ScanStatus } from '../scan';
+import { LinkList } from '../settings';
 import { StepPage } from './StepPage';
 
 export const IncomeStep = () => {
@@ -34,6 +35,7 @@ export const IncomeStep = () => {
                 onPress={() => navigation.navigate('IncomeForm')}
             />
             <VariableIncomeSection />
+            <LinkList iconsByRoute={{ PromptPay: 'qr-code' }} />
             <ScanStatus />
         </StepPage>
     );

@@ -1,6 +1,7 @@
 export { BillsStep } from './BillsStep';
 export { FinishStep } from './FinishStep';
 export { IncomeStep } from './IncomeStep';
+export { OlderSlipsNotice } from './OlderSlipsNotice';
 export { PhotosStep } from './PhotosStep';
 export { PocketsStep } from './PocketsStep';
 export { useOnboardingScan } from './useOnboardingScan';

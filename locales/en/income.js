@@ -73,6 +73,7 @@ export default {
         progress: 'Step {{stepNumber}} of {{stepCount}}',
         slipCount_one: 'Seen on {{count}} slip',
         slipCount_other: 'Seen on {{count}} slips',
+        olderSlips: '{{slipCount}} slips are from before you started using Slipjai.',
         addPocket: {
             bank: 'Add a bank account',
             cash: 'Add cash',

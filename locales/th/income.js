@@ -66,6 +66,7 @@ export default {
     onboarding: {
         progress: 'ขั้นที่ {{stepNumber}} จาก {{stepCount}}',
         slipCount: 'พบในสลิป {{count}} ใบ',
+        olderSlips: 'มีสลิป {{slipCount}} ใบจากช่วงก่อนที่คุณเริ่มใช้สลิปใจ',
         addPocket: {
             bank: 'เพิ่มบัญชีธนาคาร',
             cash: 'เพิ่มเงินสด',

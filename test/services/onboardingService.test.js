@@ -1,3 +1,4 @@
+import { recordInstallDate } from '../../services/baselineService';
 import { saveBill } from '../../services/billService';
 import { getIncomeOverview } from '../../services/incomeService';
 import {
@@ -66,8 +67,8 @@ describe('pocket suggestions', () => {
         expect(await listSuggestedPockets('bank')).toMatchObject([{ bankCode: '004' }]);
     });
 
-    test('include a wallet that was topped up', async () => {
-        await scanSlip({ kind: 'topUp', to: { name: 'TrueMoney Wallet', account: 'xxx-xxx-4567', bankCode: null } });
+    test.each(['topUp', 'transfer'])('include a wallet that was funded by a %s', async (kind) => {
+        await scanSlip({ kind, to: { name: 'TrueMoney Wallet', account: 'xxx-xxx-4567', bankCode: null } });
 
         expect(await listSuggestedPockets('ewallet')).toMatchObject([{ bankCode: 'truemoney' }]);
     });
@@ -129,6 +130,16 @@ describe('archiving', () => {
         await startArchiving(services, { isScanComplete: true });
 
         expect(await getArchivePreview(services)).toMatchObject({ olderCount: 0, currentCount: 1 });
+    });
+
+    test('leaves the slips of cycles since the install', async () => {
+        await recordInstallDate(services);
+        await scanSlip({ time: '2027-02-01 00:00' });
+        services.clock.setTime('2027-04-10 12:00');
+
+        await startArchiving(services, { isScanComplete: true });
+
+        expect(await getArchivePreview(services)).toMatchObject({ currentCount: 1 });
     });
 
     test('moves no balance', async () => {
