@@ -42,11 +42,10 @@ export async function selectLastTransactionAt(sql, pocketId, { startAt, endAt })
     return row.occurredAt;
 }
 
-/** `{ count, earliestAt }` of the pocket's pending transactions. */
+/** `{ id, source, occurredAt }` of the pocket's pending transactions. */
 export function selectPendingOfPocket(sql, pocketId) {
-    return sql.getFirst(
-        `SELECT COUNT(*) AS count, MIN(occurredAt) AS earliestAt
-         FROM transactions WHERE status = 'pending' AND ${TOUCHES_POCKET}`,
+    return sql.getAll(
+        `SELECT id, source, occurredAt FROM transactions WHERE status = 'pending' AND ${TOUCHES_POCKET}`,
         [pocketId],
     );
 }

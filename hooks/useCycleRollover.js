@@ -7,9 +7,11 @@ import { useServices } from './useServices';
 /** Runs the rollover at launch and whenever another cycle starts, by the calendar or by a moved payday. */
 export function useCycleRollover() {
     const services = useServices();
-    const cycleStartDate = useQuery(getCurrentCycle).data?.startDate;
+    const { data: cycle, error } = useQuery(getCurrentCycle);
+    const cycleStartDate = cycle?.startDate;
 
     useEffect(() => {
+        if (error) showError(error);
         if (cycleStartDate) rollOverCycle(services).catch(showError);
-    }, [services, cycleStartDate]);
+    }, [services, cycleStartDate, error]);
 }

@@ -6,8 +6,8 @@ import { AppError } from './AppError';
 import { addDays, addMonths, countDaysBetween, getDateInMonth, getMonth, getWeekday } from './dates';
 
 export const LAST_DAY_OF_MONTH = 31;
-export const MAX_PAYDAY_MOVE_DAYS = 14;
 
+const MAX_PAYDAY_MOVE_DAYS = 14;
 const WEEKEND_DAYS = [0, 6];
 // A weekend or an override can move a payday into the adjacent month.
 const SEARCH_MARGIN_MONTHS = 2;

@@ -13,13 +13,11 @@ import {
 } from '../components/home';
 import { PaydayNotice } from '../components/income';
 import { ScanStatus } from '../components/scan';
-import { useFormatters } from '../hooks/useFormatters';
 import { useQuery } from '../hooks/useQuery';
 import { getHomeOverview } from '../services/homeService';
 
 export default function HomeScreen() {
     const { t } = useTranslation();
-    const { formatShortDate } = useFormatters();
     const query = useQuery(getHomeOverview);
     const summary = query.data?.summary;
 
@@ -47,9 +45,6 @@ export default function HomeScreen() {
     return (
         <Page
             title={t('app.name')}
-            subtitle={
-                summary && `${formatShortDate(summary.cycle.startDate)} – ${formatShortDate(summary.cycle.endDate)}`
-            }
             actions={<HideAmountsButton />}
             headerContent={summary && <LeftToSpendHeadline summary={summary} />}
         >

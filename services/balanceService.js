@@ -5,7 +5,7 @@ import {
     selectPendingOfPocket,
     selectPocketBalances,
 } from '../database/pocketQueries';
-import { pocketsTable } from '../database/tables';
+import { pocketsTable, transactionsTable } from '../database/tables';
 import { getPlanProgress } from '../rules/commitments';
 import { MINUTE_MS } from '../rules/dates';
 import { sumSatang } from '../rules/money';
@@ -22,35 +22,63 @@ async function loadPlanPrincipalSatang(sql, pocketId) {
     return sumSatang(pocketPlans, (plan) => getPlanProgress(plan).remainingSatang);
 }
 
+/** A payday card is no evidence that money moved, so it gets a question of its own. */
+async function loadPendingByKind(sql, pocketId) {
+    const transactions = await selectPendingOfPocket(sql, pocketId);
+    return {
+        pendingPayments: transactions.filter(({ source }) => source !== 'payday'),
+        paydayCards: transactions.filter(({ source }) => source === 'payday'),
+    };
+}
+
 /**
- * Makes the pocket's derived balance equal `balanceSatang`. When the balance does not include the pending
- * transactions, the timestamp moves to just before the earliest of them, so that confirming them moves the balance.
+ * Makes the pocket's derived balance equal `balanceSatang`. When the balance does not include the pending payments,
+ * the timestamp moves to just before the earliest of them, so that confirming them moves the balance. A payday card
+ * has no printed time, so it is the card that moves to the matching side of the timestamp.
  */
-export async function anchorBalance(services, sql, { pocketId, balanceSatang, includesPending = true }) {
+export async function anchorBalance(services, sql, answers) {
+    const { pocketId, balanceSatang, includesPending = true, includesSalary = true } = answers;
     const now = services.clock.now();
     const lastTransactionAt = await selectLastTransactionAt(sql, pocketId, { startAt: now - MINUTE_MS, endAt: now });
-    const { earliestAt } = await selectPendingOfPocket(sql, pocketId);
-    const typedAt = getBalanceTimestamp(now, lastTransactionAt);
-    const balanceAsOf = includesPending || earliestAt === null ? typedAt : Math.min(typedAt, earliestAt - 1);
+    const { pendingPayments, paydayCards } = await loadPendingByKind(sql, pocketId);
+    const excludedPayments = includesPending ? [] : pendingPayments.filter(({ occurredAt }) => occurredAt !== null);
+    const balanceAsOf = Math.min(
+        getBalanceTimestamp(now, lastTransactionAt),
+        ...excludedPayments.map(({ occurredAt }) => occurredAt - 1),
+    );
     const openingBalanceSatang = balanceSatang - (await selectNetChangeSatang(sql, pocketId, balanceAsOf));
     await pocketsTable.update(sql, pocketId, { openingBalanceSatang, balanceAsOf });
+
+    for (const card of paydayCards) {
+        const occurredAt = includesSalary
+            ? Math.min(card.occurredAt, balanceAsOf)
+            : Math.max(card.occurredAt, balanceAsOf + 1);
+        await transactionsTable.update(sql, card.id, { occurredAt });
+    }
 }
 
-/** The pocket, and what the balance form must ask about: its pending transactions and its plans' principal. */
+/** The pocket, and what the balance form must ask about: pending payments, an unconfirmed salary and plans. */
 export function getBalanceQuestions(services, pocketId) {
-    return services.database.read(async (sql) => ({
-        pocket: await loadPocketBalance(sql, pocketId),
-        pendingCount: (await selectPendingOfPocket(sql, pocketId)).count,
-        planPrincipalSatang: await loadPlanPrincipalSatang(sql, pocketId),
-    }));
+    return services.database.read(async (sql) => {
+        const { pendingPayments, paydayCards } = await loadPendingByKind(sql, pocketId);
+        return {
+            pocket: await loadPocketBalance(sql, pocketId),
+            pendingCount: pendingPayments.length,
+            hasPendingSalary: paydayCards.length > 0,
+            planPrincipalSatang: await loadPlanPrincipalSatang(sql, pocketId),
+        };
+    });
 }
 
-/** "Set balance to match my bank". Debt is a negative `balanceSatang`; `includesPlans` says it contains the plans. */
-export function setPocketBalance(services, { pocketId, balanceSatang, includesPending, includesPlans = false }) {
+/**
+ * "Set balance to match my bank". Debt is a negative `balanceSatang`. The optional `includesPending`, `includesSalary`
+ * and `includesPlans` answer getBalanceQuestions.
+ */
+export function setPocketBalance(services, { pocketId, balanceSatang, includesPlans = false, ...answers }) {
     return services.database.write(async (sql) => {
         const netBalanceSatang = includesPlans
             ? -subtractPlanPrincipal(-balanceSatang, await loadPlanPrincipalSatang(sql, pocketId))
             : balanceSatang;
-        await anchorBalance(services, sql, { pocketId, balanceSatang: netBalanceSatang, includesPending });
+        await anchorBalance(services, sql, { ...answers, pocketId, balanceSatang: netBalanceSatang });
     });
 }

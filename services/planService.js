@@ -106,6 +106,11 @@ export async function proposePlan(services, sql, { transactionId, name, totalCou
     });
 }
 
+/** The inactive plan that the transaction proposes, or null. */
+export function getProposedPlan(services, transactionId) {
+    return services.database.read((sql) => selectProposedPlan(sql, transactionId));
+}
+
 /** Starts the plan that a just-confirmed transaction proposed, if any, with that transaction's final values. */
 export async function activateProposedPlan(services, sql, transactionId) {
     const plan = await selectProposedPlan(sql, transactionId);

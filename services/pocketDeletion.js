@@ -15,7 +15,7 @@ import { insertTransaction } from './ledgerWrites';
 async function loadDeletionImpact(sql, pocketId) {
     return {
         pocket: await loadPocketBalance(sql, pocketId),
-        pendingCount: (await selectPendingOfPocket(sql, pocketId)).count,
+        pendingCount: (await selectPendingOfPocket(sql, pocketId)).length,
         commitmentNames: await selectPocketCommitmentNames(sql, pocketId),
     };
 }

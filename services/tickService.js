@@ -5,7 +5,7 @@ import { transactionsTable } from '../database/tables';
 import { AppError } from '../rules/AppError';
 import { canPayDue } from '../rules/dueMatching';
 import { canLinkPayment, isStatement } from '../rules/dues';
-import { sumStatementInstalments } from '../rules/leftToSpend';
+import { sumOpenCardCharges } from '../rules/leftToSpend';
 import { assertValidAmount } from '../rules/money';
 import { addLockedFields } from '../rules/paymentFields';
 import { assertDifferentPockets } from '../rules/pockets';
@@ -57,7 +57,7 @@ function insertTick(services, sql, due, fields) {
 async function loadUnrecordedDebtSatang(sql, { due, dues, payment }) {
     if (isStatement(due)) {
         const card = await loadPocketBalance(sql, due.toPocketId);
-        return Math.min(payment.amountSatang, card.balanceSatang - sumStatementInstalments(due, dues));
+        return Math.min(payment.amountSatang, card.balanceSatang - sumOpenCardCharges(due, dues));
     }
     return due.kind === 'plan' && payment.direction === 'transfer' ? payment.amountSatang : 0;
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
-import { getDefaultPayingPocketId, isCreditKind, parseDisplayName } from '../../rules/pockets';
+import { getDefaultPayingPocketId, isCreditKind } from '../../rules/pockets';
 import { deleteBill, saveBill } from '../../services/billService';
+import { NameField } from '../budget';
 import { Card } from '../cards';
 import { FormPage } from '../common';
-import { AmountField, PocketField, TextField } from '../inputs';
+import { AmountField, PocketField } from '../inputs';
 import { CounterpartyField } from './CounterpartyField';
 import { DueDayFields } from './DueDayFields';
 import { useCommitmentForm } from './useCommitmentForm';
@@ -28,14 +29,7 @@ export const BillForm = ({ title, bill, defaults, pockets }) => {
     return (
         <FormPage title={title} form={form} onSubmit={submitValues} deletion={deletion}>
             <Card>
-                <TextField
-                    control={control}
-                    name="name"
-                    label={t('common.name')}
-                    placeholder={t('bills.form.namePlaceholder')}
-                    required
-                    validate={parseDisplayName}
-                />
+                <NameField control={control} placeholder={t('bills.form.namePlaceholder')} />
                 <AmountField control={control} name="amount" label={t('common.amount')} />
             </Card>
             <DueDayFields control={control} commitment={bill} />

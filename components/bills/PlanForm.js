@@ -2,9 +2,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { assertPaidWithinTotal, parsePaidCount, parseTotalCount } from '../../rules/commitments';
-import { getDefaultPayingPocketId, hasTypedDebt, parseDisplayName } from '../../rules/pockets';
+import { getDefaultPayingPocketId, hasTypedDebt } from '../../rules/pockets';
 import { deletePlan, savePlan } from '../../services/planService';
-import { InclusionField } from '../budget';
+import { InclusionField, NameField } from '../budget';
 import { Card } from '../cards';
 import { FormPage } from '../common';
 import { AmountField, PocketField, TextField } from '../inputs';
@@ -12,8 +12,9 @@ import { CounterpartyField } from './CounterpartyField';
 import { DueDayFields } from './DueDayFields';
 import { useCommitmentForm } from './useCommitmentForm';
 
-function validatePaidCount(text, formValues) {
-    assertPaidWithinTotal(parsePaidCount(text), parseTotalCount(formValues.totalCount));
+function validatePaidCount(text, { totalCount }) {
+    const paidCount = parsePaidCount(text);
+    if (totalCount !== '') assertPaidWithinTotal(paidCount, parseTotalCount(totalCount));
 }
 
 /** Edits `plan`, or adds one that starts from `defaults`. */
@@ -49,14 +50,7 @@ export const PlanForm = ({ title, plan, defaults, pockets }) => {
     return (
         <FormPage title={title} form={form} onSubmit={submitPlan} deletion={deletion}>
             <Card>
-                <TextField
-                    control={control}
-                    name="name"
-                    label={t('common.name')}
-                    placeholder={t('plans.form.namePlaceholder')}
-                    required
-                    validate={parseDisplayName}
-                />
+                <NameField control={control} placeholder={t('plans.form.namePlaceholder')} />
                 <AmountField control={control} name="amount" label={t('plans.form.amount')} />
                 <TextField
                     control={control}

@@ -1,3 +1,4 @@
 export { HeaderFigure } from './HeaderFigure';
 export { InclusionField } from './InclusionField';
+export { NameField } from './NameField';
 export { TransactionSection } from './TransactionSection';

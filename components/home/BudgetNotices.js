@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useAreAmountsHidden } from '../../hooks/useSetting';
 import { getDueId } from '../../rules/dues';
 import { DoubleCountNotice } from '../bills';
 import { Notice } from '../common';
@@ -8,9 +9,11 @@ import { Notice } from '../common';
 export const BudgetNotices = ({ overview }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const areAmountsHidden = useAreAmountsHidden();
     const { summary, doubleCountedDues, pocketsWithoutBalance } = overview;
     const [pocketWithoutBalance] = pocketsWithoutBalance;
     const hasPockets = summary.pockets.length > 0;
+    const isShort = summary.leftSatang < 0 && hasPockets && !pocketWithoutBalance;
 
     return (
         <>
@@ -33,9 +36,7 @@ export const BudgetNotices = ({ overview }) => {
             {doubleCountedDues.map((due) => (
                 <DoubleCountNotice key={getDueId(due)} due={due} />
             ))}
-            {summary.leftSatang < 0 && hasPockets && !pocketWithoutBalance && (
-                <Notice tone="neutral" icon="leaf" message={t('home.short')} />
-            )}
+            {isShort && !areAmountsHidden && <Notice tone="neutral" icon="leaf" message={t('home.short')} />}
         </>
     );
 };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
 import { Touchable } from '../buttons';
-import { AppText, Badge, IconDisc } from '../common';
+import { AppText, IconDisc } from '../common';
 
 export const HomeShortcut = ({ icon, label, dueCount = 0, onPress }) => {
     const { t } = useTranslation();
@@ -18,7 +18,9 @@ export const HomeShortcut = ({ icon, label, dueCount = 0, onPress }) => {
                 <IconDisc name={icon} size="discLarge" />
                 {dueCount > 0 && (
                     <View style={styles.badge} testID="bills-badge">
-                        <Badge tone="warning" label={String(dueCount)} />
+                        <AppText variant="caption" weight="bold" color="onAccent">
+                            {dueCount}
+                        </AppText>
                     </View>
                 )}
             </View>
@@ -34,9 +36,11 @@ const useStyles = createStyles((theme) => ({
     badge: {
         position: 'absolute',
         top: -theme.spacing.xs,
-        right: -theme.spacing.sm,
+        right: -theme.spacing.xs,
+        minWidth: theme.sizes.badge,
+        alignItems: 'center',
+        paddingHorizontal: theme.spacing.xs,
         borderRadius: theme.radii.round,
-        borderWidth: theme.sizes.hairline,
-        borderColor: theme.colors.amber,
+        backgroundColor: theme.colors.accent,
     },
 }));

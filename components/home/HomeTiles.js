@@ -36,12 +36,7 @@ export const HomeTiles = ({ summary, pending }) => {
                     {t('budget.dayCount', { count: daysRemaining })}
                 </AppText>
             </HomeTile>
-            <HomeTile
-                icon="receipt"
-                iconColor={pending.count > 0 ? 'amber' : 'accent'}
-                caption={reviewCaption}
-                onPress={() => navigation.navigate('Review')}
-            >
+            <HomeTile icon="receipt" caption={reviewCaption} onPress={() => navigation.navigate('Review')}>
                 <AppText {...FIGURE_PROPS} testID="pending-count">
                     {t('home.slipCount', { count: pending.count })}
                 </AppText>

@@ -11,12 +11,16 @@ export const LeftToSpendHeadline = ({ summary }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles();
-    const { formatAmount } = useFormatters();
-    const { leftSatang, reservedSatang } = summary;
+    const { formatAmount, formatShortDate } = useFormatters();
+    const { leftSatang, reservedSatang, cycle } = summary;
+    const label = t('home.headline', {
+        startDate: formatShortDate(cycle.startDate),
+        endDate: formatShortDate(cycle.endDate),
+    });
 
     return (
         <Touchable style={styles.headline} onPress={() => navigation.navigate('Breakdown')}>
-            <HeaderFigure isHero label={t('budget.leftToSpend')} satang={leftSatang} testID="left-to-spend" />
+            <HeaderFigure isHero label={label} satang={leftSatang} testID="left-to-spend" />
             <Row gap="xs" style={styles.pill}>
                 <AppText variant="detail" weight="semibold" color="onGradient" style={styles.pillText}>
                     {reservedSatang > 0

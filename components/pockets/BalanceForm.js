@@ -9,18 +9,21 @@ import { Card, DetailRow, Divider } from '../cards';
 import { Amount, FormPage } from '../common';
 import { BalanceField } from './BalanceField';
 
-export const BalanceForm = ({ title, pocket, pendingCount, planPrincipalSatang }) => {
+export const BalanceForm = ({ title, pocket, pendingCount, hasPendingSalary, planPrincipalSatang }) => {
     const { t } = useTranslation();
     const services = useServices();
     const { formatAmount } = useFormatters();
-    const form = useForm({ defaultValues: { balance: '', includesPending: null, includesPlans: null } });
+    const form = useForm({
+        defaultValues: { balance: '', includesPending: null, includesSalary: null, includesPlans: null },
+    });
     const { control } = form;
 
-    function submitBalance({ balance, includesPending, includesPlans }) {
+    function submitBalance({ balance, includesPending, includesSalary, includesPlans }) {
         return setPocketBalance(services, {
             pocketId: pocket.id,
             balanceSatang: parsePocketBalance(balance, pocket.kind),
             includesPending: includesPending ?? true,
+            includesSalary: includesSalary ?? true,
             includesPlans: includesPlans ?? false,
         });
     }
@@ -40,6 +43,9 @@ export const BalanceForm = ({ title, pocket, pendingCount, planPrincipalSatang }
                         label={t('balance.includesPending', { count: pendingCount })}
                         hint={t('balance.includesPendingHint')}
                     />
+                )}
+                {hasPendingSalary && (
+                    <InclusionField control={control} name="includesSalary" label={t('balance.includesSalary')} />
                 )}
                 {isCreditKind(pocket.kind) && planPrincipalSatang > 0 && (
                     <InclusionField

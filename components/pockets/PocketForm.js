@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { POCKET_KIND_ICONS } from '../../config/pocketKinds';
-import { parseDisplayName } from '../../rules/pockets';
+import { NameField } from '../budget';
 import { Button } from '../buttons';
 import { Card } from '../cards';
 import { FormPage } from '../common';
-import { AmountField, ChoiceField, TextField } from '../inputs';
+import { AmountField, ChoiceField } from '../inputs';
 import { AccountFields } from './AccountFields';
 import { BalanceField } from './BalanceField';
 import { PocketFlagFields } from './PocketFlagFields';
@@ -28,14 +28,7 @@ export const PocketForm = ({ title, pocket, defaults = {} }) => {
     return (
         <FormPage title={title} form={form} onSubmit={submitValues}>
             <Card>
-                <TextField
-                    control={control}
-                    name="name"
-                    label={t('common.name')}
-                    placeholder={t('pockets.form.namePlaceholder')}
-                    required
-                    validate={parseDisplayName}
-                />
+                <NameField control={control} placeholder={t('pockets.form.namePlaceholder')} />
                 <ChoiceField control={control} name="kind" label={t('pockets.form.kind')} options={kindOptions} />
                 {!pocket && <BalanceField control={control} pocketKind={pocketKind} required={false} />}
             </Card>

@@ -15,6 +15,7 @@ export default {
         },
     },
     home: {
+        headline: 'Left to spend · {{startDate}} – {{endDate}}',
         afterReserved: 'After {{amount}} set aside',
         seeBreakdown: 'How this adds up',
         perDay: 'to spend a day',
@@ -23,7 +24,7 @@ export default {
         slipCount_one: '{{count}} slip',
         slipCount_other: '{{count}} slips',
         toReview: 'to review',
-        amountToReview: '{{amount}} to review',
+        amountToReview: '{{amount}} to\u00a0review',
         shortcuts: {
             Add: 'Add',
             Bills: 'Bills',
@@ -41,6 +42,7 @@ export default {
         empty: {
             title: 'Start with your slips',
             message: 'Slipjai finds the bank slips in your photos and reads them here on your phone.',
+            nothingFound: 'No slip was found among this cycle’s photos. Pick an older one, or add an entry.',
             scan: 'Scan my slips',
             addByHand: 'Add by hand',
         },
@@ -51,7 +53,7 @@ export default {
         reserved: 'Set aside',
         total: 'Total',
         daily: 'Each day',
-        division: '÷ {{days}}, today to {{date}}, rounded down',
+        division: '÷ {{days}}, today to {{date}}',
         neverNegative: 'Back when money comes in',
         excluded: 'Not counted',
         pending: 'Counted once you confirm',
@@ -68,7 +70,7 @@ export default {
         groups: { spending: 'Spending', savings: 'Savings', business: 'Business' },
         budget: {
             spent: '{{amount}} spent',
-            remaining: '{{amount}} remaining',
+            remaining: '{{amount}} budget left',
             beyond: '{{amount}} beyond the budget',
         },
         empty: {
@@ -123,6 +125,7 @@ export default {
         includesPending_one: 'Does this include the slip waiting in Review?',
         includesPending_other: 'Does this include the {{count}} slips waiting in Review?',
         includesPendingHint: 'A balance that you just read in your bank’s app does.',
+        includesSalary: 'Does this include the salary that you have not confirmed yet?',
         includesPlans: 'Does this include the {{amount}} of instalments still to come?',
         included: 'Yes, included',
         notIncluded: 'Not included',

@@ -14,6 +14,7 @@ export default {
         },
     },
     home: {
+        headline: 'เหลือใช้รอบนี้ · {{startDate}} – {{endDate}}',
         afterReserved: 'หลังกันไว้แล้ว {{amount}}',
         seeBreakdown: 'ยอดนี้คิดยังไง',
         perDay: 'ใช้ได้ต่อวัน',
@@ -38,7 +39,8 @@ export default {
         recent: 'ล่าสุดในรอบนี้',
         empty: {
             title: 'เริ่มจากสลิปของคุณ',
-            message: 'สลิปใจจะหาสลิปโอนเงินในคลังรูป แล้วอ่านให้ในเครื่องนี้เลย',
+            message: 'สลิปใจจะหาสลิปในคลังรูป แล้วอ่านให้ในเครื่องนี้',
+            nothingFound: 'ไม่พบสลิปในรูปของรอบนี้ ลองเลือกสลิปเก่า หรือเพิ่มรายการเอง',
             scan: 'สแกนหาสลิป',
             addByHand: 'เพิ่มรายการเอง',
         },
@@ -49,7 +51,7 @@ export default {
         reserved: 'กันไว้',
         total: 'รวม',
         daily: 'ใช้ได้ต่อวัน',
-        division: '÷ {{days}} นับวันนี้ถึง {{date}} ปัดเศษลง',
+        division: '÷ {{days}} นับวันนี้ถึง {{date}}',
         neverNegative: 'จะกลับมาเมื่อมีเงินเข้า',
         excluded: 'ไม่ได้นับรวม',
         pending: 'จะนับเมื่อยืนยันแล้ว',
@@ -64,7 +66,7 @@ export default {
         spendingTotal: 'รวมในกระเป๋าใช้จ่าย',
         transactions: 'รายการ',
         groups: { spending: 'ใช้จ่าย', savings: 'เงินออม', business: 'ธุรกิจ' },
-        budget: { spent: 'ใช้ไป {{amount}}', remaining: 'เหลือ {{amount}}', beyond: 'มากกว่างบ {{amount}}' },
+        budget: { spent: 'ใช้ไป {{amount}}', remaining: 'งบเหลือ {{amount}}', beyond: 'มากกว่างบ {{amount}}' },
         empty: {
             title: 'ยังไม่มีกระเป๋า',
             message: 'กระเป๋าคือบัญชีธนาคาร อีวอลเล็ต บัตร หรือเงินสด เมื่อยืนยันสลิป แอปก็สร้างกระเป๋าให้ได้เช่นกัน',
@@ -115,6 +117,7 @@ export default {
         countsFrom: 'รายการตั้งแต่ {{time}} จะทำให้ยอดนี้เปลี่ยน รายการก่อนหน้านั้นรวมอยู่ในยอดแล้ว',
         includesPending: 'ยอดนี้รวมสลิปที่รอตรวจ {{count}} ใบแล้วหรือยัง?',
         includesPendingHint: 'ถ้าเพิ่งดูยอดจากแอปธนาคาร แปลว่ารวมแล้ว',
+        includesSalary: 'ยอดนี้รวมเงินเดือนที่ยังไม่ได้ยืนยันแล้วหรือยัง?',
         includesPlans: 'ยอดนี้รวมค่างวดที่เหลือ {{amount}} แล้วหรือยัง?',
         included: 'รวมแล้ว',
         notIncluded: 'ไม่ได้รวม',

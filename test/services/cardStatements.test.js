@@ -67,6 +67,14 @@ test('an instalment on the statement counts once, in whichever order they are ti
     expect(await getLeftBaht(services)).toBe(13_200);
 });
 
+test('an open bill that is charged to the card counts once', async () => {
+    await addBill(services, 400, { name: 'Streaming', dueDay: 12, pocketId: cardId });
+
+    await addStatement(6400);
+
+    expect(await getLeftBaht(services)).toBe(13_600);
+});
+
 test('an expense that is linked to a statement becomes a transfer to the card', async () => {
     const slipId = await addTransaction(services, 6000, { pocketId: bankId, status: 'pending' });
 

@@ -78,6 +78,29 @@ describe('a balance that excludes the pending slips', () => {
     });
 });
 
+test.each([
+    { typedBaht: 2000, includesSalary: false, includesPending: true },
+    { typedBaht: 42_000, includesSalary: true, includesPending: true },
+    { typedBaht: 2500, includesSalary: false, includesPending: false },
+    { typedBaht: 42_500, includesSalary: true, includesPending: false },
+])('a pending salary and a pending slip each count once after %j', async ({ typedBaht, ...answers }) => {
+    const pocketId = await addPocket(services, null);
+    const slip = { pocketId, status: 'pending', time: '2027-02-05 09:00' };
+    const slipId = await addTransaction(services, 500, slip);
+    const salaryId = await addTransaction(services, 40_000, {
+        ...slip,
+        direction: 'in',
+        source: 'payday',
+        time: '2027-02-09 00:00',
+    });
+    await setPocketBalance(services, { pocketId, balanceSatang: toSatang(typedBaht), ...answers });
+
+    await confirmTransaction(services, slipId);
+    await confirmTransaction(services, salaryId);
+
+    expect(await getLeftBaht(services)).toBe(42_000);
+});
+
 describe('a skipped balance', () => {
     test('is moved by a confirmed slip of any age', async () => {
         const pocketId = await addPocket(services, null);
