@@ -1,18 +1,24 @@
 import { EMPTY_FLOW_TOTALS, selectFlowsByCategory, selectFlowsByDay, selectFlowTotals } from '../database/flowQueries';
 import { getRecentCycles, listMonths } from '../rules/cycles';
 import { addMonths, getMonth } from '../rules/dates';
+import { sumSatang } from '../rules/money';
 import { getMonthPeriod, listDates, toInstantRange } from '../rules/periods';
 import { listObservations, rankBySpending, STATS_MONTH_COUNT } from '../rules/stats';
 import { getToday, loadCurrentCycle, loadPaySchedule } from './cycleService';
 import { listPocketBalances } from './pocketService';
 import { assertFeature } from './premiumService';
 
+function sumFlowTotals(rows) {
+    const totalNames = Object.keys(EMPTY_FLOW_TOTALS);
+    return Object.fromEntries(totalNames.map((totalName) => [totalName, sumSatang(rows, (row) => row[totalName])]));
+}
+
 async function loadPeriodStats(sql, period) {
     const range = toInstantRange(period);
     const dayRows = await selectFlowsByDay(sql, range);
     return {
         period,
-        totals: await selectFlowTotals(sql, range),
+        totals: sumFlowTotals(dayRows),
         categories: rankBySpending(await selectFlowsByCategory(sql, range)),
         days: listDates(period).map(
             (date) => dayRows.find((row) => row.date === date) ?? { date, ...EMPTY_FLOW_TOTALS },

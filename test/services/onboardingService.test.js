@@ -2,6 +2,7 @@ import { recordInstallDate } from '../../services/baselineService';
 import { saveBill } from '../../services/billService';
 import { getIncomeOverview } from '../../services/incomeService';
 import {
+    completeOnboarding,
     continueArchiving,
     getArchivePreview,
     getBillSetup,
@@ -132,8 +133,9 @@ describe('archiving', () => {
         expect(await getArchivePreview(services)).toMatchObject({ olderCount: 0, currentCount: 1 });
     });
 
-    test('leaves the slips of cycles since the install', async () => {
+    test('after onboarding, leaves the slips of cycles since the install', async () => {
         await recordInstallDate(services);
+        await completeOnboarding(services);
         await scanSlip({ time: '2027-02-01 00:00' });
         services.clock.setTime('2027-04-10 12:00');
 
