@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../components/cards';
 import { FormPage, QueryPage } from '../components/common';
 import { AmountField, TextField } from '../components/inputs';
-import { ExpenseFields, FriendFields, SharePreview } from '../components/splits';
+import { ExpenseFields, FriendFields, SharePreview, UNRESOLVED_EXPENSE_ID } from '../components/splits';
 import { useQuery } from '../hooks/useQuery';
 import { useServices } from '../hooks/useServices';
 import { divideBill, MAX_SPLIT_TEXT_LENGTH, parseSplitAmounts } from '../rules/splits';
@@ -14,18 +14,27 @@ function validateOwnShare(ownShare, { total, friends }) {
     divideBill({ ...parseSplitAmounts({ total, ownShare }), friendCount: friends.length });
 }
 
-const SplitForm = ({ pocketId, recentFriendNames }) => {
+const SplitForm = ({ pocketId, paidAt, recentFriendNames }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const services = useServices();
     const form = useForm({
-        defaultValues: { title: '', total: '', ownShare: '', friends: [{ name: '' }], expenseId: null, pocketId },
+        defaultValues: {
+            title: '',
+            total: '',
+            ownShare: '',
+            friends: [{ name: '' }],
+            expenseId: UNRESOLVED_EXPENSE_ID,
+            pocketId,
+            paidAt,
+        },
     });
     const { control } = form;
 
     function saveSplit(values) {
         const friendNames = values.friends.map((friend) => friend.name);
-        return createSplit(services, { ...values, ...parseSplitAmounts(values), friendNames });
+        const expenseId = values.expenseId === UNRESOLVED_EXPENSE_ID ? undefined : values.expenseId;
+        return createSplit(services, { ...values, ...parseSplitAmounts(values), friendNames, expenseId });
     }
 
     return (

@@ -47,25 +47,28 @@ export function getSplitFormDefaults(services) {
         const pockets = await selectActivePockets(sql);
         return {
             pocketId: pockets.find((pocket) => !pocket.isBusiness && !pocket.isSavings)?.id ?? null,
+            paidAt: services.clock.now(),
             recentFriendNames: await selectRecentFriendNames(sql, RECENT_FRIEND_COUNT),
         };
     });
 }
 
-/** The recorded payments that a split of `totalSatang` could link, and the id of the one to preselect, if any. */
-export async function listExpenseCandidates(services, totalSatang) {
-    if (totalSatang === null) return { expenses: [], suggestedId: null };
+async function loadExpenseCandidates(services, sql, totalSatang) {
+    if (totalSatang === null) return { totalSatang, expenses: [], suggestedId: null };
     const now = services.clock.now();
-    const expenses = await services.database.read((sql) =>
-        selectUnlinkedTransactions(sql, {
-            direction: 'out',
-            amountSatang: totalSatang,
-            sinceAt: now - EXPENSE_SEARCH_AGE_MS,
-            limit: EXPENSE_CANDIDATE_COUNT,
-        }),
-    );
+    const expenses = await selectUnlinkedTransactions(sql, {
+        direction: 'out',
+        amountSatang: totalSatang,
+        sinceAt: now - EXPENSE_SEARCH_AGE_MS,
+        limit: EXPENSE_CANDIDATE_COUNT,
+    });
     const suggestedExpense = expenses.find((expense) => now - expense.occurredAt <= EXPENSE_SUGGESTION_AGE_MS);
-    return { expenses, suggestedId: suggestedExpense?.id ?? null };
+    return { totalSatang, expenses, suggestedId: suggestedExpense?.id ?? null };
+}
+
+/** The recorded payments that a split of `totalSatang` could link, and the id of the one to preselect, if any. */
+export function listExpenseCandidates(services, totalSatang) {
+    return services.database.read((sql) => loadExpenseCandidates(services, sql, totalSatang));
 }
 
 async function claimExpense(services, sql, { expenseId, totalSatang }) {
@@ -81,23 +84,42 @@ async function claimExpense(services, sql, { expenseId, totalSatang }) {
     return expenseId;
 }
 
+async function recordExpense(services, sql, { title, totalSatang, pocketId, paidAt = services.clock.now() }) {
+    const expenseId = await insertTransaction(services, sql, {
+        direction: 'out',
+        status: 'pending',
+        amountSatang: totalSatang,
+        occurredAt: paidAt,
+        counterparty: title,
+        pocketId,
+    });
+    // Confirming applies the ledger's checks, which reject a future date.
+    await confirmPending(services, sql, expenseId);
+    return expenseId;
+}
+
+async function resolveExpenseId(services, sql, values) {
+    const { suggestedId } = await loadExpenseCandidates(services, sql, values.totalSatang);
+    const { expenseId = suggestedId, totalSatang } = values;
+    return expenseId === null
+        ? recordExpense(services, sql, values)
+        : claimExpense(services, sql, { expenseId, totalSatang });
+}
+
 /**
- * Resolves to the new split's id. It links the recorded payment `expenseId`, confirming it if it is pending, or else
- * records one payment from `pocketId`. A null `ownSatang` splits equally.
+ * Resolves to the new split's id. It links and confirms the recorded payment `expenseId`, by default the suggested one.
+ * A null `expenseId` records a payment from `pocketId` at `paidAt`. A null `ownSatang` splits equally.
  */
 export async function createSplit(services, values) {
-    const { totalSatang, ownSatang, expenseId, pocketId } = values;
+    const { totalSatang, ownSatang } = values;
     const title = values.title?.trim() || getTranslator(services)('splits.untitled');
     const friendNames = parseFriendNames(values.friendNames);
     const { shareSatang } = divideBill({ totalSatang, ownSatang, friendCount: friendNames.length });
 
     return services.database.write(async (sql) => {
         const split = { id: services.crypto.createId(), title, totalSatang, createdAt: services.clock.now() };
-        const newExpense = { direction: 'out', amountSatang: totalSatang, pocketId, counterparty: title };
-        const linkedExpenseId = expenseId
-            ? await claimExpense(services, sql, { expenseId, totalSatang })
-            : await insertTransaction(services, sql, newExpense);
-        await splitsTable.insert(sql, { ...split, expenseId: linkedExpenseId });
+        const expenseId = await resolveExpenseId(services, sql, { ...values, title });
+        await splitsTable.insert(sql, { ...split, expenseId });
         for (const friendName of friendNames) {
             const share = { id: services.crypto.createId(), splitId: split.id, friendName, amountSatang: shareSatang };
             await splitSharesTable.insert(sql, share);

@@ -3,28 +3,34 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQuery } from '../../hooks/useQuery';
+import { toBangkokDate } from '../../rules/dates';
 import { getResultOrNull } from '../../rules/getResultOrNull';
 import { parseAmount } from '../../rules/money';
 import { listExpenseCandidates } from '../../services/splitService';
-import { PocketField, SelectField } from '../inputs';
+import { DateTimeField, PocketField, SelectField } from '../inputs';
+
+/** The form's `expenseId` until the payments that match its total have loaded. */
+export const UNRESOLVED_EXPENSE_ID = '';
 
 /** Chooses the split's one expense: a recorded payment of the same total when there is one, or else a pocket. */
 export const ExpenseFields = ({ form: { control, setValue } }) => {
     const { t } = useTranslation();
-    const { formatDateTime } = useFormatters();
+    const { formatShortDate } = useFormatters();
     const [total, expenseId] = useWatch({ control, name: ['total', 'expenseId'] });
     const totalSatang = getResultOrNull(() => parseAmount(total));
-    const { expenses = [], suggestedId = null } = useQuery(listExpenseCandidates, totalSatang).data ?? {};
+    const { data: candidates } = useQuery(listExpenseCandidates, totalSatang);
+    const expenses = candidates?.expenses ?? [];
+    const suggestedId = candidates?.totalSatang === totalSatang ? candidates.suggestedId : UNRESOLVED_EXPENSE_ID;
 
     useEffect(() => {
         setValue('expenseId', suggestedId);
-    }, [setValue, suggestedId, totalSatang]);
+    }, [setValue, suggestedId]);
 
     const expenseOptions = expenses.map((expense) => ({
         value: expense.id,
         icon: expense.categoryIcon,
-        label: expense.counterparty || t(expense.categoryName),
-        detail: formatDateTime(expense.occurredAt),
+        label: `${formatShortDate(toBangkokDate(expense.occurredAt))} · ${expense.counterparty || t(expense.categoryName)}`,
+        detail: expense.pocketName,
     }));
 
     return (
@@ -38,8 +44,11 @@ export const ExpenseFields = ({ form: { control, setValue } }) => {
                     options={[...expenseOptions, { value: null, icon: 'add', label: t('splits.form.newExpense') }]}
                 />
             )}
-            {expenseId === null && (
-                <PocketField required control={control} name="pocketId" label={t('splits.form.pocket')} />
+            {!expenseId && (
+                <>
+                    <PocketField required control={control} name="pocketId" label={t('splits.form.pocket')} />
+                    <DateTimeField dateOnly control={control} name="paidAt" label={t('common.date')} />
+                </>
             )}
         </>
     );

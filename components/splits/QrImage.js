@@ -52,7 +52,12 @@ export const QrImage = ({ ref, promptPayId, amountSatang }) => {
                     {formatAmount(amountSatang)}
                 </Text>
             )}
-            <Text {...TEXT_PROPS} y={ACCOUNT.baseline} fontSize={ACCOUNT.fontSize} fill={colors.qrInk}>
+            <Text
+                {...TEXT_PROPS}
+                y={areAmountsHidden ? AMOUNT.baseline : ACCOUNT.baseline}
+                fontSize={ACCOUNT.fontSize}
+                fill={colors.qrInk}
+            >
                 {formatPromptPayId(promptPayId)}
             </Text>
         </Svg>

@@ -1,4 +1,4 @@
-export { ExpenseFields } from './ExpenseFields';
+export { ExpenseFields, UNRESOLVED_EXPENSE_ID } from './ExpenseFields';
 export { FriendFields } from './FriendFields';
 export { HeaderFigure } from './HeaderFigure';
 export { QrCard } from './QrCard';

@@ -1,0 +1,257 @@
+import { answerSamePayment } from '../../services/duplicateService';
+import { closeShare, getSettlementOptions, recordRepayment, reopenShare } from '../../services/manualSettlement';
+import { getShareMatch, linkRepayment } from '../../services/shareMatchService';
+import { deleteSplit, getSplitDetail, listExpenseCandidates } from '../../services/splitService';
+import { confirmTransaction, deleteTransaction, restoreDeletedTransaction } from '../../services/transactionService';
+import { createReading, importSlip, listPockets } from '../support/ledgerFixtures';
+import {
+    createOrganiserServices,
+    getOrganiserFigures,
+    MALEE,
+    shareRepaymentSlip,
+    splitDinner,
+} from '../support/splitFixtures';
+import { toSatang } from '../support/testServices';
+
+let services;
+
+const getFigures = () => getOrganiserFigures(services);
+
+/** Splits 600 baht with one friend and resolves to the id of their share. */
+async function splitWithFriend(friendName) {
+    const splitId = await splitDinner(services, { totalSatang: toSatang(600), friendNames: [friendName] });
+    return (await getSplitDetail(services, splitId)).shares[0].id;
+}
+
+async function listCandidateIds(transactionId) {
+    return (await getShareMatch(services, transactionId)).candidateShares.map((share) => share.id);
+}
+
+beforeEach(async () => {
+    services = await createOrganiserServices();
+});
+
+describe('the expense', () => {
+    test('is recorded once, and the debts are not spendable', async () => {
+        await splitDinner(services);
+
+        expect(await getFigures()).toEqual({ leftBaht: 4100, owedBaht: 600 });
+    });
+
+    test('is the waiting slip when that came first', async () => {
+        const { transactionId } = await importSlip(services, createReading({ baht: 900 }));
+
+        await splitDinner(services);
+        await confirmTransaction(services, transactionId);
+
+        expect(await getFigures()).toEqual({ leftBaht: 4100, owedBaht: 600 });
+    });
+
+    test.each(['2027-02-10 23:00', '2027-02-11 09:00'])(
+        'of a split made at %s merges with the evening’s slip',
+        async (time) => {
+            services.clock.setTime(time);
+            await splitDinner(services);
+            const { transactionId, hasQuestion } = await importSlip(
+                services,
+                createReading({ baht: 900, time: '21:00' }),
+            );
+
+            await answerSamePayment(services, transactionId, true);
+
+            expect([hasQuestion, await getFigures()]).toEqual([true, { leftBaht: 4100, owedBaht: 600 }]);
+        },
+    );
+
+    test('is not assumed to be last week’s payment of the same amount', async () => {
+        const { transactionId } = await importSlip(services, createReading({ baht: 900, time: '2027-02-03 12:00' }));
+
+        const candidates = await listExpenseCandidates(services, toSatang(900));
+
+        expect(candidates).toMatchObject({ expenses: [{ id: transactionId }], suggestedId: null });
+    });
+
+    test('cannot belong to two splits', async () => {
+        const { expenseId } = await getSplitDetail(services, await splitDinner(services));
+
+        await expect(splitDinner(services, { expenseId })).rejects.toMatchObject({
+            code: 'splits.errors.paymentUnavailable',
+        });
+    });
+
+    test('stays when the split is deleted', async () => {
+        await deleteSplit(services, await splitDinner(services));
+
+        expect(await getFigures()).toEqual({ leftBaht: 4100, owedBaht: 0 });
+    });
+});
+
+describe('a repayment slip', () => {
+    test('settles its share on import, while its deposit waits for confirmation', async () => {
+        await splitDinner(services);
+
+        await shareRepaymentSlip(services, { from: MALEE });
+
+        expect(await getFigures()).toEqual({ leftBaht: 4100, owedBaht: 300 });
+    });
+
+    test('creates no pocket for the friend’s bank', async () => {
+        await splitDinner(services);
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
+
+        await confirmTransaction(services, transactionId);
+
+        expect(await listPockets(services)).toHaveLength(1);
+    });
+
+    test('settles nothing when it is shared a second time', async () => {
+        await splitWithFriend('มาลี');
+        const { reading } = await shareRepaymentSlip(services, { from: MALEE });
+        await splitWithFriend('มาลี');
+
+        await importSlip(services, reading, { origin: 'share' });
+
+        expect(await getFigures()).toMatchObject({ owedBaht: 300 });
+    });
+
+    test('settles nothing when a scan finds it from before the bill', async () => {
+        await splitWithFriend('มาลี');
+
+        await importSlip(services, createReading({ baht: 300, from: MALEE, time: '2027-02-02 12:00' }));
+
+        expect(await getFigures()).toMatchObject({ owedBaht: 300 });
+    });
+
+    test('reopens the share when it is deleted', async () => {
+        await splitWithFriend('มาลี');
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
+
+        await deleteTransaction(services, transactionId);
+
+        expect(await getFigures()).toMatchObject({ owedBaht: 300 });
+    });
+
+    test('settles the share again when its deletion is undone', async () => {
+        await splitWithFriend('มาลี');
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
+        await deleteTransaction(services, transactionId);
+
+        await restoreDeletedTransaction(services, transactionId);
+
+        expect(await getFigures()).toMatchObject({ owedBaht: 0 });
+    });
+
+    test('asks when the friend has a nickname', async () => {
+        const shareId = await splitWithFriend('Bee');
+
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
+
+        expect(await listCandidateIds(transactionId)).toEqual([shareId]);
+    });
+
+    test('settles a nickname’s share by itself after one answer', async () => {
+        const shareId = await splitWithFriend('Bee');
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
+        await linkRepayment(services, { shareId, transactionId });
+        await splitWithFriend('bee');
+
+        await shareRepaymentSlip(services, { from: { ...MALEE, name: 'นางสาว มาลี วงศ์ไทย' } });
+
+        expect(await getFigures()).toMatchObject({ owedBaht: 0 });
+    });
+
+    test('asks when its sender has two open shares of that amount', async () => {
+        const shareIds = [await splitWithFriend('มาลี'), await splitWithFriend('มาลี')];
+
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
+
+        expect(await listCandidateIds(transactionId)).toEqual(shareIds);
+    });
+
+    test('of another amount asks, and then leaves the rest owing', async () => {
+        await splitWithFriend('มาลี');
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE, baht: 250 });
+        const [shareId] = await listCandidateIds(transactionId);
+
+        await linkRepayment(services, { shareId, transactionId });
+
+        expect(await getFigures()).toMatchObject({ owedBaht: 50 });
+    });
+});
+
+describe('settling by hand', () => {
+    let shareId;
+
+    beforeEach(async () => {
+        shareId = await splitWithFriend('Bee');
+    });
+
+    test('can record the money in a pocket', async () => {
+        await recordRepayment(services, { shareId, pocketId: 'bank' });
+
+        expect(await getFigures()).toEqual({ leftBaht: 4700, owedBaht: 0 });
+    });
+
+    test('cannot record the money twice', async () => {
+        await recordRepayment(services, { shareId, pocketId: 'bank' });
+
+        await expect(recordRepayment(services, { shareId, pocketId: 'bank' })).rejects.toMatchObject({
+            code: 'splits.errors.shareNotOpen',
+        });
+    });
+
+    test('counts the money once when its slip follows', async () => {
+        await recordRepayment(services, { shareId, pocketId: 'bank' });
+        const { transactionId, hasQuestion } = await shareRepaymentSlip(services, { from: MALEE });
+
+        await answerSamePayment(services, transactionId, true);
+
+        expect([hasQuestion, await getFigures()]).toEqual([true, { leftBaht: 4700, owedBaht: 0 }]);
+    });
+
+    test('can close the debt without money', async () => {
+        await closeShare(services, shareId);
+
+        expect(await getFigures()).toEqual({ leftBaht: 4400, owedBaht: 0 });
+    });
+
+    test('offers the closest deposit first', async () => {
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
+        services.clock.setTime('2027-02-10 23:30');
+        await shareRepaymentSlip(services, { from: MALEE, baht: 20 });
+
+        const { deposits } = await getSettlementOptions(services, {
+            owedSatang: toSatang(300),
+            splitCreatedAt: services.clock.now(),
+        });
+
+        expect(deposits[0].id).toBe(transactionId);
+    });
+
+    test('is undone by reopening, which removes the recorded money', async () => {
+        await recordRepayment(services, { shareId, pocketId: 'bank' });
+
+        await reopenShare(services, shareId);
+
+        expect(await getFigures()).toEqual({ leftBaht: 4400, owedBaht: 300 });
+    });
+
+    describe('with the wrong person’s slip, then reopening', () => {
+        beforeEach(async () => {
+            const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
+            await linkRepayment(services, { shareId, transactionId });
+            await confirmTransaction(services, transactionId);
+            await reopenShare(services, shareId);
+        });
+
+        test('keeps the deposit', async () => {
+            expect(await getFigures()).toEqual({ leftBaht: 4700, owedBaht: 300 });
+        });
+
+        test('forgets the name', async () => {
+            await shareRepaymentSlip(services, { from: MALEE });
+
+            expect(await getFigures()).toMatchObject({ owedBaht: 300 });
+        });
+    });
+});
