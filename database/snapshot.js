@@ -3,17 +3,19 @@
  * A chunk is `{ tableName, columnNames, rowCount, bytes }`, where `bytes` is a UTF-8 JSON array of row arrays.
  * SQLite writes and parses that JSON itself, off the JavaScript thread.
  */
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { AppError } from '../rules/AppError';
+import { scaleProgress } from '../utils/progress';
 import { createPlaceholders, quoteIdentifier } from './defineTable';
 import { applyMigrations, MIGRATIONS } from './migrations';
 
 const CHUNK_ROW_COUNT = 250;
 
-function selectSchemaObjects(sql, type) {
+function selectSchemaObjects(sql, types) {
     return sql.getAll(
         `SELECT type, name, sql AS definition FROM sqlite_schema
-         WHERE type = ? AND name NOT GLOB 'sqlite_*' ORDER BY rowid`,
-        [type],
+         WHERE type IN (${createPlaceholders(types)}) AND name NOT GLOB 'sqlite_*' ORDER BY rowid`,
+        types,
     );
 }
 
@@ -31,7 +33,7 @@ async function describeTable(sql, tableName) {
     };
 }
 
-/** Returns `{ rowCount, bytes, lastKeyJson }` for the rows after `previousKey`, or from the start when it is null. */
+/** Returns `{ rowCount, json, lastKeyJson }` for the rows after `previousKey`, or from the start when it is null. */
 function selectRowsAfter(sql, { tableName, columnNames, keyNames }, previousKey) {
     const keyList = keyNames.map(quoteIdentifier).join(', ');
     const descendingKeyList = keyNames.map((name) => `${quoteIdentifier(name)} DESC`).join(', ');
@@ -43,7 +45,7 @@ function selectRowsAfter(sql, { tableName, columnNames, keyNames }, previousKey)
             ORDER BY ${keyList} LIMIT ${CHUNK_ROW_COUNT}
          )
          SELECT COUNT(*) AS rowCount,
-                CAST(json_group_array(json_array(${columnNames.map(quoteIdentifier).join(', ')})) AS BLOB) AS bytes,
+                json_group_array(json_array(${columnNames.map(quoteIdentifier).join(', ')})) AS json,
                 (SELECT json_array(${keyList}) FROM chunkRows ORDER BY ${descendingKeyList} LIMIT 1) AS lastKeyJson
          FROM chunkRows`,
         previousKey ?? [],
@@ -58,7 +60,7 @@ async function countAllRows(sql, tables) {
 
 /** Resolves to the chunks of every table. Run it in one task, so that the chunks are consistent with each other. */
 export async function selectSnapshot(sql, onProgress) {
-    const tables = await selectSchemaObjects(sql, 'table');
+    const tables = await selectSchemaObjects(sql, ['table']);
     const totalRowCount = await countAllRows(sql, tables);
     const chunks = [];
     let copiedRowCount = 0;
@@ -66,7 +68,12 @@ export async function selectSnapshot(sql, onProgress) {
         const table = await describeTable(sql, tableName);
         let rows = await selectRowsAfter(sql, table, null);
         while (rows.rowCount > 0) {
-            chunks.push({ tableName, columnNames: table.columnNames, rowCount: rows.rowCount, bytes: rows.bytes });
+            chunks.push({
+                tableName,
+                columnNames: table.columnNames,
+                rowCount: rows.rowCount,
+                bytes: utf8ToBytes(rows.json),
+            });
             copiedRowCount += rows.rowCount;
             onProgress(copiedRowCount / totalRowCount);
             rows = await selectRowsAfter(sql, table, JSON.parse(rows.lastKeyJson));
@@ -75,20 +82,26 @@ export async function selectSnapshot(sql, onProgress) {
     return chunks;
 }
 
-/** Drops every schema object of `type` and returns the statements that create them again. */
-async function dropSchemaObjects(sql, type) {
-    const schemaObjects = await selectSchemaObjects(sql, type);
-    await sql.exec(schemaObjects.map(({ name }) => `DROP ${type} ${quoteIdentifier(name)};`).join('\n'));
-    return schemaObjects.map(({ definition }) => `${definition};`);
+async function runSteps(items, runStep, onProgress) {
+    for (const [index, item] of items.entries()) {
+        await runStep(item);
+        onProgress((index + 1) / items.length);
+    }
 }
 
-async function createEmptySchema(sql, schemaVersion) {
-    await dropSchemaObjects(sql, 'view');
-    await dropSchemaObjects(sql, 'table');
+function toDropStatement({ type, name }) {
+    return `DROP ${type} ${quoteIdentifier(name)};`;
+}
+
+/** Creates the tables of `schemaVersion` without rows, indexes or triggers, and returns the last two. */
+async function createBareTables(sql, schemaVersion) {
     await sql.exec(MIGRATIONS.slice(0, schemaVersion).join('\n'));
     await sql.exec(`PRAGMA user_version = ${schemaVersion}`);
-    const tables = await selectSchemaObjects(sql, 'table');
+    const indexesAndTriggers = await selectSchemaObjects(sql, ['index', 'trigger']);
+    await sql.exec(indexesAndTriggers.map(toDropStatement).join('\n'));
+    const tables = await selectSchemaObjects(sql, ['table']);
     await sql.exec(tables.map(({ name }) => `DELETE FROM ${quoteIdentifier(name)};`).join('\n'));
+    return indexesAndTriggers;
 }
 
 function insertChunk(sql, { tableName, columnNames, bytes }) {
@@ -104,14 +117,12 @@ function insertChunk(sql, { tableName, columnNames, bytes }) {
  * Run it through `database.rebuild`.
  */
 export async function replaceWithSnapshot(sql, { schemaVersion, chunks }, onProgress) {
-    await createEmptySchema(sql, schemaVersion);
+    const currentTables = await selectSchemaObjects(sql, ['table', 'view']);
+    await runSteps(currentTables, (table) => sql.exec(toDropStatement(table)), scaleProgress(onProgress, 0, 0.2));
     // A trigger would add rows that the chunks already hold, and an index is built faster after its rows.
-    const definitions = [...(await dropSchemaObjects(sql, 'index')), ...(await dropSchemaObjects(sql, 'trigger'))];
-    for (const [chunkIndex, chunk] of chunks.entries()) {
-        await insertChunk(sql, chunk);
-        onProgress((chunkIndex + 1) / chunks.length);
-    }
-    await sql.exec(definitions.join('\n'));
+    const indexesAndTriggers = await createBareTables(sql, schemaVersion);
+    await runSteps(chunks, (chunk) => insertChunk(sql, chunk), scaleProgress(onProgress, 0.2, 0.7));
+    await runSteps(indexesAndTriggers, ({ definition }) => sql.exec(definition), scaleProgress(onProgress, 0.7, 0.95));
     await applyMigrations(sql);
     const violation = await sql.getFirst('PRAGMA foreign_key_check');
     if (violation) {

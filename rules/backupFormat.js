@@ -15,8 +15,8 @@ export const MAX_BACKUP_BYTE_COUNT = 256 * 2 ** 20;
 
 const MAGIC = utf8ToBytes('SLIPJAIB');
 const FORMAT_VERSION = 1;
-// 32 MiB, which a low-end phone can spare. The format version fixes the cost, so a file cannot ask for more.
-const SCRYPT_OPTIONS = { N: 2 ** 15, r: 8, p: 3, dkLen: 32, asyncTick: 40 };
+// 64 MiB, which a low-end phone can spare. The format version fixes the cost, so a file cannot ask for more.
+const SCRYPT_OPTIONS = { N: 2 ** 16, r: 8, p: 1, dkLen: 32, asyncTick: 40 };
 const UINT32_BYTE_COUNT = 4;
 const KEY_CHECK_BYTE_COUNT = 16;
 const CHECKSUM_BYTE_COUNT = 8;

@@ -102,7 +102,7 @@ export async function openBackup(bytes, passphrase, onProgress) {
 export async function restoreBackup(services, backup, { isFromStore = false, onProgress } = {}) {
     const isSameDevice = backup.deviceId === (await ensureDeviceId(services));
     await services.database.rebuild(async (sql) => {
-        await replaceWithSnapshot(sql, backup, scaleProgress(onProgress, 0, 0.9));
+        await replaceWithSnapshot(sql, backup, onProgress);
         if (!isSameDevice) await detachPhotoLibrary(sql);
     });
     try {

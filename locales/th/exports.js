@@ -142,7 +142,7 @@ export default {
         explanation: 'ข้อมูลสำรองมีทุกรายการและการตั้งค่า แต่ไม่รวมรูปสลิป และเปิดได้ด้วยรหัสผ่านของคุณเท่านั้น',
         fileSection: 'ไฟล์สำรอง',
         saveFile: 'บันทึกไฟล์สำรอง',
-        saveFileDetail: 'ลง iCloud Drive, Google Drive หรือที่อื่น',
+        saveFileDetail: 'เช่น ลง iCloud หรือ Google Drive',
         restoreFile: 'กู้คืนจากไฟล์',
         restoreDetail: 'แทนที่ข้อมูลในเครื่องนี้',
         autoSection: 'คลาวด์ของคุณ',

@@ -2,7 +2,8 @@ import { createDatabase } from '../../database/createDatabase';
 import { MAX_BACKUP_BYTE_COUNT } from '../../rules/backupFormat';
 import { createBackupFile, openBackup, pickBackupFile, restoreBackup } from '../../services/backupService';
 import { createFaultyDriver } from '../support/createFaultyDriver';
-import { dumpDatabase, fillEveryTable } from '../support/fullLedger';
+import { fillEveryTable } from '../support/fullLedger';
+import { dumpDatabase } from '../support/ledgerFixtures';
 import { createTestServices, insertTestPocket, insertTestTransaction } from '../support/testServices';
 
 const PASSPHRASE = 'ข้าวเหนียว mango 42';
@@ -19,11 +20,16 @@ let originalSettings;
 let fileBytes;
 let backup;
 
+async function dumpWithSchema(phone) {
+    const selectSchema = (sql) => sql.getAll('SELECT type, name, sql FROM sqlite_schema ORDER BY name');
+    return { schemaObjects: await phone.database.read(selectSchema), rowsByTable: await dumpDatabase(phone) };
+}
+
 beforeAll(async () => {
     services = await createTestServices();
     await fillEveryTable(services);
     await services.settings.update({ ...PORTABLE_SETTINGS, aiConsent: true, premiumUntil: 2e12 });
-    originalDatabase = await dumpDatabase(services);
+    originalDatabase = await dumpWithSchema(services);
     originalSettings = services.settings.get();
     fileBytes = (await createBackupFile(services, PASSPHRASE)).bytes;
     backup = await openBackup(fileBytes, PASSPHRASE);
@@ -43,7 +49,7 @@ describe('after erasing and restoring', () => {
     });
 
     test('every table, index and trigger is back', async () => {
-        expect(await dumpDatabase(services)).toEqual(originalDatabase);
+        expect(await dumpWithSchema(services)).toEqual(originalDatabase);
     });
 
     test('every setting but consent and premium is back', () => {
@@ -91,32 +97,32 @@ test('another phone forgets the first phone’s photo ids', async () => {
 
     await restoreBackup(newPhone, backup);
 
-    expect((await dumpDatabase(newPhone)).rowsByTable).toMatchObject({ seenPhotos: [], slips: [{ assetId: null }] });
+    expect((await dumpWithSchema(newPhone)).rowsByTable).toMatchObject({ seenPhotos: [], slips: [{ assetId: null }] });
 });
 
 test('a backup with a dangling reference changes nothing', async () => {
     const newPhone = await createTestServices();
-    const expectedDatabase = await dumpDatabase(newPhone);
+    const expectedDatabase = await dumpWithSchema(newPhone);
     const chunks = backup.chunks.filter((chunk) => chunk.tableName !== 'pockets');
 
     await expect(restoreBackup(newPhone, { ...backup, chunks })).rejects.toMatchObject({
         code: 'backup.errors.altered',
     });
-    expect(await dumpDatabase(newPhone)).toEqual(expectedDatabase);
+    expect(await dumpWithSchema(newPhone)).toEqual(expectedDatabase);
 });
 
 test('a restore that is interrupted at any write leaves the old ledger or the restored one, whole', async () => {
     const driver = createFaultyDriver();
     const phone = await createTestServices({ database: createDatabase(driver), secureStorage: services.secureStorage });
     await insertTestPocket(phone, { name: 'Before the restore' });
-    const wholeDatabases = [await dumpDatabase(phone), originalDatabase];
+    const wholeDatabases = [await dumpWithSchema(phone), originalDatabase];
 
     for (let writeIndex = 0; ; writeIndex += 1) {
         driver.failAtWrite(writeIndex);
         const [result] = await Promise.allSettled([restoreBackup(phone, backup)]);
         if (!driver.hasFailed()) break;
         expect(result.status).toBe('rejected');
-        expect(wholeDatabases).toContainEqual(await dumpDatabase(phone));
+        expect(wholeDatabases).toContainEqual(await dumpWithSchema(phone));
     }
-    expect(await dumpDatabase(phone)).toEqual(originalDatabase);
+    expect(await dumpWithSchema(phone)).toEqual(originalDatabase);
 });

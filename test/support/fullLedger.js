@@ -1,4 +1,4 @@
-import { defineTable, quoteIdentifier } from '../../database/defineTable';
+import { defineTable } from '../../database/defineTable';
 
 const createdAt = Date.parse('2027-02-01T12:00+07:00');
 const PAYMENT = { pocketId: 'bank', occurredAt: createdAt, source: 'slip', status: 'confirmed', createdAt };
@@ -45,17 +45,5 @@ export function fillEveryTable(services) {
         for (const [tableName, rows] of Object.entries(ROWS_BY_TABLE)) {
             for (const row of rows) await defineTable(tableName).insert(sql, row);
         }
-    });
-}
-
-/** Returns `{ schemaObjects, rowsByTable }`: everything in the database. */
-export function dumpDatabase(services) {
-    return services.database.read(async (sql) => {
-        const schemaObjects = await sql.getAll('SELECT type, name, sql FROM sqlite_schema ORDER BY name');
-        const rowsByTable = {};
-        for (const { name } of schemaObjects.filter(({ type }) => type === 'table')) {
-            rowsByTable[name] = await sql.getAll(`SELECT * FROM ${quoteIdentifier(name)} NOT INDEXED`);
-        }
-        return { schemaObjects, rowsByTable };
     });
 }
