@@ -1,17 +1,12 @@
 /**
- * Usage: node dev/commands/checkPrebuild.js
+ * Usage: node --require esbuild-register dev/commands/checkPrebuild.js
  *
  * Generates both native projects in a temporary copy of the app, and exits with 1 unless they contain the widgets,
  * the control, the App Intents and the share targets. It compiles nothing, so it needs no mobile SDK.
  */
-const { execFileSync } = require('node:child_process');
-const fs = require('node:fs');
-const os = require('node:os');
-const path = require('node:path');
-const { ANDROID_WIDGETS } = require('../../config/widgets');
+import { ANDROID_WIDGETS } from '../../config/widgets';
+import { createExpoProject } from '../../test/support/expoProject';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-const UNCOPIED_ENTRIES = ['.git', '.expo', 'android', 'dev', 'dist', 'ios', 'node_modules', 'test', 'test-results'];
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const XCODE_PROJECT_PATH = 'ios/Slipjai.xcodeproj/project.pbxproj';
 const APP_GROUP_PATTERN = /application-groups<\/key>\s*<array>\s*<string>group\.[\w.]+<\/string>\s*<\/array>/;
@@ -75,36 +70,19 @@ const CHECKS = [
     ],
 ];
 
-function generateNativeProjects(outputDirectory) {
-    for (const entry of fs.readdirSync(PROJECT_DIRECTORY).filter((name) => !UNCOPIED_ENTRIES.includes(name))) {
-        fs.cpSync(path.join(PROJECT_DIRECTORY, entry), path.join(outputDirectory, entry), { recursive: true });
-    }
-    fs.symlinkSync(
-        path.join(PROJECT_DIRECTORY, 'node_modules'),
-        path.join(outputDirectory, 'node_modules'),
-        'junction',
-    );
-    execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
-        cwd: outputDirectory,
-        env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
-        stdio: 'inherit',
-    });
-}
-
-function runCheck(outputDirectory, [description, relativePath, pattern]) {
-    const filePath = path.join(outputDirectory, relativePath);
-    const isPassing = fs.existsSync(filePath) && pattern.test(fs.readFileSync(filePath, 'utf8'));
+function runCheck(project, [description, relativePath, pattern]) {
+    const isPassing = pattern.test(project.readFile(relativePath));
     console.log(
         isPassing ? `ok      ${description}` : `FAILED  ${description}: expected ${pattern} in ${relativePath}`,
     );
     return isPassing;
 }
 
-const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'slipjai-prebuild-'));
+const project = createExpoProject();
 try {
-    generateNativeProjects(outputDirectory);
-    const results = CHECKS.map((check) => runCheck(outputDirectory, check));
+    project.prebuild('all');
+    const results = CHECKS.map((check) => runCheck(project, check));
     process.exitCode = results.every(Boolean) ? 0 : 1;
 } finally {
-    fs.rmSync(outputDirectory, { recursive: true });
+    project.removeDirectory();
 }
