@@ -3,6 +3,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
-config.resolver.assetExts.push('wasm', 'traineddata', 'bin');
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -5,7 +5,7 @@ import { importPickedFiles } from '../services/pickerService';
 import { clearRetryDelays, scanLibrary } from '../services/scanService';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { showImportResults } from './showImportResults';
-import { showToast } from './toastStore';
+import { showError, showToast } from './toastStore';
 
 const EMPTY_PROGRESS = { doneCount: 0, totalCount: 0, slipCount: 0 };
 
@@ -80,10 +80,21 @@ export function requestScan(services) {
     enqueueImports(() => runScan(services, signal));
 }
 
+function showAccessDeniedToast(services) {
+    showToast({
+        message: i18n.t('scan.accessNeeded'),
+        actionLabel: i18n.t('scan.openSettings'),
+        onAction: () => services.systemSettings.open().catch(showError),
+    });
+}
+
 /** The user's own request: it asks for access if undecided and ends a pause. Resolves once the scan has started. */
 export async function startScan(services) {
-    if ((await refreshPhotoAccess(services)) === 'undetermined') {
+    const access = await refreshPhotoAccess(services);
+    if (access === 'undetermined') {
         useScanStore.setState({ access: await services.photoLibrary.requestAccess() });
+    } else if (access === 'denied') {
+        showAccessDeniedToast(services);
     }
     if (services.settings.get().isScanPaused) await services.settings.update({ isScanPaused: false });
     requestScan(services);

@@ -1,8 +1,9 @@
 import QRCode from 'qrcode';
 import { findBank } from '../../rules/banks';
-import { appendCrcField, computeCrc16, encodeField } from '../../rules/emv';
+import { computeCrc16 } from '../../rules/emv';
 import { createDateFormatters } from '../../utils/formatDate';
 import { formatMoney } from '../../utils/formatMoney';
+import { createSlipQrPayload } from './slipQrPayload';
 
 const WIDTH = 900;
 const HEIGHT = 1160;
@@ -70,11 +71,6 @@ function drawField({ label, value, top, ...valueStyle }) {
         drawText(label, { x: 60, y: top, size: 30, color: LABEL_COLOR }) +
         drawText(value, { x: 60, y: top + 54, ...valueStyle })
     );
-}
-
-export function createSlipQrPayload(bankCode, qrRef) {
-    const transactionFields = encodeField('00', '000001') + encodeField('01', bankCode) + encodeField('02', qrRef);
-    return appendCrcField(encodeField('00', transactionFields) + encodeField('51', 'TH'), '91');
 }
 
 function drawQr(payload) {

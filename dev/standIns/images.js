@@ -49,8 +49,10 @@ export const images = {
 
     async exportJpeg(slip) {
         const blob = await findSlipBlob(slip);
-        if (blob === null) return null;
-        const uri = await toDataUri(await encodeJpeg(await createImageBitmap(blob)));
+        // An image that cannot be decoded counts as missing.
+        const bitmap = blob && (await createImageBitmap(blob).catch(() => null));
+        if (bitmap === null) return null;
+        const uri = await toDataUri(await encodeJpeg(bitmap));
         return { uri, base64: uri.slice(uri.indexOf(',') + 1) };
     },
 

@@ -1,6 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
+/** Compares file names, because the WebView reports the page's path in canonical form, which `pageUri` may not be. */
+function isReaderPageUrl(url, pageUri) {
+    const getFileName = (uri) => uri.split(/[?#]/)[0].split('/').at(-1);
+    return url.startsWith('file:///') && getFileName(url) === getFileName(pageUri);
+}
+
 /** The invisible WebView that runs the reader page at `pageUri`. It refuses to load any other address. */
 export const ReaderWebView = ({ ref, pageUri, onMessage, onCrash }) => (
     <View aria-hidden style={styles.container}>
@@ -11,7 +17,7 @@ export const ReaderWebView = ({ ref, pageUri, onMessage, onCrash }) => (
             allowingReadAccessToURL={pageUri}
             // The library opens an address outside this list in the system browser, without asking the handler below.
             originWhitelist={['*']}
-            onShouldStartLoadWithRequest={({ url }) => url === pageUri}
+            onShouldStartLoadWithRequest={({ url }) => isReaderPageUrl(url, pageUri)}
             setSupportMultipleWindows={false}
             domStorageEnabled={false}
             incognito

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { MAX_IMAGE_BYTES } from '../../config/imageLimits';
+import { readImageSize } from '../../reader/readImageSize';
 import { AppError } from '../../rules/AppError';
 import { assertImageSize } from '../../utils/assertImageSize';
 import { crypto } from '../crypto';
@@ -7,9 +8,9 @@ import { convertToJpeg } from './convertToJpeg';
 import { createQrScanner } from './createQrScanner';
 import { doesPhotoExist, getPhotoFileUri } from './photoFiles';
 
-/** Saved slips are smaller than this and reach the reader unchanged. Camera photos are larger. */
+/** Saved slips are within these limits and reach the reader unchanged. Camera photos are larger. */
 const MAX_UNCONVERTED_BYTES = 1_000_000;
-const WEBVIEW_FORMAT_PATTERN = /^\.(jpe?g|png|webp)$/i;
+const MAX_UNCONVERTED_PIXELS = 4_500_000;
 /** Where expo-image-picker and expo-image-manipulator write, within the cache directory. */
 const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
@@ -31,6 +32,11 @@ function throwImageError(cause) {
     throw new AppError(code, cause.message, { cause });
 }
 
+/** `width` is undefined for a format other than JPEG, PNG or WebP, such as HEIC, which a WebView may not decode. */
+function needsConversion({ byteCount, width, height }) {
+    return width === undefined || width * height > MAX_UNCONVERTED_PIXELS || byteCount > MAX_UNCONVERTED_BYTES;
+}
+
 async function getSourceFile({ assetId, uri }) {
     return new File(uri ?? (await getPhotoFileUri(assetId)));
 }
@@ -46,6 +52,19 @@ async function getDisplayUri({ assetId, fileName }) {
     return assetId && (await doesPhotoExist(assetId)) ? assetId : null;
 }
 
+/** Resolves to null when the slip's image is gone or cannot be decoded, so that an export continues without it. */
+async function exportJpeg(slip) {
+    const displayUri = await getDisplayUri(slip);
+    if (displayUri === null) return null;
+    try {
+        const jpegFile = await createJpegFile(displayUri);
+        return { uri: jpegFile.uri, base64: await jpegFile.base64() };
+    } catch (error) {
+        if (error.code === 'scan.errors.imageUnreadable') return null;
+        throw error;
+    }
+}
+
 /** The `images` service. A `source` is `{ assetId }` for a library photo or `{ uri }` for a picked or shared file. */
 export function createImages() {
     const scanQr = createQrScanner();
@@ -56,8 +75,10 @@ export function createImages() {
             const file = await getSourceFile(source);
             assertImageSize({ byteCount: file.size });
             const originalBytes = await file.bytes();
+            const size = { byteCount: originalBytes.length, ...readImageSize(originalBytes) };
+            assertImageSize(size);
             const imageHash = await crypto.hashSha256(originalBytes);
-            if (originalBytes.length <= MAX_UNCONVERTED_BYTES && WEBVIEW_FORMAT_PATTERN.test(file.extension)) {
+            if (!needsConversion(size)) {
                 return { bytes: originalBytes, imageHash, qrText: await scanQr(file.uri) };
             }
             const jpegFile = await createJpegFile(file.uri);
@@ -87,12 +108,7 @@ export function createImages() {
 
         getDisplayUri,
 
-        async exportJpeg(slip) {
-            const displayUri = await getDisplayUri(slip);
-            if (displayUri === null) return null;
-            const jpegFile = await createJpegFile(displayUri);
-            return { uri: jpegFile.uri, base64: await jpegFile.base64() };
-        },
+        exportJpeg,
 
         /** A URI outside the cache directory can be the user's original photo, so it is left alone. */
         async removeTemporaryFile(uri) {

@@ -1,6 +1,8 @@
 import { Asset } from 'expo-media-library';
 import { Platform } from 'react-native';
 import { AppError } from '../../rules/AppError';
+import { canReadPhotos } from '../../rules/photos';
+import { photoLibrary } from './photoLibrary';
 
 /** Matches AssetNotFoundException (both platforms) and AssetPropertyNotFoundException (Android), wrapped or not. */
 function isMissingAssetError(error) {
@@ -9,6 +11,8 @@ function isMissingAssetError(error) {
 
 /** False for a photo that was deleted or that the app may no longer see. */
 export async function doesPhotoExist(assetId) {
+    // Without access, a lookup opens the permission dialog on iOS and rejects on Android.
+    if (!canReadPhotos(await photoLibrary.getAccess())) return false;
     try {
         await new Asset(assetId).getFilename();
         return true;

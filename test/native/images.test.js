@@ -1,12 +1,13 @@
 import { scanFromURLAsync } from 'expo-camera';
 import { Paths } from 'expo-file-system';
-import { Asset } from 'expo-media-library';
+import { Asset, getPermissionsAsync } from 'expo-media-library';
 import { MAX_IMAGE_BYTES } from '../../config/imageLimits';
 import { createImages } from '../../device/scan/createImages';
 import { QR_SCAN_TIMEOUT_MS } from '../../device/scan/createQrScanner';
 
-const SLIP_URI = 'file:///photos/slip.jpeg';
-const SLIP_BYTES = Uint8Array.of(1, 2, 3);
+const SLIP_URI = 'file:///photos/slip.png';
+const SLIP_BYTES = createPngHeader({ width: 990, height: 1237 });
+const HEIC_BYTES = Uint8Array.of(1, 2, 3);
 const CONVERTED_URI = 'file:///cache/ImageManipulator/converted.jpg';
 const CONVERTED_BYTES = Uint8Array.of(9);
 
@@ -15,7 +16,7 @@ const mockImage = { width: 3024, height: 4032, saveAsync: jest.fn(), release: je
 const mockContext = { renderAsync: jest.fn(), resize: jest.fn(), release: jest.fn() };
 
 jest.mock('expo-camera', () => ({ scanFromURLAsync: jest.fn() }));
-jest.mock('expo-media-library', () => ({ Asset: class {} }));
+jest.mock('expo-media-library', () => ({ Asset: class {}, getPermissionsAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
     ImageManipulator: { manipulate: () => mockContext },
     SaveFormat: { JPEG: 'jpeg' },
@@ -60,6 +61,14 @@ jest.mock('expo-file-system', () => {
 
 let images;
 
+function createPngHeader({ width, height }) {
+    const header = Buffer.alloc(32);
+    header.write('\x89PNG', 'latin1');
+    header.writeUInt32BE(width, 16);
+    header.writeUInt32BE(height, 20);
+    return header;
+}
+
 function addFile(uri, bytes = SLIP_BYTES) {
     mockBytesByUri.set(uri, bytes);
     return { uri };
@@ -72,10 +81,11 @@ beforeEach(() => {
     addFile(SLIP_URI);
     Paths.availableDiskSpace = 10_000_000_000;
     Object.assign(Asset.prototype, {
-        getFilename: jest.fn(async () => 'slip.jpeg'),
+        getFilename: jest.fn(async () => 'slip.png'),
         getIsInCloud: jest.fn(async () => false),
         getUri: jest.fn(async () => SLIP_URI),
     });
+    getPermissionsAsync.mockResolvedValue({ status: 'granted' });
     scanFromURLAsync.mockResolvedValue([]);
     mockContext.renderAsync.mockResolvedValue(mockImage);
     mockContext.resize.mockReturnThis();
@@ -89,23 +99,23 @@ describe('load', () => {
 
         const image = await images.load({ assetId: 'ph://1' });
 
-        expect(image).toEqual({ bytes: SLIP_BYTES, imageHash: 'hash of 3 bytes', qrText: '0041' });
+        expect(image).toEqual({ bytes: SLIP_BYTES, imageHash: 'hash of 32 bytes', qrText: '0041' });
     });
 
     test('converts HEIC to JPEG and hashes the original', async () => {
-        const image = await images.load(addFile('file:///photos/IMG_1.HEIC'));
+        const image = await images.load(addFile('file:///photos/IMG_1.HEIC', HEIC_BYTES));
 
         expect(image).toMatchObject({ bytes: CONVERTED_BYTES, imageHash: 'hash of 3 bytes' });
     });
 
     test('downscales a camera photo', async () => {
-        await images.load(addFile('file:///photos/IMG_2.jpg', new Uint8Array(3_000_000)));
+        await images.load(addFile('file:///photos/IMG_2.png', createPngHeader(mockImage)));
 
         expect(mockContext.resize).toHaveBeenCalledWith({ width: 1080 });
     });
 
     test('deletes the converted file', async () => {
-        await images.load(addFile('file:///photos/IMG_1.HEIC'));
+        await images.load(addFile('file:///photos/IMG_1.HEIC', HEIC_BYTES));
 
         expect(mockBytesByUri.has(CONVERTED_URI)).toBe(false);
     });
@@ -116,10 +126,17 @@ describe('load', () => {
         await expect(images.load(source)).rejects.toMatchObject({ code: 'scan.errors.imageTooLarge' });
     });
 
+    test('refuses too many pixels before a native decoder runs', async () => {
+        const source = addFile('file:///photos/huge.png', createPngHeader({ width: 20_000, height: 20_000 }));
+
+        await expect(images.load(source)).rejects.toMatchObject({ code: 'scan.errors.imageTooLarge' });
+        expect(mockContext.renderAsync).not.toHaveBeenCalled();
+    });
+
     test('reports a file that the system cannot decode', async () => {
         mockContext.renderAsync.mockRejectedValue(new Error('Could not load the image'));
 
-        const loading = images.load(addFile('file:///photos/IMG_1.HEIC'));
+        const loading = images.load(addFile('file:///photos/IMG_1.HEIC', HEIC_BYTES));
 
         await expect(loading).rejects.toMatchObject({ code: 'scan.errors.imageUnreadable' });
     });
@@ -128,7 +145,7 @@ describe('load', () => {
         Paths.availableDiskSpace = 0;
         mockImage.saveAsync.mockRejectedValue(new Error('ENOSPC'));
 
-        const loading = images.load(addFile('file:///photos/IMG_1.HEIC'));
+        const loading = images.load(addFile('file:///photos/IMG_1.HEIC', HEIC_BYTES));
 
         await expect(loading).rejects.toMatchObject({ code: 'errors.diskFull' });
     });
@@ -161,7 +178,7 @@ describe('getDisplayUri', () => {
     test('finds a saved copy', async () => {
         const fileName = await images.saveCopy({ uri: SLIP_URI });
 
-        expect(await images.getDisplayUri({ assetId: null, fileName })).toBe('file:///documents/slips/copy.jpeg');
+        expect(await images.getDisplayUri({ assetId: null, fileName })).toBe('file:///documents/slips/copy.png');
     });
 
     test.each([
@@ -172,6 +189,20 @@ describe('getDisplayUri', () => {
 
         expect(await images.getDisplayUri({ assetId: 'ph://1', fileName: null })).toBeNull();
     });
+
+    test('does not query the library before access is granted', async () => {
+        getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+
+        await images.getDisplayUri({ assetId: 'ph://1', fileName: null });
+
+        expect(Asset.prototype.getFilename).not.toHaveBeenCalled();
+    });
+});
+
+test('exportJpeg gives null for an image that cannot be decoded', async () => {
+    mockContext.renderAsync.mockRejectedValue(new Error('Could not load the image'));
+
+    expect(await images.exportJpeg({ assetId: 'ph://1', fileName: null })).toBeNull();
 });
 
 describe('temporary files', () => {

@@ -80,7 +80,8 @@ test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('%s rejects t
 
 test.each([
     [PAGE_URI, true],
-    ['https://example.invalid/', false],
+    ['https://example.invalid/readerPage.html', false],
+    ['file:///documents/SQLite/slipjai.db#/readerPage.html', false],
     ['file:///documents/SQLite/slipjai.db', false],
     ['slipjai://review', false],
 ])('navigation to %s is allowed: %s', async (url, isAllowed) => {

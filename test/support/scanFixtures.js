@@ -1,5 +1,5 @@
 import { createMemoryPhotoServices } from '../../dev/node/createMemoryPhotoServices';
-import { createSlipQrPayload } from '../../dev/samples/slipSvg';
+import { createSlipQrPayload } from '../../dev/samples/slipQrPayload';
 import { createTestServices, parseBangkokTime } from './testServices';
 
 /** A photo that is no slip, saved at the Bangkok wall-clock `time`. */
