@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HideAmountsButton, RoundButton } from '../components/buttons';
 import { Page } from '../components/common';
+import { OlderSlipsNotice } from '../components/onboarding';
 import { CardList, DuplicateCard, EmptyQueue, QueueActions, ReviewCard } from '../components/review';
 import { ScanStatus } from '../components/scan';
 import { useAction } from '../hooks/useAction';
@@ -34,6 +35,7 @@ export default function ReviewScreen({ navigation }) {
     const header = (
         <>
             <ScanStatus />
+            <OlderSlipsNotice />
             {query.data && <QueueActions queue={query.data} />}
         </>
     );

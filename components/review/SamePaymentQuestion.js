@@ -21,17 +21,15 @@ export const SamePaymentQuestion = ({ card }) => {
     return (
         <Column gap="md" style={styles.panel}>
             <Column>
-                <AppText weight="bold" color="warningText">
+                <AppText weight="bold" color="amber">
                     {t('review.question.title')}
                 </AppText>
-                <AppText variant="detail" color="warningText">
+                <AppText variant="detail" color="secondary">
                     {t(`ledger.questionReasons.${reason}`)}
                 </AppText>
             </Column>
             <PaymentSummary payment={other} />
-            {Boolean(other.alertText) && (
-                <CardNote isPrivate icon="chatbox-outline" color="neutralText" text={other.alertText} />
-            )}
+            {Boolean(other.alertText) && <CardNote isPrivate icon="chatbox-outline" text={other.alertText} />}
             <Row gap="sm">
                 {[false, true].map((isSame) => (
                     <Button
@@ -49,5 +47,10 @@ export const SamePaymentQuestion = ({ card }) => {
 };
 
 const useStyles = createStyles((theme) => ({
-    panel: { padding: theme.spacing.md, borderRadius: theme.radii.lg, backgroundColor: theme.colors.warningFill },
+    panel: {
+        padding: theme.spacing.md,
+        borderRadius: theme.radii.lg,
+        borderWidth: theme.sizes.hairline,
+        borderColor: theme.colors.amber,
+    },
 }));

@@ -18,6 +18,8 @@ export const DirectionField = ({ form, transaction }) => {
         if (direction === value) return;
         const isSavedDirection = direction === transaction.direction;
         onChange(direction);
+        // An error on a field that this direction does not show could not be corrected.
+        form.clearErrors();
         form.setValue('categoryId', isSavedDirection ? transaction.categoryId : null, { shouldDirty: true });
         form.setValue('isRefund', isSavedDirection && transaction.purpose === 'refund', { shouldDirty: true });
     }
