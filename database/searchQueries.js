@@ -10,11 +10,17 @@ function joinConditions(conditions, operator) {
     };
 }
 
+/** LIKE ignores the case of Latin letters. Thai has no case, and instr finds it faster. */
+function createSpellingCondition(spelling) {
+    if (!/[a-z]/i.test(spelling)) {
+        return { clause: 'instr(counterparty, ?) OR instr(note, ?)', params: [spelling, spelling] };
+    }
+    const pattern = `%${spelling.replace(/[\\%_]/g, '\\$&')}%`;
+    return { clause: "counterparty LIKE ? ESCAPE '\\' OR note LIKE ? ESCAPE '\\'", params: [pattern, pattern] };
+}
+
 function createTermCondition({ spellings, amountSatang }) {
-    const alternatives = spellings.map((spelling) => {
-        const pattern = `%${spelling.replace(/[\\%_]/g, '\\$&')}%`;
-        return { clause: "counterparty LIKE ? ESCAPE '\\' OR note LIKE ? ESCAPE '\\'", params: [pattern, pattern] };
-    });
+    const alternatives = spellings.map(createSpellingCondition);
     if (amountSatang !== null) {
         alternatives.push({ clause: 'amountSatang = ?', params: [amountSatang] });
     }

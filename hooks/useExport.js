@@ -7,13 +7,12 @@ import { useProgress } from './useProgress';
 import { useAreAmountsHidden } from './useSetting';
 
 /**
- * The guard for every file that leaves the app. `run(input)` warns when amounts are hidden, authenticates when the
- * lock is enabled, then shares the `{ fileName, mimeType, bytes }` of `createFile(services, input, onProgress)`.
+ * The guard for everything that leaves the app. `confirmExport()` warns when amounts are hidden, authenticates when
+ * the lock is enabled, and resolves to whether the export may proceed.
  */
-export function useExport(createFile, { onShared, onError } = {}) {
+export function useExportGuard() {
     const { t } = useTranslation();
     const areAmountsHidden = useAreAmountsHidden();
-    const { fraction, trackProgress } = useProgress();
 
     function confirmRealAmounts() {
         return askConfirmation({
@@ -24,9 +23,22 @@ export function useExport(createFile, { onShared, onError } = {}) {
         });
     }
 
+    return async function confirmExport() {
+        if (areAmountsHidden && !(await confirmRealAmounts())) return false;
+        return confirmIdentityIfLockEnabled();
+    };
+}
+
+/**
+ * `run(input)` passes the guard and then shares a file.
+ * `createFile(services, input, onProgress)` resolves to its `{ fileName, mimeType, bytes }`.
+ */
+export function useExport(createFile, { onShared, onError } = {}) {
+    const confirmExport = useExportGuard();
+    const { fraction, trackProgress } = useProgress();
+
     async function exportFile(services, input) {
-        if (areAmountsHidden && !(await confirmRealAmounts())) return;
-        if (!(await confirmIdentityIfLockEnabled())) return;
+        if (!(await confirmExport())) return;
         const file = await trackProgress((onProgress) => createFile(services, input, onProgress));
         // The app can lock during a long export, and the share sheet would open above the lock screen.
         await waitUntilUnlocked();

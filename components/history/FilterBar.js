@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { POCKET_KIND_ICONS } from '../../config/pocketKinds';
 import { TAX_TAG_ICONS } from '../../config/taxTags';
 import { useQuery } from '../../hooks/useQuery';
 import { createStyles } from '../../hooks/useTheme';
 import { TAX_TAGS } from '../../rules/tax';
 import { listCategories } from '../../services/categoryService';
 import { listSearchablePockets } from '../../services/searchService';
+import { toCategoryOption, toPocketOption } from '../../utils/selectOptions';
 import { Row } from '../common';
 import { DateFilterChip } from './DateFilterChip';
 import { FilterChip } from './FilterChip';
@@ -21,17 +21,13 @@ export const FilterBar = ({ filters, onChange }) => {
             <DateFilterChip startDate={filters.startDate} endDate={filters.endDate} onChange={onChange} />
             <FilterChip
                 title={t('common.pocket')}
-                options={pockets.map(({ id, name, kind }) => ({
-                    value: id,
-                    label: name,
-                    icon: POCKET_KIND_ICONS[kind],
-                }))}
+                options={pockets.map((pocket) => toPocketOption(t, pocket))}
                 value={filters.pocketId}
                 onChange={(pocketId) => onChange({ pocketId })}
             />
             <FilterChip
                 title={t('common.category')}
-                options={categories.map(({ id, name, icon }) => ({ value: id, label: t(name), icon }))}
+                options={categories.map((category) => toCategoryOption(t, category))}
                 value={filters.categoryId}
                 onChange={(categoryId) => onChange({ categoryId })}
             />

@@ -60,7 +60,8 @@ test.each([
     ['1,200', ['gift']],
     ['กาแฟ 65', ['coffee']],
     ['%', ['gift']],
-    ['_', []],
+    ['r_d', []],
+    ['r%d', []],
     ["lay's", ['snack']],
     ['no such shop', []],
 ])('the text %j finds %j', async (text, expectedIds) => {
