@@ -15,6 +15,7 @@ import { loadDueState } from './dueService';
 
 const TIMELINE_DAY_COUNT = 14;
 const MAX_BILL_COUNT = 4;
+const LABEL_NAMES = ['title', 'description', 'add', 'scan', 'premium'];
 
 /** Balances are read once and dues once a cycle. Each further day is arithmetic. */
 async function loadDailySummaries(sql, dates) {
@@ -69,5 +70,6 @@ export async function publishWidgets(services) {
             ...(summary ? describeSummary(services, summary) : textsWithoutFigures),
         };
     });
-    await services.widgets.publish({ labels: t('widgets.labels', { returnObjects: true }), entries });
+    const labels = Object.fromEntries(LABEL_NAMES.map((name) => [name, t(`widgets.labels.${name}`)]));
+    await services.widgets.publish({ labels, entries });
 }

@@ -11,7 +11,7 @@ export const ExamplePhrases = ({ onChoose }) => {
                 {t('add.tryExample')}
             </AppText>
             <Row wrap gap="xs">
-                {Object.values(t('add.examples', { returnObjects: true })).map((example) => (
+                {t('add.examples', { returnObjects: true }).map((example) => (
                     <Chip key={example} label={example} onPress={() => onChoose(example)} />
                 ))}
             </Row>

@@ -5,11 +5,7 @@ export default {
         placeholder: 'Item, amount and pocket',
         submit: 'Add to review',
         tryExample: 'For example',
-        examples: {
-            pocket: 'coffee 65 e-wallet',
-            quantity: '2 lunches 120 cash',
-            plan: 'phone 12k card 10 instalments',
-        },
+        examples: ['coffee 65 e-wallet', '2 lunches 120 cash', 'phone 12k card 10 instalments'],
         idle: { label: 'Tap to speak', detail: 'Your voice stays on this phone' },
         listening: { label: 'Listening…', detail: 'Tap when you have finished' },
         speechUnavailable:
