@@ -1,4 +1,4 @@
-import { nextTick, utf8ToBytes } from '@noble/hashes/utils.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { SCHEMA_VERSION } from '../database/migrations';
 import { detachPhotoLibrary } from '../database/restoreQueries';
 import { replaceWithSnapshot, selectSnapshot } from '../database/snapshot';
@@ -33,7 +33,7 @@ async function ensureDeviceId({ secureStorage, crypto }) {
 function createFrameCallback(onProgress) {
     return (fraction) => {
         onProgress(fraction);
-        return nextTick();
+        return new Promise((resolve) => setTimeout(resolve, 0));
     };
 }
 

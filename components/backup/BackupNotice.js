@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useQuery } from '../../hooks/useQuery';
 import { useSetting } from '../../hooks/useSetting';
+import { isAutoBackupPaused } from '../../services/autoBackupService';
 import { Notice } from '../common';
 
 /** Reports a failed automatic backup on Home, and renders nothing otherwise. */
@@ -9,13 +11,14 @@ export const BackupNotice = () => {
     const navigation = useNavigation();
     const isAutoBackupEnabled = useSetting('isAutoBackupEnabled');
     const lastBackupFailedAt = useSetting('lastBackupFailedAt');
+    const { data: isPaused } = useQuery(isAutoBackupPaused);
 
     if (!isAutoBackupEnabled || lastBackupFailedAt === null) return null;
     return (
         <Notice
             tone="warning"
             icon="cloud-offline"
-            message={t('backup.failedNotice')}
+            message={t(isPaused ? 'backup.errors.keyMissing' : 'backup.failedNotice')}
             actionLabel={t('backup.open')}
             onAction={() => navigation.navigate('Backup')}
         />
