@@ -39,6 +39,11 @@ export function containsBox(outerBox, innerBox) {
     );
 }
 
+/** The `{ left, right }` of the spaces between consecutive `boxes`, which are sorted left to right. */
+export function listGaps(boxes) {
+    return boxes.slice(1).map((box, index) => ({ left: boxes[index].right, right: box.left }));
+}
+
 /** Negative when the boxes overlap horizontally. */
 export function getHorizontalGap(firstBox, secondBox) {
     return Math.max(firstBox.left, secondBox.left) - Math.min(firstBox.right, secondBox.right);

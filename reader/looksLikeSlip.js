@@ -41,7 +41,7 @@ export function looksLikeSlip(lines, layout, now) {
     if (hasNonSlipPhrase(lines, layout)) {
         return false;
     }
-    const isCompleted = Boolean(layout.heading ?? layout.referenceLine);
+    const isCompleted = Boolean(layout.heading ?? layout.referenceLine ?? (layout.feeLine && layout.time.isCertain));
     const isWalletPurchase = isWalletCode(layout.brandCode) && countSlipTraits(layout) >= MIN_TRAIT_COUNT - 1;
     const isAccountPayment = Boolean(layout.sender.accountLine) && countSlipTraits(layout) >= MIN_TRAIT_COUNT;
     return isCompleted && (isAccountPayment || isWalletPurchase || hasTimedBankReference(layout, now));

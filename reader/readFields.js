@@ -1,6 +1,7 @@
 import { isWalletCode } from '../rules/banks';
 import { DAY_MS } from '../rules/dates';
 import { isValidAmount } from '../rules/money';
+import { findIssuerCode } from './fields/issuer';
 import { decodeReference } from './fields/reference';
 import { readAccount } from './verification/readAccount';
 import { readAmount, readFee } from './verification/readAmount';
@@ -59,10 +60,9 @@ export async function readFields(reread, layout, { slipQr, now }) {
             readName(reread, layout.memoLine ? [layout.memoLine] : []),
         ]);
     const fields = { amountSatang, feeSatang, occurredAt, senderAccount, recipientAccount, recipientName };
-    const referenceIssuerCode = printedRef && decodeReference(printedRef, { now })?.issuerCode;
     return {
         ...Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.value])),
-        ...getIssuerFields(slipQr?.issuerCode ?? sender.bankCode ?? layout.brandCode ?? referenceIssuerCode ?? null),
+        ...getIssuerFields(slipQr?.issuerCode ?? findIssuerCode(layout, printedRef)),
         readState: getReadState(fields),
         printedRef,
         kind: layout.heading?.kind ?? 'transfer',

@@ -1,5 +1,6 @@
 import { getHeight, getWidth } from './boxes';
 import { isWellFormedAccount } from './fields/account';
+import { findIssuerCode } from './fields/issuer';
 import { labelLine } from './fields/labels';
 import { locateFields } from './locateFields';
 import { countSlipTraits } from './looksLikeSlip';
@@ -9,38 +10,49 @@ const FIRST_PASS_SETTINGS = { model: 'script', glyphHeightPx: 15, baselinePx: 32
 const NUMBER_SETTINGS = { model: 'script', glyphHeightPx: 24, stretch: 1.1, noiseFloor: 0.25 };
 /** A slip inside a chat screenshot has about half as many lines. A page with more is a document. */
 const MAX_LINE_COUNT = 90;
+/** In glyph heights. */
+const MIN_SPACE_WIDTH = 0.38;
 const MIN_TEXT_CONFIDENCE = 70;
 const MIN_ACCOUNT_CONFIDENCE = 80;
+const MAX_ACCOUNT_LENGTH = 16;
 const MIN_TEXT_LINE_COUNT = 6;
 const MIN_PROMISING_TRAIT_COUNT = 2;
 
 /** Judges by its start whether the rest of a long line can hold a field. A QR makes references redundant. */
 function isWorthCompleting(line, hasSlipQr) {
-    const isReference = line.role === 'reference' || /^\d{7}/.test(line.text);
+    const isReference =
+        line.role === 'reference' || (/^\d{6}/.test(line.text) && line.glyphBoxes.length > MAX_ACCOUNT_LENGTH);
     return line.role !== 'other' && !(hasSlipQr && isReference);
 }
 
 /** Small digits and runs of "x" merge in the first pass, often so badly that an account number is not recognised. */
-function mayBeGarbledAccount({ role, text, confidence, isTruncated, box }) {
+function mayBeGarbledAccount({ role, text, confidence, cut, box }) {
     const hasAccountCharacters = /\d.*\d|-.*\d|xx/i.test(text) && !/[ก-๎]{2}|\d[.:]\d\d/.test(text);
     return (
         role === null &&
-        !isTruncated &&
+        (cut !== null || !isWellFormedAccount(text)) &&
         confidence < MIN_ACCOUNT_CONFIDENCE &&
         hasAccountCharacters &&
         getWidth(box) >= getHeight(box) * 4
     );
 }
 
+async function completeLine(reread, line) {
+    const [rest] = await reread({ ...line, box: { ...line.box, left: line.cut.right } }, [FIRST_PASS_SETTINGS]);
+    const separator = getWidth(line.cut) >= line.glyphHeight * MIN_SPACE_WIDTH ? ' ' : '';
+    const confidence = Math.min(line.confidence, rest.confidence);
+    return labelLine({ ...line, text: line.text + separator + rest.text, confidence, cut: null });
+}
+
 async function improveLine({ reread, hasSlipQr }, line) {
-    const toLine = ([result]) => labelLine({ ...line, ...result, isTruncated: false });
-    if (line.isTruncated && isWorthCompleting(line, hasSlipQr)) {
-        return toLine(await reread(line, [FIRST_PASS_SETTINGS]));
+    if (line.cut && !isWorthCompleting(line, hasSlipQr)) {
+        return line;
     }
-    if (mayBeGarbledAccount(line) && !isWellFormedAccount(line.text)) {
-        return toLine(await reread({ ...line, glyphHeight: getHeight(line.box) }, [NUMBER_SETTINGS]));
+    if (mayBeGarbledAccount(line)) {
+        const [result] = await reread({ ...line, glyphHeight: getHeight(line.box) }, [NUMBER_SETTINGS]);
+        return labelLine({ ...line, ...result, cut: null });
     }
-    return line;
+    return line.cut ? completeLine(reread, line) : line;
 }
 
 function sortLines(lines) {
@@ -67,9 +79,11 @@ async function extendPage(context, knownLines, polarity) {
  */
 export async function readPage(context) {
     const page = await extendPage(context, [], 'dark');
-    const { amount, time, sender, brandCode } = page.layout;
+    const { amount, time, referenceLine } = page.layout;
     const isComplete =
-        amount && time.lines.length > 0 && (context.hasSlipQr || (sender.bankCode ?? brandCode) !== null);
+        amount &&
+        time.lines.length > 0 &&
+        (context.hasSlipQr || findIssuerCode(page.layout, referenceLine?.value) !== null);
     const textLineCount = page.lines.filter((line) => line.confidence >= MIN_TEXT_CONFIDENCE).length;
     const isUnrelated = !page.isPromising && textLineCount >= MIN_TEXT_LINE_COUNT;
     return isComplete || isUnrelated ? page : extendPage(context, page.lines, 'light');

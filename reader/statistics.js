@@ -12,16 +12,3 @@ export function findMaxBy(items, getScore) {
     const scores = items.map(getScore);
     return items[scores.indexOf(Math.max(...scores))];
 }
-
-/**
- * Returns the most frequent non-null value, the earliest on a tie, and its `margin` of votes over the runner-up.
- * Without votes, `value` is null.
- */
-export function countVotes(values) {
-    const voteCounts = new Map();
-    for (const value of values.filter((candidate) => candidate !== null)) {
-        voteCounts.set(value, (voteCounts.get(value) ?? 0) + 1);
-    }
-    const [winner = [null, 0], runnerUp = [null, 0]] = [...voteCounts].sort((first, second) => second[1] - first[1]);
-    return { value: winner[0], margin: winner[1] - runnerUp[1] };
-}

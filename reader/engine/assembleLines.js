@@ -1,4 +1,4 @@
-import { getBoundingBox, getHeight, getHorizontalGap, getVerticalGap, getWidth } from '../boxes';
+import { getBoundingBox, getHeight, getHorizontalGap, getVerticalGap, getWidth, isSquare } from '../boxes';
 import { findMaxBy, getSimilarity } from '../statistics';
 import { createCluster } from './clusters';
 
@@ -28,7 +28,8 @@ function canAttach(word, part) {
         const isOnBaseline = Math.abs(part.baseline - baseline) <= glyphHeight * 0.12;
         const isDash = getHeight(part.box) <= glyphHeight * 0.25 && getWidth(part.box) >= getHeight(part.box) * 2;
         const isLetterSized =
-            Math.min(getWidth(part.box), getHeight(part.box)) <= glyphHeight * 1.35 &&
+            Math.min(getWidth(part.box), getHeight(part.box)) <=
+                glyphHeight * (isOnBaseline && !isSquare(part.box) ? 2 : 1.35) &&
             part.strokeCount <= word.strokeCount * 2;
         return isLetterSized && gap <= (isOnBaseline || isDash ? MAX_WORD_GAP : MAX_PUNCTUATION_GAP);
     }

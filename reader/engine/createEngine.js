@@ -4,22 +4,21 @@ import { analyzePage } from './analyzePage';
 import { containsText } from './containsText';
 import { createQrDecoder } from './createQrDecoder';
 import { createRecognizer } from './createRecognizer';
+import { findCut } from './findCut';
 import { eraseBox, invertImage, toGrayImage } from './grayImage';
 import { renderLine } from './renderLine';
 
 const QR_MARGIN_PX = 3;
-/** In glyph heights. */
-const MAX_WHOLE_LINE_WIDTH = 17;
-const TRUNCATED_LINE_WIDTH = 10;
 
 function toRegion({ glyphs, box, baseline, glyphHeight, contrast, strokeWeight }) {
     const glyphBoxes = glyphs.map((glyph) => getBoundingBox([glyph])).sort((first, second) => first.left - second.left);
     return { box, glyphBoxes, baseline, glyphHeight, contrast, strokeWeight };
 }
 
-function truncateRegion(region) {
-    const right = region.box.left + region.glyphHeight * TRUNCATED_LINE_WIDTH;
-    return { ...region, box: { ...region.box, right } };
+/** Whether `line` is small print centred just below a QR code, which is not worth reading. */
+function isCaption({ box, glyphHeight }, qrBox) {
+    const isCentered = Math.abs(box.left + box.right - qrBox.left - qrBox.right) <= glyphHeight;
+    return isCentered && glyphHeight <= getWidth(qrBox) / 12 && Math.abs(box.top - qrBox.bottom) <= glyphHeight * 2;
 }
 
 function rethrowDecodeError(cause) {
@@ -37,6 +36,7 @@ function rethrowDecodeError(cause) {
 export async function createEngine({ assets, decodeImage }) {
     const [recognizeLine, decodeQrCodes] = await Promise.all([createRecognizer(assets), createQrDecoder(assets)]);
     let grayImage = null;
+    let qrBoxes = [];
     let pageByPolarity = {};
 
     function getPage(polarity) {
@@ -62,28 +62,28 @@ export async function createEngine({ assets, decodeImage }) {
             }
             const qrCodes = await decodeQrCodes(rgbaImage);
             grayImage = toGrayImage(rgbaImage);
-            qrCodes.forEach(({ box }) => eraseBox(grayImage, expandBox(box, QR_MARGIN_PX, QR_MARGIN_PX)));
+            qrBoxes = qrCodes.map(({ box }) => box);
+            qrBoxes.forEach((box) => eraseBox(grayImage, expandBox(box, QR_MARGIN_PX, QR_MARGIN_PX)));
             return { isOpen: true, qrTexts: qrCodes.map(({ text }) => text) };
         },
 
         /**
          * Finds and reads the lines of 'dark' or 'light' text, top to bottom. Each is a region with `text`,
-         * `confidence` and `isTruncated`: of a long line, only the start is read. A page with more than `maxLineCount`
-         * lines is not read, and gives none.
+         * `confidence` and `cut`. A long line is read only up to its cut (see findCut), so that the caller can skip
+         * the rest. A page with more than `maxLineCount` lines is not read, and gives none.
          */
         async readLines({ polarity, maxLineCount, settings }) {
-            const { lines, image } = getPage(polarity);
-            const regions = lines.map((line) => ({ ...toRegion(line), polarity, pageWidth: image.width }));
+            const page = getPage(polarity);
+            const regions = page.lines
+                .filter((line) => !qrBoxes.some((qrBox) => isCaption(line, qrBox)))
+                .map((line) => ({ ...toRegion(line), polarity, pageWidth: page.image.width }));
             if (regions.length > maxLineCount) {
                 return [];
             }
             return regions.map((region) => {
-                const isTruncated = getWidth(region.box) > region.glyphHeight * MAX_WHOLE_LINE_WIDTH;
-                return {
-                    ...region,
-                    ...readRegion(isTruncated ? truncateRegion(region) : region, settings),
-                    isTruncated,
-                };
+                const cut = findCut(page, region);
+                const box = { ...region.box, right: cut?.left ?? region.box.right };
+                return { ...region, ...readRegion({ ...region, box }, settings), cut };
             });
         },
 

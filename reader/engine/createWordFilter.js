@@ -2,16 +2,16 @@ import { getHeight, getWidth } from '../boxes';
 import { getQuantile } from '../statistics';
 
 const MIN_WORD_HEIGHT_PX = 7;
-const MIN_WORD_STROKE_COUNT = 2.4;
+const MIN_WORD_STROKE_COUNT = 2;
 const MIN_PHRASE_STROKE_COUNT = 8;
 const MAX_BACKGROUND_RANGE = 45;
 const SAMPLE_STEP_PX = 4;
 
-function hasWordShape({ box, glyphHeight, strokeCount }) {
+function hasWordShape({ glyphs, box, glyphHeight, strokeCount }) {
     const aspectRatio = getWidth(box) / glyphHeight;
     return (
         glyphHeight >= MIN_WORD_HEIGHT_PX &&
-        aspectRatio >= 1.1 &&
+        aspectRatio >= (glyphs.length > 1 ? 0.9 : 1.3) &&
         getHeight(box) <= glyphHeight * 2.8 &&
         strokeCount >= Math.max(MIN_WORD_STROKE_COUNT, aspectRatio * 0.7)
     );

@@ -1,6 +1,6 @@
-const MIN_SHORT_SIDE_PX = 900;
+const MIN_SHORT_SIDE_PX = 720;
 const MAX_SHORT_SIDE_PX = 1200;
-const RESIZED_SHORT_SIDE_PX = 960;
+const RESIZED_SHORT_SIDE_PX = 900;
 const MAX_PIXEL_COUNT = 4_000_000;
 
 /** The size to which a decoder scales an image. The line finder's pixel constants assume this range. */

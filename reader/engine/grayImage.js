@@ -2,22 +2,16 @@
 const { abs, max, min } = Math;
 
 /**
- * Converts RGBA pixels, keeping every `step`th row and column. The gray level is the mean of the luminance and
- * the brightest channel, which fades coloured artwork behind gray text and still keeps coloured labels.
+ * Converts RGBA pixels. The gray level is the mean of the luminance and the brightest channel, which fades
+ * coloured artwork behind gray text and still keeps coloured labels.
  */
-export function toGrayImage({ data, width: sourceWidth, height: sourceHeight }, step = 1) {
-    const width = Math.floor(sourceWidth / step);
-    const height = Math.floor(sourceHeight / step);
+export function toGrayImage({ data, width, height }) {
     const pixels = new Uint8Array(width * height);
-    for (let y = 0; y < height; y += 1) {
-        let offset = y * step * sourceWidth * 4;
-        for (let index = y * width, endIndex = index + width; index < endIndex; index += 1) {
-            const red = data[offset];
-            const green = data[offset + 1];
-            const blue = data[offset + 2];
-            pixels[index] = (red + 2 * green + blue + 4 * max(red, green, blue)) >> 3;
-            offset += step * 4;
-        }
+    for (let index = 0, offset = 0; index < pixels.length; index += 1, offset += 4) {
+        const red = data[offset];
+        const green = data[offset + 1];
+        const blue = data[offset + 2];
+        pixels[index] = (red + 2 * green + blue + 4 * max(red, green, blue)) >> 3;
     }
     return { pixels, width, height };
 }

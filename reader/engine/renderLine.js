@@ -1,27 +1,28 @@
 import { getWidth } from '../boxes';
 import { samplePixel } from './grayImage';
+import { respaceLine } from './respaceLine';
 
 /** Both models take lines of this height. Rendering at it spares Tesseract a second resampling. */
 const LINE_HEIGHT_PX = 48;
-const MARGIN_PX = 4;
 
 /**
- * Renders `region` of a page as black text on white, for the recognizer.
- * `glyphHeightPx` is the rendered glyph height, `baselinePx` the baseline's row, `stretch` scales the width further (recognition time is proportional
- * to width), and depths below `noiseFloor`, a fraction of the region's contrast, become white.
+ * Renders `region` of a page as black text on white, for the recognizer. The settings are:
+ * - `glyphHeightPx` and `baselinePx`: the rendered glyph height and the row of the baseline.
+ * - `stretch`: a further scale of the width. Recognition time is proportional to the width.
+ * - `noiseFloor`: the fraction of the region's contrast below which a pixel becomes white.
+ * - `letterSpacingPx`: see respaceLine.
  */
 export function renderLine(
     { image, background, cellSize },
     region,
-    { glyphHeightPx, baselinePx = 35, stretch = 1, noiseFloor = 0.2 },
+    { glyphHeightPx, baselinePx = 35, stretch = 1, noiseFloor = 0.2, letterSpacingPx = 0 },
 ) {
     const { box, baseline, glyphHeight, contrast } = region;
     const scaleY = Math.min(glyphHeightPx / glyphHeight, (LINE_HEIGHT_PX - 2) / (box.bottom - box.top));
     const scaleX = scaleY * stretch;
     const alignedTop = baseline - baselinePx / scaleY;
     const top = Math.max(Math.min(alignedTop, box.top - 1 / scaleY), box.bottom - (LINE_HEIGHT_PX - 1) / scaleY);
-    const textWidth = Math.ceil((getWidth(box) + 2) * scaleX);
-    const width = textWidth + 2 * MARGIN_PX;
+    const width = Math.ceil((getWidth(box) + 2) * scaleX);
     const pixels = new Uint8ClampedArray(width * LINE_HEIGHT_PX).fill(255);
     // Two diagonal samples per pixel keep thin strokes when the text is scaled down.
     const sampleOffset = scaleX < 0.9 ? 0.25 / scaleX : 0;
@@ -32,7 +33,7 @@ export function renderLine(
         }
         const backgroundOffset =
             Math.min(background.height - 1, Math.max(0, Math.floor(sourceY / cellSize))) * background.width;
-        for (let x = 0; x < textWidth; x += 1) {
+        for (let x = 0; x < width; x += 1) {
             const sourceX = box.left - 1 + (x + 0.5) / scaleX - 0.5;
             const level =
                 (samplePixel(image, sourceX - sampleOffset, sourceY - sampleOffset) +
@@ -41,8 +42,11 @@ export function renderLine(
             const column = (sourceX / cellSize) | 0;
             const isInside = column >= 0 && column < background.width;
             const depth = isInside ? (background.pixels[backgroundOffset + column] - level) / contrast : 0;
-            pixels[y * width + MARGIN_PX + x] = (255 * (1 - depth)) / (1 - noiseFloor);
+            pixels[y * width + x] = (255 * (1 - depth)) / (1 - noiseFloor);
         }
     }
-    return { pixels, width, height: LINE_HEIGHT_PX };
+    return respaceLine(
+        { pixels, width, height: LINE_HEIGHT_PX },
+        { maxGapPx: Math.round(glyphHeightPx * 0.55), letterSpacingPx },
+    );
 }

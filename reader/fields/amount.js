@@ -3,9 +3,10 @@ import { findValueLines } from './positions';
 
 /** Both allow a sign or symbol in front. OCR can garble the unit into anything, even digits. */
 const DECIMAL_MONEY_PATTERN =
-    /^\D{0,7}?(\d{1,3}(?:[,. ] ?\d{3})+|\d+)(?: ?\. ?(\d\d)(?![.:/]\d)|[, ](\d\d)(?![\d:])).{0,8}$/;
+    /^\D{0,7}?(\d{1,3}(?:[,. ]{1,2}\d{3})+|\d+)(?: ?\. ?(\d\d)(?![.:/]\d)|[, ](\d\d)(?![\d:])).{0,8}$/;
 const WHOLE_MONEY_PATTERN = /^\D{0,7}?(\d{1,3}(?:, ?\d{3})+|\d+)(?: ?[^\d\s.,:]\D{0,5})?$/;
 const DECIMALS_PATTERN = /\d\. ?\d\d/;
+const CURRENCY_PATTERN = /บาท|thb|baht|^B ?\d/i;
 const MAX_BAHT_DIGIT_COUNT = 8;
 
 /** Parses OCR text such as "1,275.00 บาท" into satang, or returns null. */
@@ -13,7 +14,7 @@ export function parsePrintedAmount(text) {
     const digitText = text.replace(/[Oo](?=[\dOo.,])|(?<=[\d.][Oo]?)[Oo]/g, '0').replace(/[lI](?=[\d,])/g, '1');
     const match = DECIMAL_MONEY_PATTERN.exec(digitText) ?? WHOLE_MONEY_PATTERN.exec(digitText);
     // A leading zero means that the digits before it were lost.
-    if (!match || /^0./.test(match[1])) {
+    if (!match || /^0+[^0]/.test(match[1])) {
         return null;
     }
     const digits = match[1].replace(/\D/g, '');
@@ -57,7 +58,7 @@ export function findAmount(lines) {
     const candidates = lines.filter(
         (line) =>
             line.role === null &&
-            hasDecimals(line.value) &&
+            (hasDecimals(line.value) || CURRENCY_PATTERN.test(line.value)) &&
             parsePrintedAmount(line.value) > 0 &&
             !excludedLines.includes(line),
     );
@@ -67,6 +68,6 @@ export function findAmount(lines) {
     }
     const numberLines = lines.filter((other) => other !== line && /\d\d/.test(other.text));
     const isHeadline = numberLines.every((other) => line.glyphHeight >= other.glyphHeight * 1.2);
-    const isOnlyAmount = candidates.length === 1 && /บาท|thb|baht|^[B฿]/i.test(line.text) && !hasRole('amount');
+    const isOnlyAmount = candidates.length === 1 && CURRENCY_PATTERN.test(line.text) && !hasRole('amount');
     return { line, isCertain: (isHeadline || isOnlyAmount) && !hasRole('paidAmount') };
 }

@@ -1,6 +1,19 @@
 import { distance } from 'fastest-levenshtein';
 import { normalizeText } from '../../rules/text';
 
+export const DIGIT_BY_LOOKALIKE = {
+    O: '0',
+    o: '0',
+    D: '0',
+    Q: '0',
+    I: '1',
+    l: '1',
+    Z: '2',
+    A: '4',
+    S: '5',
+    T: '7',
+    B: '8',
+};
 const IGNORED_CHARACTER_PATTERN = /[^a-zก-ะาเ-ไ\d]/g;
 const skeletonByPhrase = new Map();
 
@@ -11,7 +24,12 @@ export function normalizeOcrText(text) {
 
 /** Keeps letters and digits, without what OCR confuses most: case, Thai marks and the tops of the tall vowels. */
 export function toSkeleton(text) {
-    return text.toLowerCase().replace(/ำ/g, 'า').replace(/[โใ]/g, 'ไ').replace(IGNORED_CHARACTER_PATTERN, '');
+    return text
+        .toLowerCase()
+        .replace(/\$/g, 's')
+        .replace(/ำ/g, 'า')
+        .replace(/[โใ]/g, 'ไ')
+        .replace(IGNORED_CHARACTER_PATTERN, '');
 }
 
 /** toSkeleton, cached. Only for the fixed vocabulary, because the cache is never cleared. */

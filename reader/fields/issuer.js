@@ -1,10 +1,12 @@
 import { findBankCodeInText } from '../../rules/accounts';
 import { BANKS, WALLETS } from '../../rules/banks';
-import { APP_NAMES } from '../layouts/issuers';
+import { APP_NAMES, ISSUER_CODE_BY_SENDER_TEMPLATE } from '../layouts/issuers';
 import { BANK_NAME_AFFIXES, PROMPTPAY_NAMES } from '../layouts/vocabulary';
+import { parseAccount } from './account';
 import { equalsPhrase, toSkeleton } from './fuzzyText';
+import { findReferenceShape } from './reference';
 
-const MAX_BRAND_LENGTH = 28;
+const MAX_LOGO_LENGTH = 15;
 const AFFIX_SOURCE = BANK_NAME_AFFIXES.map(toSkeleton).join('|');
 const PREFIX_PATTERN = new RegExp(`^(?:${AFFIX_SOURCE})`);
 const SUFFIX_PATTERN = new RegExp(`(?:${AFFIX_SOURCE})$`);
@@ -30,15 +32,30 @@ export function isInstitutionLine(line) {
     );
 }
 
+function parseBrandLine(line) {
+    const isCredit = line.skeleton.length <= MAX_LOGO_LENGTH || /\bby\b|โดย/i.test(line.text);
+    const appCode = APP_NAMES.find(({ name }) => line.skeleton.startsWith(name))?.code;
+    return appCode ?? parseBankLine(line) ?? (isCredit ? findBankCodeInText(line.text) : null);
+}
+
 /** The issuer that a logo or footer names. Pass only lines outside the parties, where the recipient's bank appears. */
 export function findBrandCode(lines) {
-    const codes = lines
-        .filter((line) => line.role === null && line.skeleton.length <= MAX_BRAND_LENGTH && !/\d\d/.test(line.text))
-        .map(
-            (line) =>
-                APP_NAMES.find(({ name }) => line.skeleton.startsWith(name))?.code ??
-                findBankCodeInText(line.text) ??
-                parseBankLine(line),
-        );
-    return codes.find(Boolean) ?? null;
+    return (
+        lines
+            .filter((line) => line.role === null && !/\d\d/.test(line.text))
+            .map(parseBrandLine)
+            .find(Boolean) ?? null
+    );
+}
+
+/** The issuer of a slip without a QR, from locateFields' result. The recipient's bank is never evidence. */
+export function findIssuerCode({ sender, brandCode }, referenceText) {
+    const senderAccount = sender.accountLine && parseAccount(sender.accountLine.value)?.account;
+    return (
+        sender.bankCode ??
+        brandCode ??
+        findReferenceShape(referenceText ?? '')?.code ??
+        ISSUER_CODE_BY_SENDER_TEMPLATE[senderAccount?.replace(/\d/g, '#')] ??
+        null
+    );
 }

@@ -33,7 +33,7 @@ function matchEntry(entry, text, skeleton) {
             return [];
         }
         const rest = skipLetters(text, length);
-        if (labelLength < MIN_UNBOUNDED_LABEL_LENGTH && /^[a-zก-ไ]/i.test(rest)) {
+        if (labelLength < MIN_UNBOUNDED_LABEL_LENGTH && entry.role !== 'other' && /^[a-zก-ไ]/i.test(rest)) {
             return [];
         }
         return [{ role: entry.role, value: rest.replace(/^[\s:.;]+/, ''), score: labelLength - 2 * errorCount }];

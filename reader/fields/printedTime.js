@@ -6,7 +6,7 @@ import { equalsPhrase, getPhraseSkeleton, toSkeleton } from './fuzzyText';
 const NAMED_DATE_PATTERN = /(?<!\d)(\d{1,2}) ?([^\d\s]\D{1,13}?) ?(25[5-9]\d|20[1-4]\d(?!:)|\d\d)/;
 const NUMERIC_DATE_PATTERN = /(?<!\d)(\d{1,2})\/(\d{1,2})\/(25[5-9]\d|20[1-4]\d(?!:)|\d\d)/;
 const TIME_PATTERN = /(?<!\d)(\d{1,2}) ?[:.;] ?(\d\d)(?:[:.;]\d\d)?(?!\d) ?(?:([AP])\.?M)?/i;
-const TIME_WITHOUT_COLON_PATTERN = /^\D*(\d\d)(\d\d)\D*$/;
+const TIME_WITHOUT_COLON_PATTERN = /^\D*(\d\d|\d(?=\d\d ?[AP]))1?(\d\d) ?(?:([AP])M)?\D*$/;
 /** Two-digit years from this one on are Buddhist (2550 is 2007), and lower ones Gregorian. */
 const FIRST_BUDDHIST_SHORT_YEAR = 50;
 

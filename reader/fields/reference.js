@@ -1,13 +1,11 @@
 import { addDays, fromBangkokParts, toBangkokDate, toBangkokParts } from '../../rules/dates';
 import { REFERENCE_SHAPES, REFERENCE_TEMPLATES } from '../layouts/issuers';
-import { findMaxBy } from '../statistics';
-import { countMatches } from './fuzzyText';
+import { countMatches, DIGIT_BY_LOOKALIKE } from './fuzzyText';
 import { findValueLine } from './positions';
 
 const MIN_REFERENCE_LENGTH = 10;
 /** Billers number their references. These identify the customer, and repeat on every bill. */
 const CUSTOMER_REFERENCE_PATTERN = /^(?:ที่ ?)?[1-3](?:[\s:]|$)|ลูกค้า/;
-const DIGIT_BY_LOOKALIKE = { O: '0', o: '0', D: '0', Q: '0', I: '1', l: '1', Z: '2', A: '4', S: '5', T: '7', B: '8' };
 const LETTER_BY_LOOKALIKE = { 0: 'O', 1: 'I', 4: 'A', 5: 'S', 7: 'T', 8: 'B' };
 
 function applyTemplate(reference, template) {
@@ -28,6 +26,11 @@ export function parseReference(text) {
         return null;
     }
     return REFERENCE_TEMPLATES.map((template) => applyTemplate(reference, template)).find(Boolean) ?? reference;
+}
+
+export function findReferenceShape(text) {
+    const reference = parseReference(text) ?? '';
+    return REFERENCE_SHAPES.find(({ pattern }) => pattern.test(reference));
 }
 
 function decodeTime(digits, timeFormat, now) {
@@ -74,6 +77,5 @@ export function findReferenceLine(lines) {
     const valueLines = lines
         .filter((line) => line.role === 'reference' && !CUSTOMER_REFERENCE_PATTERN.test(line.value))
         .flatMap((line) => findValueLine(lines, line, ({ value }) => parseReference(value) !== null) ?? []);
-    const hasKnownShape = (line) => REFERENCE_SHAPES.some(({ pattern }) => pattern.test(parseReference(line.value)));
-    return findMaxBy(valueLines.reverse(), (line) => Number(hasKnownShape(line)));
+    return valueLines.findLast((line) => findReferenceShape(line.value)) ?? valueLines.at(-1);
 }

@@ -21,7 +21,7 @@ function createCandidate(line, lines, headingLine) {
     const partCount = Number(dates.length > 0) + Number(minuteOfDay !== null || timeLine !== undefined);
     const isCertain = isInsideSlip(line, lines, headingLine);
     const isLabelled = (line.role ?? findRowLabel(lines, line)?.role) === 'date';
-    const score = partCount === 0 ? 0 : partCount * 2 + (isCertain ? 3 : 0) + (isLabelled ? 1 : 0);
+    const score = partCount === 0 && !isLabelled ? 0 : partCount * 2 + (isCertain ? 3 : 0) + (isLabelled ? 1 : 0);
     return { lines: timeLine ? [line, timeLine] : [line], isCertain, score };
 }
 

@@ -48,3 +48,6 @@ export const ACCOUNT_TEMPLATES = [
     '#### ##xx xxxx ####',
     '**** ******* ####',
 ];
+
+/** Masks that only one issuer prints for the sender. The last resort when a crop has removed the QR and the logo. */
+export const ISSUER_CODE_BY_SENDER_TEMPLATE = { 'xxx-x-x####-x': '004', '###-#-xxx###': '002', '####xxxx####': '030' };

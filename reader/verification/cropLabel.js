@@ -1,3 +1,4 @@
+import { listGaps } from '../boxes';
 import { toSkeleton } from '../fields/fuzzyText';
 import { findMaxBy } from '../statistics';
 
@@ -12,11 +13,8 @@ export function cropLabel(line) {
     }
     const letterCount = line.skeleton.length - toSkeleton(line.value).length;
     const expectedRight = box.left + letterCount * glyphHeight * TYPICAL_LETTER_WIDTH;
-    const gaps = glyphBoxes
-        .slice(1)
-        .map((glyphBox, index) => ({ left: glyphBoxes[index].right, right: glyphBox.left }));
     const gap = findMaxBy(
-        gaps,
+        listGaps(glyphBoxes),
         ({ left, right }) => Math.min(right - left, glyphHeight) - Math.abs(left - expectedRight) * 0.05,
     );
     return { ...line, box: { ...box, left: Math.min(gap.right - 1, gap.left + glyphHeight) } };

@@ -1,40 +1,69 @@
 import { getHeight, getWidth } from '../boxes';
 import { parseAccount } from '../fields/account';
-import { countVotes } from '../statistics';
+import { countMatches } from '../fields/fuzzyText';
+import { countVotes } from './countVotes';
 import { cropLabel } from './cropLabel';
-import { CONFIRMING_MARGIN, voteInRounds } from './voteInRounds';
 
+const MIN_SINGLE_READ_CONFIDENCE = 88;
+/** The script model reads the mask. The Thai model has no Latin letters, and so never takes a digit for one. */
 const ROUNDS = [
-    [{ glyphHeightPx: 20, stretch: 1.1, noiseFloor: 0.3 }],
-    [{ glyphHeightPx: 26, noiseFloor: 0.15 }],
-    [
-        { glyphHeightPx: 18, stretch: 1.4, noiseFloor: 0.4 },
-        { glyphHeightPx: 23, stretch: 1.2, noiseFloor: 0.1 },
-    ],
-].map((round) => round.map((settings) => ({ ...settings, model: 'script', whitelist: '0123456789xX*-() ' })));
+    { glyphHeightPx: 21, stretch: 1.1, noiseFloor: 0.25 },
+    { glyphHeightPx: 25, stretch: 1.1, noiseFloor: 0.15 },
+    { glyphHeightPx: 19, stretch: 1.4, noiseFloor: 0.4 },
+    { glyphHeightPx: 28, noiseFloor: 0.3 },
+];
 
-function getDigits({ account }) {
-    return account.replace(/\D/g, '');
+function getDigits(text) {
+    return text.replace(/\D/g, '');
 }
 
-/** Resolves to `{ value, isConfirmed }` for the account number on `line`. The reads vote on its visible digits. */
+/** Reads the digits of an account that starts with a mask, leaving out most of that mask. */
+async function readVisibleDigits(reread, region, account, settings) {
+    const hiddenShare = Math.max(0, account.search(/\d/) - 2) / account.length;
+    const minLeft = region.box.left + getWidth(region.box) * hiddenShare;
+    const left = region.glyphBoxes.findLast((box) => box.left <= minLeft + region.glyphHeight / 2)?.left ?? minLeft;
+    const [{ text }] = await reread({ ...region, box: { ...region.box, left } }, [{ ...settings, model: 'thai' }]);
+    return getDigits(text).length === getDigits(account).length ? getDigits(text) : null;
+}
+
+/** Reads in a known format outvote the others. Later reads are larger, so they win a tie. */
+function decideAccount(readings, digitVotes) {
+    const knownReadings = readings.filter((reading) => reading?.isKnownFormat);
+    const accounts = (knownReadings.length > 0 ? knownReadings : readings.filter(Boolean)).map(
+        ({ account }) => account,
+    );
+    const template = countVotes(accounts.map((account) => account.replace(/\d/g, '#')).reverse()).value;
+    const votes = [...digitVotes, ...accounts.map(getDigits).reverse()];
+    const { value, isConfirmed } = countVotes(
+        votes.filter((digits) => digits?.length === countMatches(template ?? '', /#/g)),
+    );
+    const digits = [...(value ?? '')];
+    return { value: value && template.replace(/#/g, () => digits.shift()), isConfirmed };
+}
+
+/** Resolves to `{ value, isConfirmed }` for the account number on `line`. */
 export async function readAccount(reread, line) {
     const { box } = cropLabel(line);
     // Lower-case masks make the glyph height smaller than the digits, so the box gives the scale.
-    const digitHeight = line.role === null ? getHeight(box) : line.glyphHeight * 1.2;
-    const readings = [];
-    const addReading = ({ text }) => {
-        const reading = parseAccount(text, getWidth(box) / digitHeight);
-        readings.push(...(reading ? [reading] : []));
-        return reading?.isKnownFormat ? getDigits(reading) : null;
-    };
-    await voteInRounds([addReading({ text: line.value })], ROUNDS, async (settingsList) =>
-        (await reread({ ...line, box, glyphHeight: digitHeight }, settingsList)).map(addReading),
-    );
-    const knownReadings = readings.filter((reading) => reading.isKnownFormat);
-    // Later reads are larger and have a whitelist, so they win a tie.
-    const votingReadings = (knownReadings.length > 0 ? knownReadings : readings).reverse();
-    const { value: digits, margin } = countVotes(votingReadings.map(getDigits));
-    const accounts = votingReadings.filter((reading) => getDigits(reading) === digits).map(({ account }) => account);
-    return { value: countVotes(accounts).value, isConfirmed: margin >= CONFIRMING_MARGIN };
+    const region = { ...line, box, glyphHeight: line.role === null ? getHeight(box) : line.glyphHeight * 1.2 };
+    const parse = (text) => parseAccount(text, getWidth(box) / region.glyphHeight);
+    const readings = [parse(line.value)];
+    if (readings[0]?.isKnownFormat && line.confidence >= MIN_SINGLE_READ_CONFIDENCE) {
+        return { value: readings[0].account, isConfirmed: true };
+    }
+    const digitVotes = [];
+    for (const [roundIndex, settings] of ROUNDS.entries()) {
+        const startsWithKnownMask = () => readings.at(-1)?.isKnownFormat && /^\D/.test(readings.at(-1).account);
+        if (roundIndex > 0 || !startsWithKnownMask()) {
+            const [{ text }] = await reread(region, [{ ...settings, model: 'script' }]);
+            readings.push(parse(text));
+        }
+        if (startsWithKnownMask()) {
+            digitVotes.push(await readVisibleDigits(reread, region, readings.at(-1).account, settings));
+        }
+        if (decideAccount(readings, digitVotes).isConfirmed) {
+            break;
+        }
+    }
+    return decideAccount(readings, digitVotes);
 }

@@ -1,32 +1,29 @@
 import { getHeight } from '../boxes';
 import { hasDecimals, parsePrintedAmount } from '../fields/amount';
 import { stripLabel } from '../fields/labels';
-import { voteInRounds } from './voteInRounds';
+import { countVotes } from './countVotes';
 
 /** The first pass used the script model, so the confirming read uses the other network and another rendering. */
 const ROUNDS = [
-    [{ model: 'thai', glyphHeightPx: 22, stretch: 1.1, noiseFloor: 0.3 }],
+    [{ model: 'thai', glyphHeightPx: 20, letterSpacingPx: 1, noiseFloor: 0.3 }],
     [
-        { model: 'script', glyphHeightPx: 26, noiseFloor: 0.45 },
-        { model: 'thai', glyphHeightPx: 26, noiseFloor: 0.15 },
+        { model: 'script', glyphHeightPx: 24, letterSpacingPx: 2, noiseFloor: 0.4 },
+        { model: 'thai', glyphHeightPx: 24, letterSpacingPx: 2, noiseFloor: 0.15 },
     ],
     [
-        { model: 'script', glyphHeightPx: 21, stretch: 1.3, noiseFloor: 0.3 },
-        { model: 'thai', glyphHeightPx: 19, stretch: 1.3, noiseFloor: 0.45 },
+        { model: 'script', glyphHeightPx: 21, stretch: 1.2, noiseFloor: 0.2 },
+        { model: 'thai', glyphHeightPx: 22, stretch: 0.85, letterSpacingPx: 3, noiseFloor: 0.4 },
     ],
 ];
-
 const MIN_DIGIT_HEIGHT_RATIO = 0.66;
 
-/** Neither model knows "฿", and both can read it as 8. Its stem passes the digits at the top and the bottom. */
-function startsWithBahtSign({ glyphBoxes: [firstBox, secondBox], glyphHeight, role }) {
-    const minOvershoot = Math.max(1, glyphHeight * 0.04);
-    return (
-        role === null &&
-        secondBox !== undefined &&
-        secondBox.top - firstBox.top >= minOvershoot &&
-        firstBox.bottom - secondBox.bottom >= minOvershoot
-    );
+/** Neither model knows "฿", and both can read it as a digit. Its stem passes the digits at the top and the bottom. */
+function startsWithBahtSign({ glyphBoxes: [firstBox, secondBox], role, value }) {
+    if (role !== null || secondBox === undefined || /^\d[,.]/.test(value)) {
+        return false;
+    }
+    const overshoot = Math.min(secondBox.top - firstBox.top, firstBox.bottom - secondBox.bottom);
+    return overshoot > Math.max(1, getHeight(secondBox) * 0.04);
 }
 
 /** Frames the digits of an unlabelled line, without a baht sign or a unit in much smaller type. */
@@ -44,16 +41,26 @@ function frameDigits(line, hasBahtSign) {
     };
 }
 
-/** Resolves to `{ value, isConfirmed }` for the money on `line`, in satang. */
-export function readAmount(reread, line) {
+/**
+ * Resolves to `{ value, isConfirmed }` for the money on `line`, in satang.
+ * Reads lose a decimal point far more often than they invent one. So once any read has seen the point, a read of the
+ * same digits without it votes for the same value, and whole baht take an extra round to confirm.
+ */
+export async function readAmount(reread, line) {
     const hasBahtSign = startsWithBahtSign(line);
     const region = line.role === null ? frameDigits(line, hasBahtSign) : line;
-    // A lost decimal point multiplies the amount by 100, so a first read without one does not vote.
-    const initialValues = hasDecimals(line.value) && !hasBahtSign ? [parsePrintedAmount(line.value)] : [];
-    return voteInRounds(initialValues, ROUNDS, async (settingsList) => {
-        const results = await reread(region, settingsList);
-        return results.map(({ text }) => parsePrintedAmount(stripLabel(line, text)));
-    });
+    const texts = hasBahtSign && /^\d/.test(line.value) ? [] : [line.value];
+    let vote = null;
+    for (const [roundIndex, settingsList] of ROUNDS.entries()) {
+        texts.push(...(await reread(region, settingsList)).map(({ text }) => stripLabel(line, text)));
+        const decimalValues = texts.filter(hasDecimals).map(parsePrintedAmount);
+        const restorePoint = (value) => (value && decimalValues.includes(value / 100) ? value / 100 : value);
+        vote = countVotes(texts.map(parsePrintedAmount).map(restorePoint));
+        if (vote.isConfirmed && (roundIndex > 0 || decimalValues.length > 0)) {
+            break;
+        }
+    }
+    return vote;
 }
 
 /** Nearly every fee is zero, and only another value is worth a second read. */

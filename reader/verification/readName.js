@@ -3,39 +3,47 @@ import { stripLabel } from '../fields/labels';
 import { chooseSpelling } from '../names/chooseSpelling';
 import { repairName } from '../names/repairName';
 
-/** Both models read stacked marks best at a glyph height of 14 to 16 pixels. */
-const SECOND_READ = { model: 'thai', glyphHeightPx: 16, baselinePx: 34, noiseFloor: 0.15 };
-const THAI_TIE_BREAKERS = [
+/**
+ * The second read, then the reads that settle a disagreement with the first pass.
+ * Both models read stacked Thai marks best at a glyph height of 14 to 16 pixels.
+ */
+const THAI_READS = [
+    { model: 'thai', glyphHeightPx: 16, baselinePx: 34, noiseFloor: 0.15 },
     { model: 'thai', glyphHeightPx: 14, baselinePx: 36, noiseFloor: 0.1 },
     { model: 'script', glyphHeightPx: 16, baselinePx: 35, noiseFloor: 0.1 },
 ];
-const LATIN_TIE_BREAKERS = [
+const LATIN_READS = [
     { model: 'script', glyphHeightPx: 17, noiseFloor: 0.1 },
     { model: 'script', glyphHeightPx: 20, noiseFloor: 0.25 },
 ];
+const CLEAR_LATIN_PATTERN = /[A-Z](?:[a-z]{4}|[A-Z]{4})/;
 const LATIN_WORD_PATTERN = /[a-z]{2}|(?:^| )[A-Z](?![ก-๎])/i;
-/** The Thai model reads real Latin words as noise, with a confidence below this. */
-const MIN_THAI_CONFIDENCE = 88;
+/** Text in the wrong alphabet is read with a confidence below this. */
+const MIN_CLEAR_CONFIDENCE = 88;
 const MAX_DISAGREEMENT_RATIO = 0.15;
 
 function countDifferences(text, otherText) {
     return distance(text.replace(/[ .]/g, ''), otherText.replace(/[ .]/g, ''));
 }
 
+/** The script model turns bold Thai into Latin noise, such as "nnd" for "ทีทีบี", which the Thai model reads well. */
+async function readAsThai(reread, line) {
+    const hasLatinLetters = LATIN_WORD_PATTERN.test(repairName(line.value));
+    if (CLEAR_LATIN_PATTERN.test(line.value) && line.confidence >= MIN_CLEAR_CONFIDENCE) {
+        return null;
+    }
+    const [result] = await reread(line, THAI_READS.slice(0, 1));
+    return !hasLatinLetters || (result.confidence >= MIN_CLEAR_CONFIDENCE && !/\d/.test(result.text)) ? result : null;
+}
+
 async function readNameLine(reread, line) {
     const toName = ({ text }) => repairName(stripLabel(line, text));
-    const [thaiResult] = await reread(line, [SECOND_READ]);
-    // The script model turns bold Thai into Latin noise, such as "nnd" for "ทีทีบี".
-    const hasLatinLetters = LATIN_WORD_PATTERN.test(toName(line));
-    const isThai = !hasLatinLetters || (thaiResult.confidence >= MIN_THAI_CONFIDENCE && !/\d/.test(thaiResult.text));
-    const results = isThai ? [thaiResult] : [];
-    if (!isThai || !hasLatinLetters) {
-        results.push(line);
+    const thaiResult = await readAsThai(reread, line);
+    const results = [thaiResult ?? (await reread(line, LATIN_READS.slice(0, 1)))[0], line];
+    if (countDifferences(...results.map((result) => chooseSpelling([toName(result)]))) > 0) {
+        results.push(...(await reread(line, (thaiResult ? THAI_READS : LATIN_READS).slice(1))));
     }
-    if (results.length < 2 || countDifferences(toName(line), toName(thaiResult)) > 0) {
-        results.push(...(await reread(line, isThai ? THAI_TIE_BREAKERS : LATIN_TIE_BREAKERS)));
-    }
-    const texts = results.map(toName).filter((text) => !isThai || !LATIN_WORD_PATTERN.test(text));
+    const texts = results.map(toName).filter((text) => !thaiResult || !LATIN_WORD_PATTERN.test(text));
     const name = repairName(chooseSpelling(texts)).trim();
     const differenceCount = texts.reduce((sum, text) => sum + countDifferences(text, name), 0);
     return { name, isConfirmed: differenceCount < texts.length * name.length * MAX_DISAGREEMENT_RATIO };

@@ -1,26 +1,26 @@
 import { alignReadings } from '../alignReadings';
 import { parseReference } from '../fields/reference';
-import { countVotes } from '../statistics';
+import { countVotes } from './countVotes';
 import { cropLabel } from './cropLabel';
 
 const WHITELIST = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 const SETTINGS_LIST = [
-    { model: 'script', glyphHeightPx: 21, stretch: 1.1, noiseFloor: 0.3 },
-    { model: 'script', glyphHeightPx: 25, noiseFloor: 0.15 },
-    { model: 'script', glyphHeightPx: 18, stretch: 1.25, noiseFloor: 0.4 },
-];
+    { glyphHeightPx: 21, stretch: 1.1, noiseFloor: 0.3 },
+    { glyphHeightPx: 25, noiseFloor: 0.15 },
+    { glyphHeightPx: 18, stretch: 1.25, noiseFloor: 0.4 },
+].map((settings) => ({ ...settings, model: 'script', whitelist: WHITELIST }));
 
-/** Resolves to the transaction reference printed on `line`, or null. */
+/** Resolves to the transaction reference printed on `line`, or null. Reads until two agree, or else merges them. */
 export async function readReference(reread, line) {
-    const region = cropLabel(line);
-    const results = await reread(
-        region,
-        SETTINGS_LIST.map((settings) => ({ ...settings, whitelist: WHITELIST })),
-    );
-    const texts = [...results.map(({ text }) => text), line.value].map(parseReference).filter(Boolean);
-    return parseReference(
-        alignReadings(texts)
-            .map((column) => countVotes(column).value)
-            .join(''),
-    );
+    const references = [parseReference(line.value)];
+    for (const settings of SETTINGS_LIST) {
+        const [{ text }] = await reread(cropLabel(line), [settings]);
+        const reference = parseReference(text);
+        if (reference !== null && references.includes(reference)) {
+            return reference;
+        }
+        references.unshift(reference);
+    }
+    const columns = alignReadings(references.filter(Boolean));
+    return parseReference(columns.map((column) => countVotes(column).value).join(''));
 }

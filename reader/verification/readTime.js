@@ -1,32 +1,34 @@
 import { getDayStart, MINUTE_MS } from '../../rules/dates';
 import { MONTH_NAMES } from '../../rules/months';
 import { parsePrintedTime } from '../fields/printedTime';
-import { countVotes } from '../statistics';
-import { CONFIRMING_MARGIN } from './voteInRounds';
+import { countVotes } from './countVotes';
 
 const THAI_WHITELIST = `0123456789 :,-/น${MONTH_NAMES.th.short.join('')}`;
+const ENGLISH_WHITELIST = `0123456789 :,-/P${MONTH_NAMES.en.long.join('')}`;
+const GREGORIAN_YEAR_PATTERN = /(?:20|\D)[1-4]\d[ ,-]+\d{1,2}:?\d\d/;
 const ENGLISH_MONTH_PATTERN = new RegExp(`${MONTH_NAMES.en.short.join('|')}|[AP]M`, 'i');
 /** A reference can be issued a little before the payment completes. */
 const MAX_REFERENCE_LAG_MINUTES = 2;
 
 const ROUNDS = [
-    [{ model: 'thai', glyphHeightPx: 20, noiseFloor: 0.25 }],
+    [{ model: 'thai', glyphHeightPx: 18, noiseFloor: 0.25 }],
     [
-        { model: 'script', glyphHeightPx: 24, stretch: 1.1, noiseFloor: 0.35 },
-        { model: 'thai', glyphHeightPx: 24, stretch: 1.1, noiseFloor: 0.1 },
+        { model: 'script', glyphHeightPx: 21, letterSpacingPx: 1, noiseFloor: 0.35 },
+        { model: 'thai', glyphHeightPx: 21, letterSpacingPx: 1, noiseFloor: 0.1 },
     ],
     [
-        { model: 'script', glyphHeightPx: 20, stretch: 1.35, noiseFloor: 0.1 },
-        { model: 'thai', glyphHeightPx: 18, stretch: 1.35, noiseFloor: 0.4 },
+        { model: 'script', glyphHeightPx: 20, stretch: 1.2, noiseFloor: 0.1 },
+        { model: 'thai', glyphHeightPx: 18, letterSpacingPx: 2, noiseFloor: 0.4 },
     ],
 ];
 
-/** Only the script model has Latin letters. A whitelist stops abbreviated Thai months from being read as Latin. */
-function adaptSettings(settings, text) {
-    if (ENGLISH_MONTH_PATTERN.test(text)) {
-        return { ...settings, model: 'script' };
+/** A whitelist keeps a month in its own alphabet. When the month is unreadable, a Gregorian year suggests English. */
+function getLanguageSettings(text, { dates }) {
+    if (ENGLISH_MONTH_PATTERN.test(text) || (dates.length === 0 && GREGORIAN_YEAR_PATTERN.test(text))) {
+        return { model: 'script', whitelist: ENGLISH_WHITELIST };
     }
-    return /[ก-๎]{5}/.test(text) ? settings : { ...settings, whitelist: THAI_WHITELIST };
+    const hasThaiWord = /[ก-๎]{5}/.test(text);
+    return hasThaiWord ? {} : { whitelist: THAI_WHITELIST };
 }
 
 /** Makes room for a first digit or a vowel mark that the line finder lost, which would otherwise fool every read. */
@@ -40,27 +42,26 @@ function decideDate(readings, hint) {
     if (hint?.date && readings.some(({ dates }) => dates.includes(hint.date))) {
         return { value: hint.date, isConfirmed: true };
     }
-    const { value, margin } = countVotes(readings.flatMap(({ dates }) => dates));
+    const { value, isConfirmed } = countVotes(readings.flatMap(({ dates }) => dates));
     if (hint?.date) {
         return { value: hint.isFromQr ? hint.date : (value ?? hint.date), isConfirmed: false };
     }
-    return { value, isConfirmed: margin >= CONFIRMING_MARGIN };
+    return { value, isConfirmed };
 }
 
 function decideMinuteOfDay(readings, hint) {
     const values = readings.map(({ minuteOfDay }) => minuteOfDay);
     if (hint?.hour == null) {
-        const { value, margin } = countVotes(values);
-        return { value, isConfirmed: margin >= CONFIRMING_MARGIN };
+        return countVotes(values);
     }
     const minValue = hint.hour * 60 + (hint.minute ?? 0);
     const maxValue = hint.hour * 60 + (hint.minute ?? 59) + MAX_REFERENCE_LAG_MINUTES;
     const hintValue = hint.minute === null ? null : minValue;
-    const { value, margin } = countVotes([
+    const { value, isConfirmed } = countVotes([
         ...values.filter((other) => other >= minValue && other <= maxValue),
         hintValue,
     ]);
-    return { value: value ?? countVotes(values).value, isConfirmed: margin >= CONFIRMING_MARGIN };
+    return { value: value ?? countVotes(values).value, isConfirmed };
 }
 
 function decideInstant(readings, hint) {
@@ -86,7 +87,7 @@ export async function readTime(reread, timeLines, hint) {
         if (decideInstant(readings, hint).isConfirmed) {
             break;
         }
-        const settingsList = round.map((settings) => adaptSettings(settings, firstText));
+        const settingsList = round.map((settings) => ({ ...settings, ...getLanguageSettings(firstText, readings[0]) }));
         const resultsByLine = await Promise.all(timeLines.map((line) => reread(expandRegion(line), settingsList)));
         const texts = round.map((_, index) => resultsByLine.map((results) => results[index].text).join(' '));
         readings.push(...texts.map(parsePrintedTime));
