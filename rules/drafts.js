@@ -146,7 +146,7 @@ function getReadQuality({ reading }) {
 }
 
 /** One draft from several reads of a slip: the best read, with its missing or doubtful fields taken from the others. */
-export function combineSlipDrafts(slipDrafts) {
+function combineSlipDrafts(slipDrafts) {
     if (slipDrafts.length === 1) return slipDrafts[0];
     const rankedDrafts = [...slipDrafts].sort((first, second) => getReadQuality(second) - getReadQuality(first));
     const readings = rankedDrafts.map((draft) => draft.reading);

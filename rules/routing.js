@@ -62,11 +62,12 @@ function describeSide(drafts, side, pockets, fixedPocketId) {
 function inferDirection(drafts, { payer, payee }) {
     const isSelfTransfer = drafts.some((draft) => draft.isSelfTransfer);
     const canBeOnePerson = !drafts.some((draft) => doNamesConflict(draft.payer.name, draft.payee.name));
-    const isOwn = (side) =>
-        side.isCertain || side.strength >= (canBeOnePerson ? MATCH_STRENGTH.partialDigits : MATCH_STRENGTH.digits);
+    const isOwn = (side, minStrength) => side.isCertain || side.strength >= minStrength;
 
-    const isPayeeOwn = isOwn(payee) || (isSelfTransfer && payee.strength >= MATCH_STRENGTH.bank);
-    const isPayerOwn = isOwn(payer) || (isSelfTransfer && isPayeeOwn);
+    // Most slips in a library are the user's own payments, so a weak match is likelier to be true for the payer.
+    const minPayerStrength = canBeOnePerson ? MATCH_STRENGTH.partialDigits : MATCH_STRENGTH.digits;
+    const isPayeeOwn = isOwn(payee, isSelfTransfer ? MATCH_STRENGTH.bank : MATCH_STRENGTH.digits);
+    const isPayerOwn = isOwn(payer, minPayerStrength) || (isSelfTransfer && isPayeeOwn);
     if (isPayerOwn && isPayeeOwn) {
         const pocketIds = new Set([...payer.pocketIds, ...payee.pocketIds]);
         const isOnePocket = pocketIds.size === 1 && payer.pocketIds.length === payee.pocketIds.length;

@@ -26,10 +26,12 @@ export function doAmountsMatch(first, second) {
     );
 }
 
-/** Like compareAccounts, but two identifiers of one pocket, such as its number and its PromptPay ID, are the same. */
+/** Like compareAccounts, but also knows which pocket each identifier, such as a PromptPay ID, stands for. */
 export function compareOwnAccounts(first, second) {
-    const sharesPocket = first.pocketIds.some((pocketId) => second.pocketIds.includes(pocketId));
-    return sharesPocket ? 'same' : compareAccounts(first, second);
+    if (first.pocketIds.some((pocketId) => second.pocketIds.includes(pocketId))) return 'same';
+    const comparison = compareAccounts(first, second);
+    const areBothInPockets = first.pocketIds.length > 0 && second.pocketIds.length > 0;
+    return comparison === 'unknown' && areBothInPockets ? 'different' : comparison;
 }
 
 /** The candidate with the lowest `cost`, or null. The earliest wins a tie. */

@@ -13,6 +13,7 @@ import {
     importSlip,
     importTestAlert,
     insertKBankPocket,
+    insertScbPocket,
     listTransactions,
     OWN_PROMPTPAY,
     SHOP,
@@ -118,6 +119,13 @@ test("a deposit alert and a customer's slip to an unlinked PromptPay ID ask, and
     const { transactionId } = await importTestAlert(services, { direction: 'in' });
     await answerSamePayment(services, transactionId, true);
     expect(await listTransactions(services)).toMatchObject([{ direction: 'in', pocketId: pocket.id }]);
+});
+
+test('a deposit alert does not ask about a slip to the PromptPay ID of another pocket', async () => {
+    await insertScbPocket(services);
+    await linkPromptPayId(services, { promptPayId: '0801234567', pocketId: pocket.id });
+    await importSlip(services, createReading({ from: CUSTOMER, to: OWN_PROMPTPAY }));
+    expect((await importTestAlert(services, { bank: 'scb', direction: 'in' })).hasQuestion).toBe(false);
 });
 
 describe('three deposit alerts, then three slips to an unlinked PromptPay ID,', () => {

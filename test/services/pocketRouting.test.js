@@ -71,6 +71,13 @@ describe('direction', () => {
         expect(await listTransactions(services)).toMatchObject([deposit, deposit]);
     });
 
+    test("a stranger's account that shares two digits with a pocket does not make an own transfer", async () => {
+        await insertKBankPocket(services);
+        await insertKBankPocket(services, { accountSuffix: '420' });
+        const stranger = { name: 'SAMPLE TRADING', account: 'xxx-x-x1142-x', bankCode: '004' };
+        expect((await importCard({ to: stranger })).direction).toBe('out');
+    });
+
     test('the tap can be taken back', async () => {
         const { id, proposedPocket, counterparty } = await importCard(SALE);
         await setDirection(services, id, 'in');
