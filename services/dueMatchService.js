@@ -5,7 +5,7 @@ import {
     selectCandidatesWithinBounds,
 } from '../database/paymentCandidateQueries';
 import { pocketsTable } from '../database/tables';
-import { DAY_MS } from '../rules/dates';
+import { DAY_MS, getDayEnd } from '../rules/dates';
 import {
     canPayDue,
     findMatchingDue,
@@ -16,8 +16,8 @@ import {
 import { getToday } from './cycleService';
 import { getDue, loadDueState } from './dueService';
 
-const MAX_OTHER_CANDIDATE_COUNT = 20;
-const OTHER_CANDIDATE_MAX_AGE_MS = 45 * DAY_MS;
+const MAX_CANDIDATE_COUNT = 20;
+const CANDIDATE_MAX_AGE_MS = 45 * DAY_MS;
 
 async function loadSuggestedPayments(sql, due, cycle) {
     const bounds = { ...getMatchBounds(due, cycle), toPocketId: due.toPocketId };
@@ -26,9 +26,10 @@ async function loadSuggestedPayments(sql, due, cycle) {
 }
 
 /** The dues that are deducted twice: a counted transaction matches each, but is not linked to it. */
-export async function loadDoubleCountedDues(sql, { dues, cycle }) {
+export async function loadDoubleCountedDues(sql, { dues, cycle, date }) {
+    const canHaveMatch = (due) => isAwaitingPayment(due) && getMatchBounds(due, cycle).startAt <= getDayEnd(date);
     const matchedDues = new Set();
-    for (const due of dues.filter(isAwaitingPayment)) {
+    for (const due of dues.filter(canHaveMatch)) {
         const payments = await loadSuggestedPayments(sql, due, cycle);
         payments
             .filter((payment) => payment.status !== 'pending')
@@ -48,7 +49,7 @@ export function findDueForTransaction(services, transactionId) {
     });
 }
 
-/** The ways to tick a due: `suggestions`, `otherCandidates` to link by hand, and the `payingPocket` or null. */
+/** The ways to tick a due: `suggestions`, `candidates` to link by hand, and the `payingPocket` or null. */
 export function getTickOptions(services, dueKey) {
     return services.database.read(async (sql) => {
         const { dues, cycle } = await loadDueState(sql, getToday(services));
@@ -56,16 +57,14 @@ export function getTickOptions(services, dueKey) {
         const { amountSatang, startAt } = getMatchBounds(due, cycle);
         const nearestCandidates = await selectCandidatesNearestInAmount(sql, {
             amountSatang,
-            startAt: Math.min(startAt, services.clock.now() - OTHER_CANDIDATE_MAX_AGE_MS),
-            limit: MAX_OTHER_CANDIDATE_COUNT,
+            startAt: Math.min(startAt, services.clock.now() - CANDIDATE_MAX_AGE_MS),
+            limit: MAX_CANDIDATE_COUNT,
         });
         return {
             due,
             payingPocket: await pocketsTable.findById(sql, due.payingPocketId),
             suggestions: await loadSuggestedPayments(sql, due, cycle),
-            otherCandidates: nearestCandidates.filter(
-                (candidate) => canPayDue(candidate, due) && !isSuggestedPayment(candidate, due, cycle),
-            ),
+            candidates: nearestCandidates.filter((candidate) => canPayDue(candidate, due)),
         };
     });
 }

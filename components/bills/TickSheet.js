@@ -32,10 +32,10 @@ export const TickSheet = ({ due, onClose }) => {
         navigation.navigate(routeName, params);
     }
 
-    const renderOtherCandidates = ({ otherCandidates }) => (
+    const renderCandidates = ({ candidates }) => (
         <CandidateList
             title={t('ticks.otherPayments')}
-            candidates={otherCandidates}
+            candidates={candidates}
             actionLabel={t('common.back')}
             onAction={() => setIsLinkingByHand(false)}
             onSelect={linkCandidate}
@@ -66,7 +66,7 @@ export const TickSheet = ({ due, onClose }) => {
     return (
         <Sheet title={`${due.name} · ${formatShortDate(due.dueDate)}`} onClose={onClose}>
             {error && <Notice tone="warning" message={describeError(t, error)} />}
-            <QueryView query={optionsQuery}>{isLinkingByHand ? renderOtherCandidates : renderOptions}</QueryView>
+            <QueryView query={optionsQuery}>{isLinkingByHand ? renderCandidates : renderOptions}</QueryView>
         </Sheet>
     );
 };

@@ -9,6 +9,7 @@ import { FormPage } from '../common';
 import { AmountField, ChoiceField } from '../inputs';
 import { AccountFields } from './AccountFields';
 import { BalanceField } from './BalanceField';
+import { PendingSlipsSheet } from './PendingSlipsSheet';
 import { PocketFlagFields } from './PocketFlagFields';
 import { usePocketForm } from './usePocketForm';
 
@@ -16,7 +17,7 @@ import { usePocketForm } from './usePocketForm';
 export const PocketForm = ({ title, pocket, defaults = {} }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { form, submitValues } = usePocketForm(pocket ?? defaults);
+    const { form, submitValues, pendingQuestion } = usePocketForm(pocket ?? defaults);
     const { control } = form;
     const pocketKind = useWatch({ control, name: 'kind' });
     const kindOptions = Object.entries(POCKET_KIND_ICONS).map(([kind, icon]) => ({
@@ -51,6 +52,7 @@ export const PocketForm = ({ title, pocket, defaults = {} }) => {
                     onPress={() => navigation.replace('PocketDeletion', { pocketId: pocket.id })}
                 />
             )}
+            {pendingQuestion && <PendingSlipsSheet {...pendingQuestion} />}
         </FormPage>
     );
 };

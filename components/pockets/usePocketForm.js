@@ -1,12 +1,11 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { parseAmount } from '../../rules/money';
 import { parsePocketBalance } from '../../rules/pockets';
 import { getBalanceQuestions, setPocketBalance } from '../../services/balanceService';
 import { savePocket } from '../../services/pocketService';
-import { askConfirmation } from '../../stores/confirmationStore';
 import { toAmountText } from '../../utils/formatMoney';
 
 function toFormValues({ name, kind, bankCode, accountSuffix, budgetSatang, isSavings, isBusiness }) {
@@ -22,24 +21,20 @@ function toFormValues({ name, kind, bankCode, accountSuffix, budgetSatang, isSav
     };
 }
 
-/** `initial` is the stored pocket, or the defaults of a new one. */
+/** `initial` is the stored pocket, or the defaults of a new one. `pendingQuestion` holds PendingSlipsSheet's props. */
 export function usePocketForm(initial) {
-    const { t } = useTranslation();
     const services = useServices();
     const form = useForm({ defaultValues: toFormValues(initial) });
+    const [pendingQuestion, setPendingQuestion] = useState(null);
 
     // Pending slips find a new pocket only once it is saved, so this question cannot be a field of the form.
     const pendingQuestionAction = useAction(async (_, { pocketId, balanceSatang }) => {
         const { pendingCount } = await getBalanceQuestions(services, pocketId);
         if (pendingCount === 0) return;
-        const excludesPending = await askConfirmation({
-            title: t('balance.includesPending', { count: pendingCount }),
-            message: t('balance.includesPendingHint'),
-            cancelLabel: t('balance.included'),
-            confirmLabel: t('balance.notYet'),
-        });
-        if (excludesPending) {
-            await setPocketBalance(services, { pocketId, balanceSatang, includesPending: false });
+        const includesPending = await new Promise((resolve) => setPendingQuestion({ pendingCount, onAnswer: resolve }));
+        setPendingQuestion(null);
+        if (!includesPending) {
+            await setPocketBalance(services, { pocketId, balanceSatang, includesPending });
         }
     });
 
@@ -52,5 +47,5 @@ export function usePocketForm(initial) {
         }
     }
 
-    return { form, submitValues };
+    return { form, submitValues, pendingQuestion };
 }

@@ -169,7 +169,7 @@ describe('suggestions', () => {
 
         expect(await getTickOptions(services, due)).toMatchObject({
             suggestions: [],
-            otherCandidates: [{ id: slipId }],
+            candidates: [{ id: slipId }],
         });
     });
 
