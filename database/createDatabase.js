@@ -5,6 +5,10 @@ import { applyMigrations } from './migrations';
 
 // The 2 MB default is smaller than the search index of a large ledger, so each search would read the file again.
 const PAGE_CACHE_KIB = 32_000;
+// A rebuild changes every page twice. While they fit in the cache, each is written once.
+const REBUILD_PAGE_CACHE_KIB = 128_000;
+// Four times the default. A backup, a restore and a first search make several file operations for each page.
+const PAGE_BYTE_COUNT = 16_384;
 
 function createSqlHandle(connection) {
     return {
@@ -53,7 +57,8 @@ export function createDatabase(driver) {
     async function connect() {
         connection ??= await driver.open();
         sql = createSqlHandle(connection);
-        await sql.exec(`PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+        await sql.exec(`PRAGMA page_size = ${PAGE_BYTE_COUNT}; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+        await sql.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
         await runInTransaction(applyMigrations);
     }
 
@@ -74,12 +79,12 @@ export function createDatabase(driver) {
         /** Like `write`, but with foreign keys unenforced, for a task that replaces tables and checks the keys itself. */
         async rebuild(task) {
             await runExclusively(async () => {
-                // SQLite ignores this pragma inside a transaction.
-                await sql.exec('PRAGMA foreign_keys = OFF');
+                // SQLite ignores the foreign_keys pragma inside a transaction.
+                await sql.exec(`PRAGMA foreign_keys = OFF; PRAGMA cache_size = -${REBUILD_PAGE_CACHE_KIB}`);
                 try {
                     await runInTransaction(task);
                 } finally {
-                    await sql.exec('PRAGMA foreign_keys = ON');
+                    await sql.exec(`PRAGMA foreign_keys = ON; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
                 }
             });
             changeEmitter.emit();

@@ -104,10 +104,12 @@ async function createBareTables(sql, schemaVersion) {
     return indexesAndTriggers;
 }
 
+/** Without MATERIALIZED, json_each would render a row's JSON again for each of its columns. */
 function insertChunk(sql, { tableName, columnNames, bytes }) {
     return sql.run(
-        `INSERT INTO ${quoteIdentifier(tableName)} (${columnNames.map(quoteIdentifier).join(', ')})
-         SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(CAST(? AS TEXT))`,
+        `WITH chunkRows (value) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(CAST(? AS TEXT)))
+         INSERT INTO ${quoteIdentifier(tableName)} (${columnNames.map(quoteIdentifier).join(', ')})
+         SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')} FROM chunkRows`,
         [bytes],
     );
 }
