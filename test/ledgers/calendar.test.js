@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import { parsePrintedTime } from '../../reader/fields/printedTime';
 import { listPaydays } from '../../rules/cycles';
 import { loadPaySchedule, rollOverCycle } from '../../services/cycleService';
 import { getHomeOverview } from '../../services/homeService';
@@ -25,6 +26,10 @@ test.each([
         firstDueMonth: '2027-02',
         reminderTime: '2027-02-19T02:00:00.000Z',
     });
+});
+
+test('a Buddhist year is converted before its leap day is checked', () => {
+    expect(parsePrintedTime('29 ก.พ. 67 12:00 น.').dates).toEqual(['2024-02-29']);
 });
 
 describe('slips printed on either side of midnight before payday', () => {
