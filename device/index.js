@@ -2,11 +2,18 @@ import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_
 import { authenticator } from './authenticator';
 import { crypto } from './crypto';
 import { DatePicker } from './DatePicker';
-import { createExportServices } from './exportServices';
-import { createIntakeServices } from './intakeServices';
+import { files } from './files';
+import { links } from './intake/links';
+import { shares } from './intake/shares';
+import { speech } from './intake/speech';
+import { widgets } from './intake/widgets';
 import { mail } from './mail';
 import { createNetwork } from './network';
-import { createScanServices } from './scanServices';
+import { printer } from './printer';
+import { createImages } from './scan/createImages';
+import { createWebViewReader } from './scan/createWebViewReader';
+import { imagePicker } from './scan/imagePicker';
+import { photoLibrary } from './scan/photoLibrary';
 import { screenPrivacy } from './screenPrivacy';
 import { appState, clock, locale, systemSettings } from './system';
 
@@ -30,8 +37,15 @@ export function createDeviceServices() {
         screenPrivacy,
         secureStorage,
         systemSettings,
-        ...createScanServices(),
-        ...createIntakeServices(),
-        ...createExportServices(),
+        files,
+        imagePicker,
+        images: createImages(),
+        links,
+        photoLibrary,
+        printer,
+        shares,
+        speech,
+        widgets,
+        ...createWebViewReader(),
     };
 }

@@ -1,13 +1,13 @@
 import { AuthenticationPrompt } from './AuthenticationPrompt';
-import { BudgetControls } from './BudgetControls';
-import { ExportControls } from './ExportControls';
+import { BackupControls } from './BackupControls';
 import './frame.css';
-import { IncomeControls } from './IncomeControls';
 import { IntakeControls } from './IntakeControls';
 import { MailComposer } from './MailComposer';
 import { PhoneControls } from './PhoneControls';
 import { PhoneMessage } from './PhoneMessage';
-import { ScanControls } from './ScanControls';
+import { PhotoControls } from './PhotoControls';
+import { ReminderControls } from './ReminderControls';
+import { RemoteServiceControls } from './RemoteServiceControls';
 
 /** The app in a phone-sized frame, beside the controls that play the phone's part. */
 export const PhoneFrame = ({ services, children }) => (
@@ -20,12 +20,12 @@ export const PhoneFrame = ({ services, children }) => (
         </main>
         <aside id="controls" aria-label="Phone controls">
             <div>
-                <ScanControls services={services} />
+                <PhotoControls services={services} />
                 <PhoneControls services={services} />
                 <IntakeControls services={services} />
-                <BudgetControls services={services} />
-                <IncomeControls services={services} />
-                <ExportControls services={services} />
+                <ReminderControls services={services} />
+                <RemoteServiceControls services={services} />
+                <BackupControls services={services} />
             </div>
         </aside>
     </div>

@@ -1,21 +1,41 @@
+import addTexts from './add';
 import appTexts from './app';
-import budgetTexts from './budget';
+import assistantTexts from './assistant';
+import backupTexts from './backup';
+import billsTexts from './bills';
 import commonTexts from './common';
-import exportsTexts from './exports';
+import guidesTexts from './guides';
+import historyTexts from './history';
+import homeTexts from './home';
 import incomeTexts from './income';
-import intakeTexts from './intake';
 import ledgerTexts from './ledger';
+import onboardingTexts from './onboarding';
+import pocketsTexts from './pockets';
+import premiumTexts from './premium';
 import reviewTexts from './review';
 import scanTexts from './scan';
+import splitsTexts from './splits';
+import statsTexts from './stats';
+import widgetsTexts from './widgets';
 
 export default {
+    ...addTexts,
     ...appTexts,
-    ...budgetTexts,
+    ...assistantTexts,
+    ...backupTexts,
+    ...billsTexts,
     ...commonTexts,
-    ...exportsTexts,
+    ...guidesTexts,
+    ...historyTexts,
+    ...homeTexts,
     ...incomeTexts,
-    ...intakeTexts,
     ...ledgerTexts,
+    ...onboardingTexts,
+    ...pocketsTexts,
+    ...premiumTexts,
     ...reviewTexts,
     ...scanTexts,
+    ...splitsTexts,
+    ...statsTexts,
+    ...widgetsTexts,
 };

@@ -1,8 +1,0 @@
-import { useCloudState } from '../standIns/browserBackupStore';
-import { ControlGroup, StateCheckbox } from './ControlGroup';
-
-export const ExportControls = () => (
-    <ControlGroup title="Cloud backup">
-        <StateCheckbox label="Cloud storage is reachable" store={useCloudState} stateKey="isReachable" />
-    </ControlGroup>
-);

@@ -1,6 +1,0 @@
-import { files } from './files';
-import { printer } from './printer';
-
-export function createExportServices() {
-    return { files, printer };
-}

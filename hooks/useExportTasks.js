@@ -1,7 +1,0 @@
-import { useAutoBackup } from './useAutoBackup';
-import { useExportCleanup } from './useExportCleanup';
-
-export function useExportTasks() {
-    useExportCleanup();
-    useAutoBackup();
-}

@@ -1,0 +1,52 @@
+export default {
+    assistant: {
+        question: 'Your question',
+        send: 'Send',
+        waiting: 'Waiting for the answer…',
+        unlimited: 'No daily limit',
+        remaining_one: '{{count}} question left today',
+        remaining_other: '{{count}} questions left today',
+        empty: { title: 'Ask about your money', message: 'The assistant sees only your totals.' },
+        examples: {
+            budget: 'How much can I spend today?',
+            spending: 'Where did most of my money go?',
+            sales: 'Sales this month?',
+        },
+        consent: {
+            subtitle: 'It works only with your consent',
+            agree: 'Agree and turn on',
+            preview: 'What would be sent now',
+            review: 'What is sent',
+            withdraw: 'Withdraw consent',
+            topics: {
+                sent: { title: 'Your question and totals', detail: 'They go to an AI service, only when you ask.' },
+                neverSent: {
+                    title: 'Never slips or names',
+                    detail: 'No images, audio, notes, account numbers or references.',
+                },
+                reversible: { title: 'Stop at any time', detail: 'Withdraw your consent here or in Settings.' },
+            },
+        },
+        summary: {
+            daysRemaining: 'Days left in this cycle',
+            leftSatang: 'Left to spend',
+            dailySatang: 'Daily amount',
+            cycleSpendingSatang: 'Spent this cycle',
+            cycleIncomeSatang: 'Income this cycle',
+            monthSalesSatang: 'Sales this month',
+            monthCostsSatang: 'Costs this month',
+            previousMonthSalesSatang: 'Sales last month',
+            previousMonthCostsSatang: 'Costs last month',
+        },
+        errors: {
+            empty: 'Type a question first.',
+            tooLong: 'Keep the question within {{maxLength}} characters.',
+            noConsent: 'The assistant needs your consent first.',
+            unavailable: 'The assistant isn’t available in this version of Slipjai.',
+            quotaUsed: 'That was today’s last free question. You can ask again tomorrow.',
+            offline: 'Assistant needs a connection. This question was not counted.',
+            timeout: 'The answer took too long. Please try again. This question was not counted.',
+            refused: 'The assistant could not answer that. Please try again. This question was not counted.',
+        },
+    },
+};
