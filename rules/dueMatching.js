@@ -1,6 +1,7 @@
 /** Which transaction looks like the payment of which due. A match only suggests a tick; it never makes one. */
 import { addDays, DAY_MS, getDayStart } from './dates';
 import { isStatement } from './dues';
+import { findMinBy } from './lookups';
 import { doNamesMatch, normalizeName } from './names';
 
 const AMOUNT_TOLERANCE_PERCENT = 1;
@@ -76,5 +77,5 @@ export function isSuggestedPayment(transaction, due, cycle) {
 export function findMatchingDue(transaction, dues, cycle) {
     const getDistanceMs = (due) => Math.abs(transaction.occurredAt - (due.tick?.paidAt ?? getDayStart(due.dueDate)));
     const matchingDues = dues.filter((due) => isSuggestedPayment(transaction, due, cycle));
-    return matchingDues.sort((first, second) => getDistanceMs(first) - getDistanceMs(second))[0] ?? null;
+    return findMinBy(matchingDues, getDistanceMs);
 }

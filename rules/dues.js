@@ -6,6 +6,7 @@
 import { getInstalmentSatang, getPlanProgress } from './commitments';
 import { compareDates, listMonths, listPaydays } from './cycles';
 import { addDays, addMonths, getDateInMonth, getDayEnd, getDayStart, getMonth } from './dates';
+import { findMinBy } from './lookups';
 
 /** The fields that identify a due. */
 export function getDueKey({ commitmentId, dueDate }) {
@@ -49,7 +50,7 @@ export function listPayDaysOfCycle(cycle, schedule) {
 /** An allocation follows the nearest salary day, so that editing the paydays orphans none. */
 export function getAllocationPayDay(allocation, schedule) {
     const getDistance = (payDay) => Math.abs(payDay - allocation.payDay);
-    return listPayDaysOfMonth(schedule).sort((first, second) => getDistance(first) - getDistance(second))[0];
+    return findMinBy(listPayDaysOfMonth(schedule), getDistance);
 }
 
 function listOccurrences(commitment, months) {

@@ -1,6 +1,7 @@
 import { AppError } from './AppError';
 import { LAST_DAY_OF_MONTH, listPaydays } from './cycles';
 import { addDays, countDaysBetween } from './dates';
+import { findMinBy } from './lookups';
 import { assertValidAmount } from './money';
 import { doNamesConflict, doNamesMatch } from './names';
 import { getPeriodAround, toInstantRange } from './periods';
@@ -67,7 +68,5 @@ export function getSalaryArrivalRange(paydayDate) {
 /** The payday whose scheduled date is nearest to `date`. It identifies a payday after the schedule was edited. */
 export function findNearestPayday(date, schedule) {
     const getDistanceDays = (payday) => Math.abs(countDaysBetween(date, payday.scheduledDate));
-    return listPaydays(getPeriodAround(date, LAST_DAY_OF_MONTH), schedule).reduce((nearest, payday) =>
-        getDistanceDays(payday) < getDistanceDays(nearest) ? payday : nearest,
-    );
+    return findMinBy(listPaydays(getPeriodAround(date, LAST_DAY_OF_MONTH), schedule), getDistanceDays);
 }

@@ -8,9 +8,9 @@ import {
 import { pocketsTable, transactionsTable } from '../database/tables';
 import { getPlanProgress } from '../rules/commitments';
 import { MINUTE_MS } from '../rules/dates';
+import { getRecord } from '../rules/lookups';
 import { sumSatang } from '../rules/money';
 import { getBalanceTimestamp, subtractPlanPrincipal } from '../rules/pockets';
-import { getRecord } from './dueService';
 
 export async function loadPocketBalance(sql, pocketId) {
     return getRecord(await selectPocketBalances(sql), pocketId);

@@ -1,11 +1,11 @@
 import { billsTable } from '../database/budgetTables';
 import { selectCommitments } from '../database/commitmentQueries';
 import { getFirstDueMonth, getPlanProgress, hasStarted, parseCommitmentFields } from '../rules/commitments';
+import { getRecord } from '../rules/lookups';
 import { sumSatang } from '../rules/money';
 import { assertDifferentPockets } from '../rules/pockets';
 import { loadBudgetSummary } from './budgetService';
 import { getToday } from './cycleService';
-import { getRecord } from './dueService';
 
 async function loadBill(sql, billId) {
     return getRecord((await selectCommitments(sql)).bills, billId);

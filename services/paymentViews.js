@@ -4,13 +4,10 @@ import { selectCategories } from '../database/categoryQueries';
 import { selectPayments, selectSlips } from '../database/paymentQueries';
 import { selectQuestions } from '../database/reviewQueries';
 import { groupEvidence } from '../rules/drafts';
+import { findById } from '../rules/lookups';
 import { pickFields, resolveTransactionRoute } from '../rules/paymentFields';
 import { findUnresolvedColumn, getPocketColumns, resolveRoute } from '../rules/routing';
 import { getConfirmBlockers } from '../rules/transactionChecks';
-
-function findById(records, id) {
-    return records.find((record) => record.id === id) ?? null;
-}
 
 export function summarizePayment({ transaction, drafts }, pockets) {
     const originals = drafts.filter((draft) => !draft.duplicateReason);

@@ -12,10 +12,10 @@ import {
     parseTotalCount,
 } from '../rules/commitments';
 import { getDayOfMonth, getMonth, toBangkokDate } from '../rules/dates';
+import { getRecord } from '../rules/lookups';
 import { assertValidAmount } from '../rules/money';
 import { subtractPlanPrincipal } from '../rules/pockets';
 import { getToday } from './cycleService';
-import { getRecord } from './dueService';
 
 /** An instalment is charged to the plan's own pocket, except that a pay-later account is paid from another. */
 async function resolvePayingPocketId(sql, { pocketId, payingPocketId = null }) {

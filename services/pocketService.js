@@ -3,13 +3,13 @@ import { selectFlowsByPocket } from '../database/flowQueries';
 import { selectActivePockets, selectPocketBalances } from '../database/pocketQueries';
 import { pocketsTable } from '../database/tables';
 import { AppError } from '../rules/AppError';
+import { getRecord } from '../rules/lookups';
 import { assertValidAmount } from '../rules/money';
 import { toInstantRange } from '../rules/periods';
 import { parseAccountSuffix, parseDisplayName } from '../rules/pockets';
 import { reassignPendingTransactions } from './accountService';
 import { anchorBalance } from './balanceService';
 import { loadCurrentCycle } from './cycleService';
-import { getRecord } from './dueService';
 import { assertFeature } from './premiumService';
 import { searchTransactions } from './searchService';
 

@@ -1,5 +1,6 @@
 import { compareAccounts } from '../accounts';
 import { DAY_MS, MINUTE_MS } from '../dates';
+import { findMinBy } from '../lookups';
 
 export const COPY_WINDOW_MS = 2 * MINUTE_MS;
 export const MERGE_WINDOW_MS = 10 * MINUTE_MS;
@@ -34,15 +35,14 @@ export function compareOwnAccounts(first, second) {
     return comparison === 'unknown' && areBothInPockets ? 'different' : comparison;
 }
 
-/** The candidate with the lowest `cost`, or null. The earliest wins a tie. */
-export function findCheapest(candidates) {
-    return candidates.reduce(
-        (best, candidate) => (best === null || candidate.cost < best.cost ? candidate : best),
-        null,
-    );
+export function findMinCostCandidate(candidates) {
+    return findMinBy(candidates, (candidate) => candidate.cost);
 }
 
-/** Like findCheapest, but spreads questions one to one over a burst of equal payments. */
+/** Prefers a payment without an open question, so that equal payments are each compared with a different one. */
 export function findCandidateToAsk(candidates) {
-    return findCheapest(candidates.filter(({ payment }) => !payment.isQuestioned)) ?? findCheapest(candidates);
+    return (
+        findMinCostCandidate(candidates.filter(({ payment }) => !payment.isQuestioned)) ??
+        findMinCostCandidate(candidates)
+    );
 }

@@ -1,6 +1,6 @@
 import { groupEvidence, SIDES } from '../drafts';
 import { addRouteToDraft } from '../routing';
-import { findCheapest, getTimeDifference, haveSameMinute } from './comparisons';
+import { findMinCostCandidate, getTimeDifference, haveSameMinute } from './comparisons';
 import { findClaimableAlert, findPartners } from './pairing';
 import { findProvenCopy, findSimilarSlips } from './slipCopies';
 import { findTypedMatch } from './typedEntries';
@@ -64,7 +64,7 @@ function findAlertWithSameText(alert, payments) {
     );
     // Text that prints only a time of day, or no year, names another instant when it arrives later.
     const isRepeat = ({ payment, cost }) => (alert.alert.hasPrintedTime ? cost === 0 : !payment.isDeleted);
-    return findCheapest(candidates.filter(isRepeat));
+    return findMinCostCandidate(candidates.filter(isRepeat));
 }
 
 function decideAlert(alert, payments) {

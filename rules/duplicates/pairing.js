@@ -5,7 +5,7 @@
 import { compareAccounts } from '../accounts';
 import { OPPOSITE_SIDE } from '../drafts';
 import { OWN_SIDES_BY_DIRECTION } from '../routing';
-import { findCandidateToAsk, findCheapest, getTimeDifference, MERGE_WINDOW_MS } from './comparisons';
+import { findCandidateToAsk, findMinCostCandidate, getTimeDifference, MERGE_WINDOW_MS } from './comparisons';
 import { compareAlerts, compareAlertWithSlip, compareReceiptWithSlip } from './evidenceFit';
 
 /** Larger than any time difference within a pair, so that the kind of support decides before the time does. */
@@ -69,7 +69,7 @@ export function findPartners(draft, payments) {
         .map((payment) => describeCandidate(draft, payment))
         .filter(Boolean);
     return {
-        partner: findCheapest(candidates.filter(({ result }) => result === 'same')),
+        partner: findMinCostCandidate(candidates.filter(({ result }) => result === 'same')),
         possiblePartner: findCandidateToAsk(candidates.filter(({ result }) => result !== 'same')),
     };
 }
@@ -88,7 +88,7 @@ export function findClaimableAlert(slip, payments, { sides }) {
             const currentPartner = payment.evidence.all.find((evidence) => evidence !== alert);
             return currentPartner === undefined || cost < getPairCost(alert, currentPartner);
         });
-    return findCheapest(candidates);
+    return findMinCostCandidate(candidates);
 }
 
 /** The other end of a transfer for an alert that has lost its partner, among the alerts that have none either. */

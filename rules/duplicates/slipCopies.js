@@ -4,7 +4,7 @@ import { compareAccounts, compareMasks, doBanksConflict } from '../accounts';
 import { getReferenceKey, isAccountDoubtful, isFieldVerified, SIDES } from '../drafts';
 import { doNamesConflict, doNamesMatch } from '../names';
 import { OWN_SIDES_BY_DIRECTION } from '../routing';
-import { COPY_WINDOW_MS, findCheapest, getTimeDifference, haveSameMinute } from './comparisons';
+import { COPY_WINDOW_MS, findMinCostCandidate, getTimeDifference, haveSameMinute } from './comparisons';
 
 const MAX_REFERENCE_OCR_ERRORS = 3;
 
@@ -35,7 +35,7 @@ export function findProvenCopy(slip, payments) {
             return reason === null || isOverruled ? [] : [{ payment, reason, cost }];
         }),
     );
-    return findCheapest(candidates);
+    return findMinCostCandidate(candidates);
 }
 
 function doReferencesConflict(first, second) {
@@ -122,7 +122,9 @@ export function findSimilarSlips(slip, payments) {
         )
         .filter(({ result }) => result !== 'different');
     return {
-        copy: findCheapest(candidates.filter(({ result }) => result === 'same')),
-        possibleCopy: findCheapest(candidates.filter(({ payment, result }) => result !== 'same' && !payment.isDeleted)),
+        copy: findMinCostCandidate(candidates.filter(({ result }) => result === 'same')),
+        possibleCopy: findMinCostCandidate(
+            candidates.filter(({ payment, result }) => result !== 'same' && !payment.isDeleted),
+        ),
     };
 }
