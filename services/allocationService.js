@@ -1,6 +1,7 @@
 import { allocationsTable } from '../database/budgetTables';
 import { parseDueDay } from '../rules/commitments';
 import { getAllocationPayDay, listPayDaysOfCycle, listPayDaysOfMonth } from '../rules/dues';
+import { findById } from '../rules/lookups';
 import { assertValidAmount, sumSatang } from '../rules/money';
 import { assertDifferentPockets } from '../rules/pockets';
 import { loadBudgetSummary } from './budgetService';
@@ -14,7 +15,7 @@ function describePayday(payDay, { schedule, cycle, allocations, dues, pockets })
         .map((allocation) => ({
             ...allocation,
             payDay,
-            toPocket: pockets.find((pocket) => pocket.id === allocation.toPocketId),
+            toPocket: findById(pockets, allocation.toPocketId),
             due: dues.find((due) => due.commitmentId === allocation.id) ?? null,
         }));
     return {

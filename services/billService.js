@@ -1,7 +1,7 @@
 import { billsTable } from '../database/budgetTables';
 import { selectCommitments } from '../database/commitmentQueries';
 import { getFirstDueMonth, getPlanProgress, hasStarted, parseCommitmentFields } from '../rules/commitments';
-import { getRecord } from '../rules/lookups';
+import { findById, getRecord } from '../rules/lookups';
 import { sumSatang } from '../rules/money';
 import { assertDifferentPockets } from '../rules/pockets';
 import { loadBudgetSummary } from './budgetService';
@@ -23,7 +23,7 @@ export function getBillsOverview(services) {
             plans: plans.map((plan) => ({
                 ...plan,
                 ...getPlanProgress(plan),
-                pocket: pockets.find((pocket) => pocket.id === plan.pocketId) ?? null,
+                pocket: findById(pockets, plan.pocketId),
                 dues: dues.filter((due) => due.commitmentId === plan.id),
             })),
         };

@@ -1,6 +1,5 @@
 import { plansTable, ticksTable } from '../database/budgetTables';
 import { selectCommitments, selectProposedPlan } from '../database/commitmentQueries';
-import { selectPocketBalances } from '../database/pocketQueries';
 import { pocketsTable, transactionsTable } from '../database/tables';
 import {
     assertPaidWithinTotal,
@@ -15,6 +14,7 @@ import { getDayOfMonth, getMonth, toBangkokDate } from '../rules/dates';
 import { getRecord } from '../rules/lookups';
 import { assertValidAmount } from '../rules/money';
 import { subtractPlanPrincipal } from '../rules/pockets';
+import { loadPocketBalance } from './balanceService';
 import { getToday } from './cycleService';
 
 /** An instalment is charged to the plan's own pocket, except that a pay-later account is paid from another. */
@@ -24,7 +24,7 @@ async function resolvePayingPocketId(sql, { pocketId, payingPocketId = null }) {
 }
 
 async function removePrincipalFromDebt(sql, plan) {
-    const pocket = getRecord(await selectPocketBalances(sql), plan.pocketId);
+    const pocket = await loadPocketBalance(sql, plan.pocketId);
     const { remainingSatang } = getPlanProgress({ ...plan, ticks: [] });
     const balanceSatang = -subtractPlanPrincipal(-pocket.balanceSatang, remainingSatang);
     await pocketsTable.update(sql, pocket.id, {
