@@ -2,8 +2,8 @@
 import { AppError } from './AppError';
 import { LAST_DAY_OF_MONTH } from './cycles';
 import { addMonths, getDateInMonth, getMonth } from './dates';
+import { parseDisplayName } from './displayName';
 import { assertValidAmount } from './money';
-import { parseDisplayName } from './pockets';
 import { normalizeText } from './text';
 
 export const DEFAULT_REMIND_DAYS_BEFORE = 1;

@@ -1,11 +1,11 @@
 import { AppError } from './AppError';
 import { LAST_DAY_OF_MONTH, listPaydays } from './cycles';
 import { addDays, countDaysBetween } from './dates';
+import { parseDisplayName } from './displayName';
 import { findMinBy } from './lookups';
 import { assertValidAmount } from './money';
 import { doNamesConflict, doNamesMatch } from './names';
 import { getPeriodAround, toInstantRange } from './periods';
-import { parseDisplayName } from './pockets';
 
 export const MAX_PAY_DAY_COUNT = 4;
 

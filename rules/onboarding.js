@@ -6,12 +6,12 @@
 import { compareAccounts, createParty, findBankCodeInText } from './accounts';
 import { isWalletCode } from './banks';
 import { getDayOfMonth, getMonth, toBangkokDate } from './dates';
+import { MAX_NAME_LENGTH } from './displayName';
 import { createSlipDraft } from './drafts';
 import { groupByKey } from './grouping';
 import { isNearAmount } from './income';
 import { doNamesMatch, normalizeName } from './names';
 import { getMatchStrength, MATCH_STRENGTH } from './pocketMatching';
-import { MAX_NAME_LENGTH } from './pockets';
 
 export const ONBOARDING_STEPS = ['welcome', 'photos', 'pockets', 'income', 'cards', 'apps', 'bills', 'finish'];
 

@@ -4,8 +4,6 @@ import { MINUTE_MS } from './dates';
 import { parseBalance, sumSatang } from './money';
 import { normalizeText } from './text';
 
-export const MAX_NAME_LENGTH = 60;
-
 const MIN_SUFFIX_LENGTH = 3;
 const MAX_SUFFIX_LENGTH = 4;
 
@@ -43,20 +41,6 @@ export function listBanksForKind(pocketKind) {
 
 export function sumSpendableBalances(pockets) {
     return sumSatang(pockets.filter(isSpendable), (pocket) => pocket.balanceSatang);
-}
-
-/** The trimmed name of a pocket, bill or plan. */
-export function parseDisplayName(text) {
-    const name = text.replace(/\s+/g, ' ').trim();
-    if (normalizeText(name) === '') {
-        throw new AppError('errors.required', 'name is blank');
-    }
-    if (name.length > MAX_NAME_LENGTH) {
-        throw new AppError('budget.errors.nameTooLong', `name exceeds ${MAX_NAME_LENGTH} characters`, {
-            params: { maxLength: MAX_NAME_LENGTH },
-        });
-    }
-    return name;
 }
 
 /** The last three or four digits of a typed suffix, mask or whole account number. Blank text gives null. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { parseDisplayName } from '../../rules/pockets';
+import { parseDisplayName } from '../../rules/displayName';
 import { TextField } from '../inputs';
 
 /** The form field "name" of a pocket, bill or plan. */

@@ -2,8 +2,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { INCOME_KIND_ICONS } from '../../config/incomeKinds';
 import { useServices } from '../../hooks/useServices';
+import { parseDisplayName } from '../../rules/displayName';
 import { parseAmount } from '../../rules/money';
-import { isCreditKind, parseDisplayName } from '../../rules/pockets';
+import { isCreditKind } from '../../rules/pockets';
 import {
     canBalanceIncludeSalary,
     deleteIncomeSource,

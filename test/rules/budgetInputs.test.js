@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { AppError } from '../../rules/AppError';
 import { parseDueDay, parsePaidCount, parseTotalCount } from '../../rules/commitments';
-import { parseAccountSuffix, parseDisplayName, parsePocketBalance } from '../../rules/pockets';
+import { parseDisplayName } from '../../rules/displayName';
+import { parseAccountSuffix, parsePocketBalance } from '../../rules/pockets';
 import { removeNumbers } from '../../rules/reminders';
 
 const errorWithCode = (code) => expect.objectContaining({ code });
