@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { askConfirmation } from '../stores/confirmationStore';
-import { confirmIdentityIfLockEnabled } from '../stores/lockStore';
-import { waitUntilUnlocked } from '../stores/waitUntilUnlocked';
+import { confirmIdentityIfLockEnabled, waitUntilUnlocked } from '../stores/lockStore';
 import { useAction } from './useAction';
 import { useProgress } from './useProgress';
 import { useAreAmountsHidden } from './useSetting';

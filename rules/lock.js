@@ -68,13 +68,17 @@ function handleAppStateChange(state, { appState, time }) {
     return mustLock ? enterLockedState(nextState) : { ...nextState, gracePeriod: null };
 }
 
+/** 'noPasscode' passes: removing the device passcode requires knowing it, and without one no prompt can succeed. */
+export function isAuthenticated(promptResult) {
+    return promptResult === 'success' || promptResult === 'noPasscode';
+}
+
 function handlePromptResult(state, { result, time }) {
     if (!state.isPromptOpen) {
         return state;
     }
     const nextState = { ...state, isPromptOpen: false, shouldAutoPrompt: false };
-    // Removing the device passcode requires knowing it, and without one no prompt can ever succeed.
-    if (result !== 'success' && result !== 'noPasscode') {
+    if (!isAuthenticated(result)) {
         return nextState;
     }
     return {

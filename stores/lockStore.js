@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { i18n } from '../locales/i18n';
 import { AppError } from '../rules/AppError';
-import { INITIAL_LOCK_STATE, isUnlocked, reduceLockState } from '../rules/lock';
+import { INITIAL_LOCK_STATE, isAuthenticated, isUnlocked, reduceLockState } from '../rules/lock';
 import { useAppStore } from './appStore';
 
 export const useLockStore = create(() => ({ ...INITIAL_LOCK_STATE, promptError: null }));
@@ -40,7 +40,7 @@ export async function requestAuthentication() {
 
 /** Resolves to true when the owner authenticates, or when the device has no passcode to authenticate with. */
 export async function confirmIdentity() {
-    return ['success', 'noPasscode'].includes(await requestAuthentication());
+    return isAuthenticated(await requestAuthentication());
 }
 
 /** For exports: authenticates again only when the user has enabled the lock. */
@@ -53,7 +53,28 @@ export async function setLockEnabled(services, lockEnabled) {
     if (lockEnabled && result === 'noPasscode') {
         throw new AppError('lock.errors.passcodeRequired', 'Cannot set lockEnabled: the device has no passcode');
     }
-    if (result === 'success' || result === 'noPasscode') {
+    if (isAuthenticated(result)) {
         await services.settings.update({ lockEnabled });
     }
+}
+
+/** Unreadable settings may have had the lock enabled, so replacing them takes authentication and keeps it enabled. */
+export async function replaceUnreadableSettings(services) {
+    const result = await requestAuthentication();
+    if (isAuthenticated(result)) {
+        await services.settings.reset({ isOnboardingComplete: true, lockEnabled: result === 'success' });
+    }
+}
+
+/** Resolves at once while the app is unlocked, and otherwise at the next unlock. */
+export async function waitUntilUnlocked() {
+    if (isUnlocked(useLockStore.getState())) return;
+    await new Promise((resolve) => {
+        const unsubscribe = useLockStore.subscribe((lockState) => {
+            if (isUnlocked(lockState)) {
+                unsubscribe();
+                resolve();
+            }
+        });
+    });
 }

@@ -1,19 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useAppStore } from '../../stores/appStore';
-import { requestAuthentication } from '../../stores/lockStore';
+import { replaceUnreadableSettings } from '../../stores/lockStore';
 import { loadSettings } from '../../stores/startApp';
 import { Button } from '../buttons';
 import { BrandCover } from '../common';
 import { FailureView } from './FailureView';
-
-/** Unreadable settings may have had the lock enabled, so replacing them takes authentication and keeps it enabled. */
-async function replaceUnreadableSettings(services) {
-    const result = await requestAuthentication();
-    if (result === 'success' || result === 'noPasscode') {
-        await services.settings.reset({ isOnboardingComplete: true, lockEnabled: result === 'success' });
-    }
-}
 
 /** Renders `children` only once settings have loaded. */
 export const SettingsGate = ({ children }) => {

@@ -3,7 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useExportGuard } from '../../hooks/useExport';
 import { useServices } from '../../hooks/useServices';
 import { createSupportMail } from '../../services/supportService';
-import { waitUntilUnlocked } from '../../stores/waitUntilUnlocked';
+import { waitUntilUnlocked } from '../../stores/lockStore';
 import { Button } from '../buttons';
 import { Card } from '../cards';
 import { AppText } from '../common';
