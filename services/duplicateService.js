@@ -11,7 +11,7 @@ import { orderForMerge } from '../rules/transactionMerging';
 import { reassignPendingTransactions } from './accountService';
 import { refreshTransaction } from './derivedFields';
 import { createPayment } from './evidenceWrites';
-import { mergeTransactions } from './ledgerWrites';
+import { mergeTransactions } from './mergeTransactions';
 import { claimAlerts, matchDeposit } from './paymentMatching';
 import { loadDuplicates } from './paymentViews';
 

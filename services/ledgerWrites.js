@@ -9,8 +9,6 @@ import { getSuggestedCategoryId } from './categoryService';
 import { activateProposedPlan } from './planService';
 import { applyPocketChanges } from './pocketChanges';
 
-export { mergeTransactions } from './mergeTransactions';
-
 /** Resolves to the new id. By default the transaction is manual, confirmed, made now and in the suggested category. */
 export async function insertTransaction(services, sql, fields) {
     assertValidFields(fields);

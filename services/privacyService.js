@@ -1,5 +1,4 @@
 import { eraseBackupKey } from './backupKey';
-import { eraseIntakeData } from './intakeErasure';
 import { cancelAllReminders } from './reminderService';
 
 /**
@@ -13,6 +12,7 @@ export async function eraseAllData(services) {
     await services.images.clearTemporaryFiles();
     await services.files.clearTemporaryFiles();
     await cancelAllReminders(services);
-    await eraseIntakeData(services);
+    await services.shares.clear();
+    await services.widgets.publish(null);
     await services.settings.reset();
 }

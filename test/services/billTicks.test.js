@@ -2,7 +2,7 @@ import { createDatabase } from '../../database/createDatabase';
 import { deleteBill } from '../../services/billService';
 import { findDueForTransaction, getTickOptions, rejectMatches } from '../../services/dueMatchService';
 import { getHomeOverview } from '../../services/homeService';
-import { mergeTransactions } from '../../services/ledgerWrites';
+import { mergeTransactions } from '../../services/mergeTransactions';
 import { linkPayment, recordPayment, tickWithoutPayment, untickDue } from '../../services/tickService';
 import { deleteTransaction, undoConfirmation } from '../../services/transactionService';
 import {
