@@ -26,7 +26,6 @@ const CONTROL_SIZES = {
     contentMaxWidth: 640,
 };
 const SHADOWS = {
-    low: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.05)' },
     card: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.1)' },
     floating: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.15)' },
 };

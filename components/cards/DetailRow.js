@@ -3,11 +3,11 @@ import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 
 /** A label on the left, with the text `value` or `children` on the right. */
-export const DetailRow = ({ label, value, testID, children }) => {
+export const DetailRow = ({ label, value, children }) => {
     const styles = useStyles();
 
     return (
-        <Row justify="space-between" testID={testID}>
+        <Row justify="space-between">
             <AppText variant="label" color="secondary" style={styles.shrinkable}>
                 {label}
             </AppText>

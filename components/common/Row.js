@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 
-/** Lays children out horizontally. `gap` is a key of theme.spacing; `fill` takes the parent's remaining space. */
-export const Row = ({ gap = 'md', align = 'center', justify, wrap = false, fill = false, style, ...viewProps }) => {
+/** Lays children out horizontally. `gap` is a key of theme.spacing. */
+export const Row = ({ gap = 'md', align = 'center', justify, wrap = false, style, ...viewProps }) => {
     const theme = useTheme();
     const layout = {
         flexDirection: 'row',
@@ -11,5 +11,5 @@ export const Row = ({ gap = 'md', align = 'center', justify, wrap = false, fill 
         justifyContent: justify,
         gap: theme.spacing[gap],
     };
-    return <View style={[layout, fill && { flex: 1 }, style]} {...viewProps} />;
+    return <View style={[layout, style]} {...viewProps} />;
 };

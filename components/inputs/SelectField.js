@@ -6,7 +6,7 @@ import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 
 /** A form field that chooses one of many `options` in an OptionSheet. */
-export const SelectField = ({ label, hint, placeholder, options, creation, ...fieldOptions }) => {
+export const SelectField = ({ label, hint, options, creation, ...fieldOptions }) => {
     const { t } = useTranslation();
     const { value, onChange, errorMessage } = useFormField(fieldOptions);
     const [isOpen, setIsOpen] = useState(false);
@@ -16,7 +16,7 @@ export const SelectField = ({ label, hint, placeholder, options, creation, ...fi
             <PickerButton
                 label={label}
                 valueText={options.find((option) => option.value === value)?.label}
-                placeholder={placeholder ?? t('common.choose')}
+                placeholder={t('common.choose')}
                 isInvalid={Boolean(errorMessage)}
                 onPress={() => setIsOpen(true)}
             />

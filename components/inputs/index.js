@@ -3,7 +3,6 @@ export { ChipGroup } from './ChipGroup';
 export { ChoiceField } from './ChoiceField';
 export { DateTimeField } from './DateTimeField';
 export { FieldFrame } from './FieldFrame';
-export { PickerButton } from './PickerButton';
 export { PocketField } from './PocketField';
 export { SelectField } from './SelectField';
 export { SwitchField } from './SwitchField';

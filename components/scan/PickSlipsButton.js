@@ -4,7 +4,7 @@ import { importPickedImages } from '../../stores/scanStore';
 import { Button } from '../buttons';
 
 /** Opens the system's photo picker, which needs no photo access, and reads the chosen images. */
-export const PickSlipsButton = (buttonProps) => {
+export const PickSlipsButton = () => {
     const { t } = useTranslation();
     const pickAction = useAction(importPickedImages);
 
@@ -15,7 +15,6 @@ export const PickSlipsButton = (buttonProps) => {
             label={t('scan.pick')}
             isBusy={pickAction.isRunning}
             onPress={pickAction.run}
-            {...buttonProps}
         />
     );
 };
