@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
-import { describeError } from '../../utils/describeError';
-import { Notice } from '../common';
+import { ErrorNotice, Notice } from '../common';
 
 /** The one status line above the question field, if there is anything to say. */
 export const ChatNotice = ({ isSending, isQuotaUsed, error }) => {
@@ -22,5 +21,5 @@ export const ChatNotice = ({ isSending, isQuotaUsed, error }) => {
             />
         );
     }
-    return error && <Notice tone="neutral" message={describeError(t, error)} />;
+    return <ErrorNotice error={error} tone="neutral" />;
 };

@@ -7,7 +7,7 @@ import { disableAutoBackup, isAutoBackupPaused } from '../../services/autoBackup
 import { useAutoBackupStore } from '../../stores/autoBackupStore';
 import { describeError } from '../../utils/describeError';
 import { ListCard } from '../cards';
-import { Notice } from '../common';
+import { ErrorNotice, Notice } from '../common';
 import { SwitchRow } from '../inputs';
 import { BackUpNowRow } from './BackUpNowRow';
 import { EnableAutoBackupSheet } from './EnableAutoBackupSheet';
@@ -18,13 +18,14 @@ export const AutoBackupCard = () => {
     const isEnabled = useSetting('isAutoBackupEnabled');
     const hasFailed = useSetting('lastBackupFailedAt') !== null;
     const error = useAutoBackupStore((state) => state.error);
-    const { data: isPaused } = useQuery(isAutoBackupPaused);
+    const { data: isPaused, error: keyError } = useQuery(isAutoBackupPaused);
     const disableAction = useAction(disableAutoBackup);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const openSheet = () => setIsSheetOpen(true);
 
     return (
         <>
+            <ErrorNotice error={keyError} />
             {isPaused && (
                 <Notice
                     tone="warning"

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { AppError } from '../../rules/AppError';
 import { assertValidPassphrase, MIN_PASSPHRASE_LENGTH } from '../../rules/backupFormat';
-import { describeError } from '../../utils/describeError';
 import { Button } from '../buttons';
-import { AppText, Notice, ProgressBar } from '../common';
+import { AppText, ErrorNotice, Notice, ProgressBar } from '../common';
 import { TextField } from '../inputs';
 import { Sheet } from '../modals';
 
@@ -54,7 +53,7 @@ export const PassphraseSheet = ({ title, isNew = false, action, onClose }) => {
                     validate={assertSamePassphrase}
                 />
             )}
-            {action.error && !action.isRunning && <Notice tone="warning" message={describeError(t, action.error)} />}
+            {!action.isRunning && <ErrorNotice error={action.error} />}
             {action.fraction !== null && (
                 <>
                     <ProgressBar fraction={action.fraction} label={title} />

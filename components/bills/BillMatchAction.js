@@ -6,8 +6,7 @@ import { getDueKey } from '../../rules/dues';
 import { findDueForTransaction } from '../../services/dueMatchService';
 import { linkPayment } from '../../services/tickService';
 import { showToast } from '../../stores/toastStore';
-import { describeError } from '../../utils/describeError';
-import { Notice } from '../common';
+import { ErrorNotice, Notice } from '../common';
 
 /** "Confirm and tick" on the review card of a transaction that looks like the payment of a due. */
 export const BillMatchAction = ({ transaction }) => {
@@ -20,7 +19,7 @@ export const BillMatchAction = ({ transaction }) => {
         onSuccess: () => showToast({ message: t('ticks.confirmedAndTicked', { name: due.name }) }),
     });
 
-    if (error) return <Notice tone="warning" message={describeError(t, error)} />;
+    if (error) return <ErrorNotice error={error} />;
     if (!due) return null;
     return (
         <Notice

@@ -7,8 +7,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { getDueKey } from '../../rules/dues';
 import { getTickOptions, rejectMatches } from '../../services/dueMatchService';
 import { linkPayment } from '../../services/tickService';
-import { describeError } from '../../utils/describeError';
-import { Notice, QueryView } from '../common';
+import { ErrorNotice, QueryView } from '../common';
 import { Sheet } from '../modals';
 import { CandidateList } from './CandidateList';
 import { TickActions } from './TickActions';
@@ -65,7 +64,7 @@ export const TickSheet = ({ due, onClose }) => {
 
     return (
         <Sheet title={`${due.name} · ${formatShortDate(due.dueDate)}`} onClose={onClose}>
-            {error && <Notice tone="warning" message={describeError(t, error)} />}
+            <ErrorNotice error={error} />
             <QueryView query={optionsQuery}>{isLinkingByHand ? renderCandidates : renderOptions}</QueryView>
         </Sheet>
     );

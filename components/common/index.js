@@ -5,6 +5,7 @@ export { BrandCover } from './BrandCover';
 export { Column } from './Column';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
+export { ErrorNotice } from './ErrorNotice';
 export { ErrorState } from './ErrorState';
 export { FormPage } from './FormPage';
 export { GradientSurface } from './GradientSurface';

@@ -6,15 +6,18 @@ import { TAX_TAGS } from '../../rules/tax';
 import { listCategories } from '../../services/categoryService';
 import { listSearchablePockets } from '../../services/searchService';
 import { toCategoryOption, toPocketOption } from '../../utils/selectOptions';
-import { Row } from '../common';
+import { ErrorNotice, Row } from '../common';
 import { DateFilterChip } from './DateFilterChip';
 import { FilterChip } from './FilterChip';
 
 export const FilterBar = ({ filters, onChange }) => {
     const { t } = useTranslation();
     const styles = useStyles();
-    const { data: pockets = [] } = useQuery(listSearchablePockets);
-    const { data: categories = [] } = useQuery(listCategories);
+    const { data: pockets = [], error: pocketsError } = useQuery(listSearchablePockets);
+    const { data: categories = [], error: categoriesError } = useQuery(listCategories);
+    const error = pocketsError ?? categoriesError;
+
+    if (error) return <ErrorNotice error={error} />;
 
     return (
         <Row wrap gap="xs" style={styles.bar}>

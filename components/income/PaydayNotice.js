@@ -6,8 +6,7 @@ import { movePayday } from '../../services/cycleService';
 import { getPaydayStatus } from '../../services/paydayService';
 import { askConfirmation } from '../../stores/confirmationStore';
 import { openTab } from '../../stores/navigationStore';
-import { describeError } from '../../utils/describeError';
-import { Notice } from '../common';
+import { ErrorNotice, Notice } from '../common';
 
 /** Says that the salary is awaited, or offers to start the cycle when it came early. Otherwise renders nothing. */
 export const PaydayNotice = () => {
@@ -27,7 +26,7 @@ export const PaydayNotice = () => {
 
     return (
         <>
-            {error && <Notice tone="warning" message={describeError(t, error)} />}
+            <ErrorNotice error={error} />
             {status?.isWaiting && (
                 <Notice
                     icon="hourglass-outline"

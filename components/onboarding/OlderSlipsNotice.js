@@ -5,8 +5,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { getArchivePreview } from '../../services/onboardingService';
 import { askConfirmation } from '../../stores/confirmationStore';
 import { archiveHistory } from '../../stores/onboardingArchive';
-import { describeError } from '../../utils/describeError';
-import { Notice } from '../common';
+import { ErrorNotice, Notice } from '../common';
 
 /** Fewer slips than this are quick to review one by one. */
 const MIN_SLIP_COUNT = 10;
@@ -28,7 +27,7 @@ export const OlderSlipsNotice = () => {
         if (isConfirmed) await archiveHistory(services);
     });
 
-    if (error) return <Notice tone="warning" message={describeError(t, error)} />;
+    if (error) return <ErrorNotice error={error} />;
     if (!preview || preview.olderCount < MIN_SLIP_COUNT) return null;
     return (
         <Notice

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { describeError } from '../../utils/describeError';
-import { Notice } from '../common';
+import { ErrorNotice, Notice } from '../common';
 
 export const PremiumStatusNotice = ({ status: { premiumUntil, isActive, storeError } }) => {
     const { t } = useTranslation();
@@ -17,7 +16,7 @@ export const PremiumStatusNotice = ({ status: { premiumUntil, isActive, storeErr
                     })}
                 />
             )}
-            {storeError && <Notice tone="warning" icon="cloud-offline" message={describeError(t, storeError)} />}
+            <ErrorNotice error={storeError} icon="cloud-offline" />
         </>
     );
 };

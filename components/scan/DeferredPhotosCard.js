@@ -5,17 +5,18 @@ import { countDeferredPhotos, dismissDeferredPhotos } from '../../services/scanS
 import { retryDeferredPhotos } from '../../stores/scanStore';
 import { Button } from '../buttons';
 import { Card } from '../cards';
-import { AppText, Column, IconDisc, Row } from '../common';
+import { AppText, Column, ErrorNotice, IconDisc, Row } from '../common';
 
 const ICON_BY_REASON = { inCloud: 'cloud-outline', tooLarge: 'resize', unreadable: 'image-outline' };
 
 /** Says how many photos the scan could not read, and why. Renders nothing when there are none. */
 export const DeferredPhotosCard = () => {
     const { t } = useTranslation();
-    const { data: deferralCounts } = useQuery(countDeferredPhotos);
+    const { data: deferralCounts, error } = useQuery(countDeferredPhotos);
     const dismissAction = useAction(dismissDeferredPhotos);
     const retryAction = useAction(retryDeferredPhotos);
 
+    if (error) return <ErrorNotice error={error} />;
     if (!deferralCounts?.length) return null;
     return (
         <Card aria-live="polite">

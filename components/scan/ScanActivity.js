@@ -3,8 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSetting } from '../../hooks/useSetting';
 import { canReadPhotos } from '../../rules/photos';
 import { pauseScan, startScan, useScanStore } from '../../stores/scanStore';
-import { describeError } from '../../utils/describeError';
-import { Notice } from '../common';
+import { ErrorNotice, Notice } from '../common';
 import { DeferredPhotosCard } from './DeferredPhotosCard';
 import { ScanProgressCard } from './ScanProgressCard';
 
@@ -30,14 +29,7 @@ export const ScanActivity = () => {
         );
     }
     if (error) {
-        return (
-            <Notice
-                tone="warning"
-                message={describeError(t, error)}
-                actionLabel={t('common.retry')}
-                onAction={startAction.run}
-            />
-        );
+        return <ErrorNotice error={error} actionLabel={t('common.retry')} onAction={startAction.run} />;
     }
     if (isScanning && progress.totalCount > 0) {
         return <ScanProgressCard title={t('scan.title')} progress={progress} onPause={pauseAction.run} />;
