@@ -3,6 +3,7 @@ import { i18n } from '../locales/i18n';
 import { canReadPhotos } from '../rules/photos';
 import { importPickedFiles } from '../services/pickerService';
 import { clearRetryDelays, scanLibrary } from '../services/scanService';
+import { openSystemSettings } from '../services/settingsService';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { showImportResults } from './showImportResults';
 import { showError, showToast } from './toastStore';
@@ -84,7 +85,7 @@ function showAccessDeniedToast(services) {
     showToast({
         message: i18n.t('scan.accessNeeded'),
         actionLabel: i18n.t('scan.openSettings'),
-        onAction: () => services.systemSettings.open().catch(showError),
+        onAction: () => openSystemSettings(services).catch(showError),
     });
 }
 

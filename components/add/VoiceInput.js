@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useSpeechInput } from '../../hooks/useSpeechInput';
+import { openSystemSettings } from '../../services/settingsService';
 import { describeError } from '../../utils/describeError';
 import { Notice } from '../common';
 import { MicrophoneButton } from './MicrophoneButton';
@@ -9,7 +10,7 @@ import { MicrophoneButton } from './MicrophoneButton';
 export const VoiceInput = ({ onTranscript }) => {
     const { t } = useTranslation();
     const { status, error, toggle } = useSpeechInput(onTranscript);
-    const settingsAction = useAction((services) => services.systemSettings.open());
+    const settingsAction = useAction(openSystemSettings);
 
     if (status === 'unavailable') {
         return (

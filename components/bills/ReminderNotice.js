@@ -3,9 +3,8 @@ import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
 import { useReminderPermissionAction } from '../../hooks/useReminderPermissionAction';
 import { getReminderStatus } from '../../services/reminderService';
+import { openSystemSettings } from '../../services/settingsService';
 import { Notice } from '../common';
-
-const openSystemSettings = (services) => services.systemSettings.open();
 
 /** Says when reminders show only as a badge, and offers the way to turn notifications on if there is one. */
 export const ReminderNotice = () => {

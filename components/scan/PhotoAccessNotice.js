@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
+import { openSystemSettings } from '../../services/settingsService';
 import { allowMorePhotos, useScanStore } from '../../stores/scanStore';
 import { Notice } from '../common';
 
@@ -7,7 +8,7 @@ import { Notice } from '../common';
 export const PhotoAccessNotice = () => {
     const { t } = useTranslation();
     const access = useScanStore((state) => state.access);
-    const openSettingsAction = useAction((services) => services.systemSettings.open());
+    const openSettingsAction = useAction(openSystemSettings);
     const allowMoreAction = useAction(allowMorePhotos);
 
     if (access === 'denied') {
