@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { TopicList } from '../components/cards';
 import { Notice, Page, QueryPage } from '../components/common';
-import { PremiumFeatureList, PremiumStatusNotice, PurchaseButtons } from '../components/premium';
+import { PremiumStatusNotice, PurchaseButtons } from '../components/premium';
 import { useQuery } from '../hooks/useQuery';
+import { PREMIUM_FEATURE_ICONS } from '../rules/premium';
 import { refreshPremiumStatus } from '../services/premiumService';
 
 export default function PremiumScreen() {
@@ -17,7 +19,7 @@ export default function PremiumScreen() {
                     footer={<PurchaseButtons status={status} />}
                 >
                     <PremiumStatusNotice status={status} />
-                    <PremiumFeatureList />
+                    <TopicList keyPrefix="premium.features" iconsByTopic={PREMIUM_FEATURE_ICONS} />
                     <Notice icon="heart" message={t('premium.alwaysFree')} />
                 </Page>
             )}

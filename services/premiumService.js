@@ -5,7 +5,7 @@
 import { AppError } from '../rules/AppError';
 import { isFeatureAvailable, isPremiumActive } from '../rules/premium';
 
-/** `feature` is a key of PREMIUM_FEATURES. */
+/** `feature` is a key of PREMIUM_FEATURE_ICONS. */
 export function hasFeature(services, feature) {
     return isFeatureAvailable(feature, services.settings.get()?.premiumUntil, services.clock.now());
 }

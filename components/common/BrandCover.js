@@ -1,24 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { LOGO_PATH } from '../../config/logo';
-import { createStyles, useTheme } from '../../hooks/useTheme';
+import { createStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { GradientSurface } from './GradientSurface';
+import { Logo } from './Logo';
 
 /** The opaque full-screen surface for launch, the lock and the app switcher. */
 export const BrandCover = ({ children }) => {
     const { t } = useTranslation();
-    const { colors, sizes } = useTheme();
     const styles = useStyles();
 
     return (
         <GradientSurface testID="brand-cover" style={[StyleSheet.absoluteFill, styles.cover]}>
             <Column align="center">
-                <Svg width={sizes.logo} height={sizes.logo} viewBox="0 0 100 100" aria-hidden>
-                    <Path d={LOGO_PATH} fill={colors.onGradient} fillRule="evenodd" />
-                </Svg>
+                <Logo size="logo" />
                 <AppText role="heading" variant="h1" color="onGradient">
                     {t('app.name')}
                 </AppText>

@@ -11,6 +11,7 @@ export { FormPage } from './FormPage';
 export { GradientSurface } from './GradientSurface';
 export { Icon } from './Icon';
 export { IconDisc } from './IconDisc';
+export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { Page } from './Page';
 export { PrivateText } from './PrivateText';

@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
-import { LOGO_PATH } from '../../config/logo';
-import { createStyles, useTheme } from '../../hooks/useTheme';
-import { AppText, Column, GradientSurface } from '../common';
+import { createStyles } from '../../hooks/useTheme';
+import { AppText, Column, GradientSurface, Logo } from '../common';
 import { LanguageSwitch } from './LanguageSwitch';
 
 export const WelcomeHero = () => {
     const { t } = useTranslation();
-    const { colors, sizes } = useTheme();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
 
@@ -18,9 +15,7 @@ export const WelcomeHero = () => {
                 <LanguageSwitch />
             </Column>
             <Column align="center" style={styles.greeting}>
-                <Svg width={sizes.thumbnail} height={sizes.thumbnail} viewBox="0 0 100 100" aria-hidden>
-                    <Path d={LOGO_PATH} fill={colors.onGradient} fillRule="evenodd" />
-                </Svg>
+                <Logo size="thumbnail" />
                 <AppText role="heading" variant="h1" color="onGradient" align="center">
                     {t('onboarding.welcome.title')}
                 </AppText>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFeature } from '../../hooks/useFeature';
-import { PREMIUM_FEATURES } from '../../rules/premium';
+import { PREMIUM_FEATURE_ICONS } from '../../rules/premium';
 import { Button } from '../buttons';
 import { Card } from '../cards';
 import { AppText, Badge, Column, IconDisc } from '../common';
@@ -16,7 +16,7 @@ export const PremiumGate = ({ feature, children }) => {
     return (
         <Card testID="premium-gate">
             <Column gap="sm" align="center">
-                <IconDisc name={PREMIUM_FEATURES[feature].icon} size="discLarge" />
+                <IconDisc name={PREMIUM_FEATURE_ICONS[feature]} size="discLarge" />
                 <AppText role="heading" aria-level={2} variant="h4" align="center">
                     {t(`premium.features.${feature}.title`)}
                 </AppText>

@@ -1,4 +1,3 @@
-export { PremiumFeatureList } from './PremiumFeatureList';
 export { PremiumGate } from './PremiumGate';
 export { PremiumStatusNotice } from './PremiumStatusNotice';
 export { PurchaseButtons } from './PurchaseButtons';
