@@ -77,6 +77,9 @@ module.exports = {
     plugins: [
         './plugins/withPrivacy',
         './plugins/withBackupExclusion',
+        './plugins/withPhotoPermission',
+        // An app that is built with the iOS 27 SDK crashes at launch without the scene life cycle.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         // Do not set `microphonePermission: false` on these two: it removes the microphone from voice entry too.
         ['expo-camera', { cameraPermission: false }],
         ['expo-image-picker', { cameraPermission: false }],
