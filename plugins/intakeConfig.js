@@ -33,6 +33,7 @@ const INTAKE_PLUGINS = [
             },
         },
     ],
+    './plugins/withIntentDelivery',
     ['react-native-android-widget', { widgets: androidWidgets }],
     './plugins/withPrivateWidgetImages',
     '@bacons/apple-targets',

@@ -8,6 +8,7 @@ import { ANDROID_WIDGETS } from '../../config/widgets';
 import { createExpoProject } from '../../test/support/expoProject';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const MAIN_ACTIVITY_PATH = 'android/app/src/main/java/com/slipjai/app/MainActivity.kt';
 const XCODE_PROJECT_PATH = 'ios/Slipjai.xcodeproj/project.pbxproj';
 const APP_GROUP_PATTERN = /application-groups<\/key>\s*<array>\s*<string>group\.[\w.]+<\/string>\s*<\/array>/;
 
@@ -33,6 +34,21 @@ const CHECKS = [
     ['Android accepts shared text', MANIFEST_PATH, /action\.SEND"\/>\s*<data android:mimeType="text\/plain"/],
     ['Android accepts several images', MANIFEST_PATH, /action\.SEND_MULTIPLE"\/>\s*<data android:mimeType="image\/\*"/],
     ['Android opens slipjai:// links', MANIFEST_PATH, /android:scheme="slipjai"/],
+    [
+        'Android discards a replayed intent before any module reads it',
+        MAIN_ACTIVITY_PATH,
+        /fun onCreate.*setIntent\(.*super\.onCreate/s,
+    ],
+    [
+        'Android stores a share until JavaScript collects it',
+        MAIN_ACTIVITY_PATH,
+        /class MainActivity.*fun onNewIntent.*ExpoShareIntentSingleton\.intent = intent/s,
+    ],
+    [
+        'expo-share-intent declares the property that stores a share',
+        'node_modules/expo-share-intent/android/src/main/java/expo/modules/shareintent/ExpoShareIntentSingleton.kt',
+        /^object ExpoShareIntentSingleton\b.*^\s*var intent: Intent\?/ms,
+    ],
     ['iOS embeds the widget extension', XCODE_PROJECT_PATH, /SlipjaiWidgets\.appex in (Embed|Copy)/],
     ['iOS embeds the share extension', XCODE_PROJECT_PATH, /SavetoSlipjai\.appex in (Embed|Copy)/],
     [

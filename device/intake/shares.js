@@ -46,13 +46,19 @@ async function deliverIntentAlerts(listener) {
     }
 }
 
-async function deliverAndroidFiles(listener, files, nativeValue) {
-    const paths = [...new Set(files.map((file) => file.path))];
-    // The module caches each image under its display name, so two images with one name overwrite each other.
-    const hasNameCollision = paths.length < files.length;
-    await listener({ uris: hasNameCollision ? nativeValue.files.map((file) => file.contentUri) : paths });
-    // A path outside the cache directory is the user's own file.
-    paths.filter((uri) => uri.startsWith(Paths.cache.uri)).forEach((uri) => new File(uri).delete());
+/** parseShareIntent leaves a path unencoded, which breaks a file name that contains "#", "%" or "[". */
+function toFileUri(filePath) {
+    return `file://${filePath.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+async function deliverAndroidFiles(listener, nativeValue) {
+    // For a single image, the module appends an element that is not a file.
+    const files = nativeValue.files.filter((file) => file.contentUri);
+    const fileUris = files.filter((file) => file.filePath).map((file) => toFileUri(file.filePath));
+    // A path outside the cache directory is the user's own file, and two images with one name share one cached copy.
+    const cachedUris = [...new Set(fileUris)].filter((uri) => uri.startsWith(Paths.cache.uri));
+    await listener({ uris: cachedUris.length === files.length ? cachedUris : files.map((file) => file.contentUri) });
+    cachedUris.forEach((uri) => new File(uri).delete());
 }
 
 async function deliverShareIntent(listener, nativeValue) {
@@ -63,7 +69,7 @@ async function deliverShareIntent(listener, nativeValue) {
     } else if (Platform.OS === 'ios') {
         await deliverExtensionFiles(listener);
     } else if (files?.length > 0) {
-        await deliverAndroidFiles(listener, files, nativeValue);
+        await deliverAndroidFiles(listener, nativeValue);
     }
 }
 
@@ -72,7 +78,16 @@ export const shares = {
     subscribe(listener, onError) {
         const enqueue = createTaskQueue();
         const enqueueDelivery = (deliver, ...args) => enqueue(() => deliver(listener, ...args)).catch(onError);
-        const requestShareIntent = (url) => ShareIntentModule.getShareIntent(url).catch(onError);
+
+        async function requestShareIntent(url) {
+            try {
+                await ShareIntentModule.getShareIntent(url);
+            } catch (cause) {
+                // The module keeps an intent that it could not read, which would fail again at each resume.
+                ShareIntentModule.clearShareIntent(getShareExtensionKey());
+                onError(new AppError('inbox.errors.shareFailed', cause.message, { cause }));
+            }
+        }
 
         function collectWaitingShares() {
             if (Platform.OS === 'android') {

@@ -69,14 +69,14 @@ describe('Android', () => {
     test('deletes the cached copy of a shared image and never the user’s own file', async () => {
         await subscribeOn('android', { 'file:///cache/a.jpg': '', 'file:///storage/b.jpg': '' });
 
-        const files = ['/cache/a.jpg', '/storage/b.jpg'].map((filePath) => ({
+        const files = ['/cache/a.jpg', '/storage/b.jpg'].map((filePath, index) => ({
             filePath,
-            contentUri: 'content://1',
+            contentUri: `content://${index}`,
             mimeType: 'image/jpeg',
         }));
         await emitShareEvent('onChange', { files });
 
-        expect(listener).toHaveBeenCalledWith({ uris: ['file:///cache/a.jpg', 'file:///storage/b.jpg'] });
+        expect(listener).toHaveBeenCalledWith({ uris: ['content://0', 'content://1'] });
         expect([...mockTextsByUri.keys()]).toEqual(['file:///storage/b.jpg']);
     });
 
@@ -91,6 +91,24 @@ describe('Android', () => {
         await emitShareEvent('onChange', { files });
 
         expect(listener).toHaveBeenCalledWith({ uris: ['content://1', 'content://2'] });
+    });
+
+    test('percent-encodes the file name of a single shared image', async () => {
+        await subscribeOn('android');
+
+        const file = { filePath: '/cache/slip [#1].jpg', contentUri: 'content://1', mimeType: 'image/jpeg' };
+        await emitShareEvent('onChange', { files: [file, ['type', 'file']] });
+
+        expect(listener).toHaveBeenCalledWith({ uris: ['file:///cache/slip%20%5B%231%5D.jpg'] });
+    });
+
+    test('discards an intent that the module cannot read', async () => {
+        ShareIntentModule.getShareIntent.mockRejectedValueOnce(new Error('SecurityException'));
+
+        await subscribeOn('android');
+
+        expect(ShareIntentModule.clearShareIntent).toHaveBeenCalled();
+        expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'inbox.errors.shareFailed' }));
     });
 
     test('reports a native failure', async () => {
