@@ -1,4 +1,5 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { authenticateAsync, cancelAuthenticate, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { Platform } from 'react-native';
 
 const NO_PASSCODE_ERRORS = ['passcode_not_set', 'not_enrolled'];
 
@@ -13,5 +14,13 @@ export const authenticator = {
         const hasNoPasscode =
             NO_PASSCODE_ERRORS.includes(error) && (await getEnrolledLevelAsync()) === SecurityLevel.NONE;
         return hasNoPasscode ? 'noPasscode' : 'failed';
+    },
+
+    /**
+     * Makes a pending `authenticate` resolve to 'failed'. Android drops, without any callback, a prompt that is
+     * requested while the activity is stopping. iOS always reports a result.
+     */
+    async cancelPrompt() {
+        if (Platform.OS === 'android') await cancelAuthenticate();
     },
 };

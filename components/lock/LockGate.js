@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { createStyles } from '../../hooks/useTheme';
@@ -34,6 +34,7 @@ export const LockGate = ({ children }) => {
     return (
         <>
             <View
+                collapsable={false}
                 aria-hidden={!isVisible}
                 inert={!isVisible}
                 style={status === 'unlocked' ? styles.content : styles.undisplayed}
@@ -45,4 +46,11 @@ export const LockGate = ({ children }) => {
     );
 };
 
-const useStyles = createStyles(() => ({ content: { flex: 1 }, undisplayed: { display: 'none' } }));
+const useStyles = createStyles(() => ({
+    content: { flex: 1 },
+    // iOS destroys the native views under `display: 'none'`, and with them scroll offsets and gesture recognizers.
+    undisplayed: Platform.select({
+        ios: { flex: 1, opacity: 0, pointerEvents: 'none' },
+        default: { display: 'none' },
+    }),
+}));

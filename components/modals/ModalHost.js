@@ -11,7 +11,8 @@ export const ModalHost = ({ children }) => {
 
     return (
         <>
-            <View style={styles.background} aria-hidden={hasModal} inert={hasModal}>
+            {/* A flattened view would reparent the navigator's native views whenever aria-hidden changes. */}
+            <View collapsable={false} style={styles.background} aria-hidden={hasModal} inert={hasModal}>
                 {children}
             </View>
             {modalEntries.map(([modalId, { placement, onClose, content }]) => (

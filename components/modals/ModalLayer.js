@@ -1,4 +1,5 @@
 import { useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { removeModal, setModal } from '../../stores/modalStore';
 
@@ -13,6 +14,10 @@ export const ModalLayer = ({ placement, onClose, children }) => {
         setModal(modalId, { placement, onClose, content: children });
     }, [modalId, placement, onClose, children]);
     useLayoutEffect(() => () => removeModal(modalId), [modalId]);
+    // A KeyboardAvoidingView ignores a keyboard that opened before it mounted, so that keyboard would cover the modal.
+    useLayoutEffect(() => {
+        Keyboard.dismiss();
+    }, []);
     useBackButton(onClose);
 
     return null;

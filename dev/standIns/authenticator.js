@@ -27,4 +27,6 @@ export const authenticator = {
         }
         return result;
     },
+
+    cancelPrompt: async () => useAuthenticatorState.getState().prompt?.resolve('failed'),
 };
