@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { getFontFamily } from '../../config/fonts';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -11,11 +11,13 @@ export const AppText = ({ variant = 'body', color = 'text', weight, align, style
     const theme = useTheme();
     const isHeading = HEADING_VARIANTS.includes(variant);
     const fontSize = theme.fontSizes[variant];
+    // iOS shrinks the font but not a fixed line height, so a frame that is rounded down would give 4-point text.
+    const hasNaturalLineHeight = Platform.OS === 'ios' && textProps.adjustsFontSizeToFit;
     const textStyle = {
         color: theme.colors[color],
         fontFamily: getFontFamily(String(children), weight ?? (isHeading ? 'bold' : 'regular')),
         fontSize,
-        lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+        lineHeight: hasNaturalLineHeight ? undefined : Math.round(fontSize * LINE_HEIGHT_RATIO),
         textAlign: align,
     };
 
