@@ -15,7 +15,7 @@ export async function deletePromptPayLink(sql) {
     await sql.run('DELETE FROM pocketAliases WHERE isPromptPayId = 1');
 }
 
-/** Turns a pocket back into a proposal on the pending transactions that use it. */
+/** Replaces `pocketId` with `proposedPocket` in the pending transactions that refer to it. */
 export async function replacePendingPocket(sql, pocketId, proposedPocket) {
     const params = [JSON.stringify(proposedPocket), pocketId];
     await sql.run(

@@ -1,4 +1,4 @@
-/** Operations on every reference to a row. They read the schema, so that no new table can be forgotten. */
+/** Operations on every reference to a row. Foreign keys come from the schema, so new tables need no change here. */
 import { createPlaceholders, quoteIdentifier } from './defineTable';
 
 async function selectForeignKeys(sql) {
@@ -19,7 +19,7 @@ async function selectReferringColumns(sql, parentTableName) {
     return (await selectForeignKeys(sql)).filter((foreignKey) => foreignKey.parentTableName === parentTableName);
 }
 
-/** A link that `toId` already has under a unique key is not repeated: it stays behind, to be deleted with `fromId`. */
+/** A row whose update would violate a unique key keeps `fromId`, and is deleted with that parent row. */
 export async function repointReferences(sql, parentTableName, { fromId, toId }) {
     for (const { table, column } of await selectReferringColumns(sql, parentTableName)) {
         await sql.run(`UPDATE OR IGNORE ${table} SET ${column} = ? WHERE ${column} = ?`, [toId, fromId]);
@@ -59,7 +59,7 @@ async function hasAllParents(sql, { tableName, row }) {
     return true;
 }
 
-/** Skips a link whose other end has been deleted, or linked to something else, since selectLinks. */
+/** Skips a row whose other parent was deleted, or whose column was set again, after selectLinks. */
 export async function restoreLinks(sql, links) {
     for (const link of links) {
         const { row, columnName } = link;

@@ -3,7 +3,7 @@ import { defineTable } from './defineTable';
 
 export const expectedSalariesTable = defineTable('expectedSalaries');
 
-/** Keeps income detection quick for a shop with thousands of sales. */
+/** Bounds the input of income detection, since a shop can have thousands of deposits. */
 const DETECTION_ROW_LIMIT = 200;
 
 const REAL_DEPOSITS = `

@@ -74,7 +74,7 @@ export async function selectPaymentsByQuery(sql, statement, params = []) {
     return selectPayments(sql, [...new Set(rows.map((row) => row.id))]);
 }
 
-/** Every payment that `draft` could repeat or join. Each branch reads one index range, whatever the ledger's size. */
+/** The payments that `draft` could duplicate or merge into. Each UNION branch reads one index range. */
 export async function selectRelatedPayments(sql, draft) {
     const { imageHash = null, referenceKey = null, alertText = null, occurredAt, amountSatang, feeSatang } = draft;
     const payments = await selectPaymentsByQuery(
@@ -136,7 +136,7 @@ export function selectConfirmedSpellings(sql, payeeMask) {
     );
 }
 
-/** Moves a stored alert, with its discarded repeats, to another transaction. */
+/** Moves a stored alert, with its discarded copies, to another transaction. */
 export async function moveAlert(sql, alert, transactionId) {
     await sql.run('UPDATE evidence SET transactionId = ? WHERE transactionId = ? AND alertText = ?', [
         transactionId,

@@ -1,7 +1,7 @@
 import { SCAN_TABLE_NAMES, upsertScanWindowStart } from './scanQueries';
 
 /**
- * Forgets another phone's photo ids, which on this phone can name unrelated photos. The next scan goes back to the
+ * Clears another device's asset ids, which can identify unrelated photos on this one. The next scan starts at the
  * first scanned slip and relinks each photo that it finds by hash or reference.
  */
 export async function detachPhotoLibrary(sql) {

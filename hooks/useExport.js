@@ -6,7 +6,7 @@ import { useProgress } from './useProgress';
 import { useAreAmountsHidden } from './useSetting';
 
 /**
- * The guard for everything that leaves the app. `confirmExport()` warns when amounts are hidden, authenticates when
+ * The check before any export. `confirmExport()` warns when amounts are hidden, authenticates when
  * the lock is enabled, and resolves to whether the export may proceed.
  */
 export function useExportGuard() {

@@ -10,7 +10,7 @@ function subscribeToNavigation(listener) {
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
 
-/** False until onboarding has handed over to the tabs. */
+/** False until the Tabs route has replaced the Onboarding route. */
 function areTabsMounted() {
     return useNavigationStore.getState().isNavigationReady && navigationRef.getRootState()?.routes[0].name === 'Tabs';
 }

@@ -7,7 +7,7 @@ import { BANKS, isWalletCode, WALLETS } from './banks';
 import { normalizeText } from './text';
 
 export const MIN_MATCHING_DIGITS = 3;
-/** Two digits agree by chance for one account in a hundred, so they count only with other support. */
+/** Two digits match by chance for 1 account in 100, so they need further evidence, such as the same bank. */
 export const MIN_PARTIAL_DIGITS = 2;
 const MIN_DIGITS_ACROSS_TYPES = 4;
 
@@ -94,7 +94,7 @@ export function compareAccounts(first, second) {
     const { matchCount, conflictCount } = compareMasks(first.mask, second.mask);
     if (first.type !== second.type) {
         if (conflictCount === 0 && matchCount >= MIN_DIGITS_ACROSS_TYPES) return 'same';
-        // A proxy can stand for any account.
+        // A proxy ID can refer to any account.
         return [first.type, second.type].includes('proxy') ? 'unknown' : 'different';
     }
     if (conflictCount > 0) return 'different';

@@ -95,7 +95,7 @@ export function getInstalmentSatang(plan, instalmentNumber) {
     return instalmentNumber === plan.totalCount ? (plan.finalAmountSatang ?? plan.amountSatang) : plan.amountSatang;
 }
 
-/** A skipped month pays no instalment. */
+/** Ticks with the method 'skipped' do not count as paid instalments. */
 export function getPlanProgress(plan) {
     const paidCount = plan.initialPaidCount + plan.ticks.filter((tick) => tick.method !== 'skipped').length;
     const remainingCount = plan.totalCount - paidCount;

@@ -1,5 +1,5 @@
 /**
- * A draft is one source's account of a payment, in the form that every source shares:
+ * A draft is one source's record of a payment, in a shape common to all sources:
  * `{ kind, amountSatang, feeSatang, occurredAt, payer, payee, ownSide, isSelfTransfer, … }`.
  * `kind` is 'slip', 'alert' or 'entry'. `ownSide` is 'payer' or 'payee' when the source itself tells which party is the
  * user. A slip does not, since customers and friends send theirs too.
@@ -56,7 +56,7 @@ function createSlipPayer(reading) {
         accountText: reading.senderAccount,
         bankCode: reading.senderBankCode ?? reading.bankCode,
     });
-    // Money never leaves a PromptPay ID, so a sender's phone number is a wallet's.
+    // A PromptPay ID can only receive money, so a payer's phone number identifies a wallet or a bank account.
     return payer.type === 'proxy' ? { ...payer, type: payer.bankCode === null ? 'wallet' : 'account' } : payer;
 }
 
@@ -163,8 +163,8 @@ function combineSlipDrafts(slipDrafts) {
 }
 
 /**
- * Sorts the drafts of one payment into `{ slip, receipt, alerts, all }`. A payment has at most one slip, one wallet
- * receipt and one alert for each side. Discarded copies of a slip still improve its read.
+ * Groups the drafts of one payment into `{ slip, receipt, alerts, all }`. A payment has at most one slip, one wallet
+ * receipt and one alert for each side. Discarded copies of a slip still contribute their fields.
  */
 export function groupEvidence(drafts) {
     const [slip, receipt] = [false, true].map((isReceipt) => {

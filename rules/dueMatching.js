@@ -1,4 +1,4 @@
-/** Which transaction looks like the payment of which due. A match only suggests a tick; it never makes one. */
+/** Matches transactions to dues. A match is only a suggestion: the user creates the tick. */
 import { addDays, DAY_MS, getDayStart } from './dates';
 import { isStatement } from './dues';
 import { findMinBy } from './lookups';
@@ -30,7 +30,7 @@ export function getMatchBounds(due, cycle) {
     };
 }
 
-/** An expense can pay any due. A transfer can pay only a due that it moves money towards. */
+/** An expense can pay any due. A transfer must go to the due's `toPocketId` or `payLaterPocketId`. */
 export function canPayDue(transaction, due) {
     if (transaction.direction === 'transfer') {
         return (
@@ -67,7 +67,7 @@ export function isSuggestedPayment(transaction, due, cycle) {
 
     const { minSatang, maxSatang, startAt } = getMatchBounds(due, cycle);
     if (transaction.occurredAt < startAt) return false;
-    // A statement's amount changes every month, and a transfer to its card can be nothing else.
+    // A statement's amount changes every month, so any transfer to its card matches.
     if (isStatement(due) && !due.tick && transaction.direction === 'transfer') return true;
     if (transaction.amountSatang < minSatang || transaction.amountSatang > maxSatang) return false;
     return due.tick ? isSlipOfPlaceholder(transaction, due) : hasMatchingCounterparty(transaction, due);

@@ -47,7 +47,7 @@ export function listPayDaysOfCycle(cycle, schedule) {
     return listPaydays({ startDate: cycle.startDate, endDate: cycle.startDate }, schedule).map(({ payDay }) => payDay);
 }
 
-/** An allocation follows the nearest salary day, so that editing the paydays orphans none. */
+/** The salary day nearest to `allocation.payDay`, so that every allocation has one after the paydays are edited. */
 export function getAllocationPayDay(allocation, schedule) {
     const getDistance = (payDay) => Math.abs(payDay - allocation.payDay);
     return findMinBy(listPayDaysOfMonth(schedule), getDistance);
@@ -58,16 +58,14 @@ function listOccurrences(commitment, months) {
     const { id, name, counterparty, remindDaysBefore } = commitment;
     return months
         .filter((month) => month >= commitment.firstDueMonth)
-        .map((month) => {
-            return {
-                commitmentId: id,
-                name,
-                counterparty,
-                remindDaysBefore,
-                month,
-                tick: ticksByMonth.get(month) ?? null,
-            };
-        });
+        .map((month) => ({
+            commitmentId: id,
+            name,
+            counterparty,
+            remindDaysBefore,
+            month,
+            tick: ticksByMonth.get(month) ?? null,
+        }));
 }
 
 function listBillOccurrences(bill, months) {
@@ -107,7 +105,7 @@ function listPlanOccurrences(plan, months) {
 }
 
 /** Keeps what is open up to the cycle's end, the first open due after it, and what was settled in or for the cycle. */
-function selectCycleDues(occurrences, dueDay, cycle) {
+function filterCycleDues(occurrences, dueDay, cycle) {
     const cycleStartAt = getDayStart(cycle.startDate);
     const dues = occurrences
         .filter(({ tick }) => !tick || tick.dueDate >= cycle.startDate || tick.createdAt >= cycleStartAt)
@@ -148,12 +146,12 @@ function listAllocationDues(allocations, cycle, schedule) {
         }));
 }
 
-/** The dues that matter during `cycle`, earliest first. */
+/** The dues to display and reserve during `cycle`, earliest first. */
 export function listDues({ bills, plans, allocations }, cycle, schedule) {
     const months = listCandidateMonths([...bills, ...plans], cycle);
     return [
-        ...bills.flatMap((bill) => selectCycleDues(listBillOccurrences(bill, months), bill.dueDay, cycle)),
-        ...plans.flatMap((plan) => selectCycleDues(listPlanOccurrences(plan, months), plan.dueDay, cycle)),
+        ...bills.flatMap((bill) => filterCycleDues(listBillOccurrences(bill, months), bill.dueDay, cycle)),
+        ...plans.flatMap((plan) => filterCycleDues(listPlanOccurrences(plan, months), plan.dueDay, cycle)),
         ...listAllocationDues(allocations, cycle, schedule),
     ].sort((first, second) => compareDates(first.dueDate, second.dueDate));
 }

@@ -11,7 +11,7 @@ export const MAX_PAY_DAY_COUNT = 4;
 
 const EARLY_SALARY_MAX_DAYS = 7;
 const LATE_SALARY_MAX_DAYS = 20;
-/** Tax, social security and overtime move a salary by about this fraction. */
+/** Tax, social security and overtime change a salary by about this fraction. */
 const SALARY_AMOUNT_TOLERANCE = 0.25;
 /** A deposit from the employer below this fraction of the salary is something else, such as expenses. */
 const MIN_EMPLOYER_DEPOSIT_FRACTION = 0.5;
@@ -32,7 +32,7 @@ export function toIncomeSourceFields(values) {
     const { kind, expectedSatang = null, usesPreviousWorkingDay = false, pocketId = null } = values;
     const name = parseDisplayName(values.name);
     const counterparty = values.counterparty?.trim() ?? '';
-    const payDays = kind === 'shopSales' ? [] : [...new Set(values.payDays)].sort((a, b) => a - b);
+    const payDays = kind === 'shopSales' ? [] : [...new Set(values.payDays)].sort((first, second) => first - second);
 
     if (kind !== 'shopSales') assertValidPayDays(payDays);
     if (expectedSatang !== null) assertValidAmount(expectedSatang);

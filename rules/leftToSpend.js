@@ -15,7 +15,7 @@ function needsReservation(due, pocketsById) {
     return due.kind !== 'allocation' || pocketsById.get(due.toPocketId).isSavings;
 }
 
-/** The total of the open instalments and bills that the card carries by the statement's date. */
+/** The total of the open instalments and bills that are charged to the statement's card by its `dueDate`. */
 export function sumOpenCardCharges(statement, dues) {
     const isOnCard = (due) => [due.payingPocketId, due.planPocketId].includes(statement.toPocketId);
     return sumSatang(dues.filter((due) => !due.tick && isOnCard(due) && due.dueDate <= statement.dueDate));
@@ -23,7 +23,7 @@ export function sumOpenCardCharges(statement, dues) {
 
 /**
  * Card debt counts once, so a statement reserves only what exceeds the debt already deducted: the card's negative
- * balance and its reserved charges. Earlier statements of the same card use that debt up first.
+ * balance and its reserved charges. That debt is applied to the card's earlier statements first.
  */
 function getStatementReservation(statement, openDues, card) {
     if (!isSpendable(card)) return statement.amountSatang;

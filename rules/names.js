@@ -23,7 +23,7 @@ export function normalizeName(name) {
         .trim();
 }
 
-function areSpellingsClose(first, second) {
+function areSpellingsSimilar(first, second) {
     const [firstLetters, secondLetters] = [first, second].map((text) => text.replace(THAI_MARK_PATTERN, ''));
     const letterCount = Math.min(firstLetters.length, secondLetters.length);
     if (letterCount < MIN_LENGTH_WITHOUT_MARKS) {
@@ -32,9 +32,9 @@ function areSpellingsClose(first, second) {
     return distance(firstLetters, secondLetters) <= Math.floor(letterCount / CHARACTERS_PER_TOLERATED_ERROR);
 }
 
-function isClosePrefix(first, second) {
+function haveSimilarPrefix(first, second) {
     const sharedLength = Math.min(first.length, second.length);
-    return areSpellingsClose(first.slice(0, sharedLength), second.slice(0, sharedLength));
+    return areSpellingsSimilar(first.slice(0, sharedLength), second.slice(0, sharedLength));
 }
 
 function splitName(name) {
@@ -44,22 +44,22 @@ function splitName(name) {
 }
 
 /**
- * Whether two printed names can be one party's. Tolerates titles, OCR noise and a surname that is cut short or left
+ * Whether two printed names can denote the same party. Tolerates titles, OCR noise and a surname that is cut short or left
  * out, as banks print them. An empty name matches nothing.
  */
 export function doNamesMatch(firstName, secondName) {
     const [first, second] = [firstName, secondName].map(splitName);
     if (first.fullName === '' || second.fullName === '') return false;
     if (first.fullName === second.fullName) return true;
-    if (areSpellingsClose(first.givenName, second.givenName)) {
-        return areSpellingsClose(first.surname, second.surname) || isClosePrefix(first.surname, second.surname);
+    if (areSpellingsSimilar(first.givenName, second.givenName)) {
+        return areSpellingsSimilar(first.surname, second.surname) || haveSimilarPrefix(first.surname, second.surname);
     }
     // OCR also drops and inserts spaces, which moves the end of the first word by more than a misread letter does.
     if (Math.abs(first.givenName.length - second.givenName.length) < MIN_WORD_BOUNDARY_SHIFT) return false;
     const canBeTruncated = Math.min(first.fullName.length, second.fullName.length) >= MIN_TRUNCATED_LENGTH;
     return (
-        areSpellingsClose(first.fullName, second.fullName) ||
-        (canBeTruncated && isClosePrefix(first.fullName, second.fullName))
+        areSpellingsSimilar(first.fullName, second.fullName) ||
+        (canBeTruncated && haveSimilarPrefix(first.fullName, second.fullName))
     );
 }
 

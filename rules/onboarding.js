@@ -19,7 +19,7 @@ export const ONBOARDING_STEPS = ['welcome', 'photos', 'pockets', 'income', 'card
 export const POCKET_KINDS_BY_STEP = { pockets: ['bank', 'cash'], cards: ['card'], apps: ['ewallet', 'paylater'] };
 
 const BILL_CATEGORY_IDS = ['bills', 'housing'];
-/** An account that this many different people pay into is the user's, and the slips are the customers'. */
+/** An account with at least this many distinct payers is taken to be the user's own. */
 const MIN_CUSTOMER_COUNT = 3;
 
 function getAccountKey(party) {
@@ -61,11 +61,11 @@ function createSuggestions(groups, getDefaults) {
     return groups
         .map((group) => ({ defaults: getDefaults(group[0]), slip: group[0].slip, slipCount: group.length }))
         .map((suggestion) => ({ ...suggestion, id: JSON.stringify(suggestion.defaults) }))
-        .sort((a, b) => b.slipCount - a.slipCount);
+        .sort((first, second) => second.slipCount - first.slipCount);
 }
 
 /**
- * The user's accounts, cards and wallets that none of `pockets` stands for, most used first.
+ * The user's accounts, cards and wallets that match none of `pockets`, most used first.
  * `proposePocket(party)` gives the defaults of each.
  */
 export function suggestPockets(payments, pockets, proposePocket) {
@@ -92,11 +92,11 @@ function isMonthlyBill(payments) {
     if (BILL_CATEGORY_IDS.includes(latest.categoryId)) return true;
 
     const monthCount = groupByKey(payments, (payment) => getMonth(toBangkokDate(payment.occurredAt))).length;
-    const hasSteadyAmount = payments.every((payment) => isNearAmount(payment.amountSatang, latest.amountSatang));
-    return monthCount > 1 && monthCount === payments.length && hasSteadyAmount;
+    const hasStableAmount = payments.every((payment) => isNearAmount(payment.amountSatang, latest.amountSatang));
+    return monthCount > 1 && monthCount === payments.length && hasStableAmount;
 }
 
-/** The billers and monthly payees that none of `bills` stands for. */
+/** The billers and monthly payees that match none of `bills`. */
 export function suggestBills(payments, bills) {
     const expenses = payments.filter(
         (payment) => payment.direction === 'out' && payment.counterparty !== '' && payment.amountSatang !== null,

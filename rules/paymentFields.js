@@ -1,11 +1,11 @@
-/** Derives a transaction's columns from its evidence (see groupEvidence), leaving alone what the user has decided. */
+/** Derives a transaction's columns from its evidence (see groupEvidence), except those that the user has set. */
 import { isAccountDoubtful } from './drafts';
 import { getPocketColumns, OWN_SIDES_BY_DIRECTION, resolveRoute } from './routing';
 import { MAX_COUNTERPARTY_LENGTH, MAX_NOTE_LENGTH } from './transactionChecks';
 
 export const ROUTE_FIELDS = ['direction', 'pocketId', 'toPocketId', 'proposedPocket', 'proposedToPocket'];
 
-const COLUMN_BY_DOUBT = {
+const COLUMN_BY_DOUBTFUL_FIELD = {
     amount: 'amountSatang',
     date: 'occurredAt',
     counterparty: 'counterparty',
@@ -32,7 +32,7 @@ export function isReviewed(transaction) {
 }
 
 /**
- * resolveRoute under what the user has chosen or confirmed. `releasedSide` names an end whose alert has moved to
+ * Calls resolveRoute with the user's choices as constraints. `releasedSide` is a side whose alert has moved to
  * another payment, and `keepsDirection` forbids turning a confirmed payment into a transfer.
  */
 export function resolveTransactionRoute(transaction, evidence, pockets, { releasedSide, keepsDirection } = {}) {
@@ -56,15 +56,17 @@ function findBestSource(evidence, field) {
     return evidence.all.find((draft) => isVerified(draft, field)) ?? evidence.all[0];
 }
 
-function getDoubts(evidence, direction) {
-    const readingDoubts = evidence.all[0].reading?.doubtfulFields ?? [];
-    const doubts = {
-        amount: !evidence.all.some((draft) => isVerified(draft, 'amountSatang')) || readingDoubts.includes('feeSatang'),
+function listDoubtfulFields(evidence, direction) {
+    const doubtfulReadingFields = evidence.all[0].reading?.doubtfulFields ?? [];
+    const isDoubtfulByField = {
+        amount:
+            !evidence.all.some((draft) => isVerified(draft, 'amountSatang')) ||
+            doubtfulReadingFields.includes('feeSatang'),
         date: !evidence.all.some((draft) => isVerified(draft, 'occurredAt')),
-        counterparty: readingDoubts.includes(direction === 'in' ? 'senderName' : 'recipientName'),
+        counterparty: doubtfulReadingFields.includes(direction === 'in' ? 'senderName' : 'recipientName'),
         pocket: isAccountDoubtful(evidence.all[0], OWN_SIDES_BY_DIRECTION[direction][0]),
     };
-    return Object.keys(doubts).filter((doubt) => doubts[doubt]);
+    return Object.keys(isDoubtfulByField).filter((field) => isDoubtfulByField[field]);
 }
 
 /** The columns other than the route and the category. Those in `transaction.lockedFields` are left out. */
@@ -85,8 +87,8 @@ export function deriveDetailFields(transaction, evidence) {
         note: (mainDraft.reading?.memo ?? '').slice(0, MAX_NOTE_LENGTH),
         purpose: evidence.alerts.some(({ alert }) => alert.isRefund) ? 'refund' : transaction.purpose,
         slipId: mainDraft.slipId ?? null,
-        doubtfulFields: getDoubts(evidence, direction).filter(
-            (doubt) => !lockedFields.includes(COLUMN_BY_DOUBT[doubt]),
+        doubtfulFields: listDoubtfulFields(evidence, direction).filter(
+            (field) => !lockedFields.includes(COLUMN_BY_DOUBTFUL_FIELD[field]),
         ),
     };
     return pickFields(

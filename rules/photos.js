@@ -27,7 +27,7 @@ export function canReadPhotos(access) {
     return access === 'granted' || access === 'limited';
 }
 
-/** Judges a photo by its metadata alone. Unknown values (null or 0) never rule a photo out. */
+/** Uses only the photo's metadata. An unknown value (null or 0) never excludes a photo. */
 export function isSlipCandidate({ fileName, width, height }) {
     if (NON_SLIP_FILE_PATTERN.test(fileName ?? '')) return false;
     if (!(width > 0 && height > 0)) return true;

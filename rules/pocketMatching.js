@@ -32,7 +32,7 @@ function countSuffixDigits(party, accountSuffix) {
 
 function countPocketDigits(party, pocket, aliases) {
     const aliasCounts = aliases.map((alias) => countMatchingDigits(party.mask, alias.mask));
-    // An alias that shows the suffix fixes its position, and then speaks for it.
+    // An alias that contains the suffix gives its exact position, so a conflict with that alias excludes the suffix.
     const isSuffixContradicted = aliases.some(
         (alias) =>
             pocket.accountSuffix &&
@@ -92,7 +92,7 @@ export function findMatchingPockets(parties, pockets) {
 
 /**
  * Whether confirming a payment of `party` in `pocket` shows that the account belongs to that pocket.
- * Moving one payment away from the pocket whose suffix it shows is an exception, not a new rule.
+ * False when `party` matches only another pocket's suffix: the user has reassigned that one payment.
  */
 export function shouldLearnAlias(party, pocket, pockets) {
     if (party.mask === null || pocket.kind === 'cash' || doBanksConflict(party, pocket)) return false;

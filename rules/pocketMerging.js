@@ -1,6 +1,6 @@
 import { compareAccounts } from './accounts';
 
-/** Two pockets conflict when both know their account's digits and no printed form of one fits the other. */
+/** Two pockets conflict when some pair of their aliases differs and no pair matches. */
 function doAliasesConflict(first, second) {
     const comparisons = first.aliases.flatMap((firstAlias) =>
         second.aliases

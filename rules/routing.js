@@ -116,7 +116,7 @@ export function proposePocket(party) {
 }
 
 /**
- * Adds `direction` to a slip or alert draft, and to each party the `pocketIds` that it stands for: the pocket that it
+ * Adds `direction` to a slip or alert draft, and to each party the `pocketIds` that it maps to: the pocket that it
  * resolves to, and the one that its `transaction` has on that side.
  */
 export function addRouteToDraft(draft, pockets, transaction = null) {

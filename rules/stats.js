@@ -5,7 +5,9 @@ const UNCHANGED_SPENDING_TOLERANCE = 0.05;
 
 /** The rows that have any spending, largest first. */
 export function rankBySpending(rows) {
-    return rows.filter((row) => row.spendingSatang > 0).sort((a, b) => b.spendingSatang - a.spendingSatang);
+    return rows
+        .filter((row) => row.spendingSatang > 0)
+        .sort((first, second) => second.spendingSatang - first.spendingSatang);
 }
 
 export function hasPersonalActivity(totals) {
@@ -16,7 +18,7 @@ export function calculateProfit(totals) {
     return totals.salesSatang - totals.costsSatang;
 }
 
-function observeRemainder({ totals }) {
+function describeRemainder({ totals }) {
     if (totals.incomeSatang === 0) return null;
     const remainderSatang = totals.incomeSatang + totals.returnedSatang - totals.spendingSatang;
     return { kind: remainderSatang >= 0 ? 'surplus' : 'deficit', amountSatang: Math.abs(remainderSatang) };
@@ -27,7 +29,7 @@ function calculateDailySpending({ totals, days }) {
 }
 
 /** Compares daily averages, because cycles differ in length. */
-function observeChange(stats, previousStats) {
+function describeSpendingChange(stats, previousStats) {
     const previousDailySatang = calculateDailySpending(previousStats);
     if (previousDailySatang === 0) return null;
     const changeSatang = calculateDailySpending(stats) - previousDailySatang;
@@ -37,16 +39,16 @@ function observeChange(stats, previousStats) {
     return { kind: changeSatang < 0 ? 'decrease' : 'increase', amountSatang: Math.abs(changeSatang) };
 }
 
-function observeTopCategory({ categories: [category] }) {
+function describeTopCategory({ categories: [category] }) {
     return category && { kind: 'topCategory', categoryId: category.categoryId, amountSatang: category.spendingSatang };
 }
 
-function observeTopDay({ days }) {
+function describeTopDay({ days }) {
     const [day] = rankBySpending(days);
     return day && { kind: 'topDay', date: day.date, amountSatang: day.spendingSatang };
 }
 
-function observeDaysWithoutSpending({ days }) {
+function describeDaysWithoutSpending({ days }) {
     const dayCount = days.filter((day) => day.spendingSatang === 0).length;
     return dayCount > 0 ? { kind: 'daysWithoutSpending', dayCount } : null;
 }
@@ -54,10 +56,10 @@ function observeDaysWithoutSpending({ days }) {
 /** Facts about a finished cycle, each `{ kind, amountSatang?, categoryId?, date?, dayCount? }`. */
 export function listObservations(stats, previousStats) {
     return [
-        observeRemainder(stats),
-        observeChange(stats, previousStats),
-        observeTopCategory(stats),
-        observeTopDay(stats),
-        observeDaysWithoutSpending(stats),
+        describeRemainder(stats),
+        describeSpendingChange(stats, previousStats),
+        describeTopCategory(stats),
+        describeTopDay(stats),
+        describeDaysWithoutSpending(stats),
     ].filter(Boolean);
 }

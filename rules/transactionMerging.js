@@ -3,7 +3,7 @@ import { hasAllPockets } from './routing';
 
 const EMPTY_VALUES = { counterparty: '', note: '', categoryId: 'other', taxTag: null, purpose: 'general' };
 
-/** Everything that a typed transaction says came from the user, whether or not it was edited afterwards. */
+/** The columns that the user set. Without evidence, every non-default value is the user's, locked or not. */
 function getUserFields({ transaction, drafts }) {
     const isUserValue = (field) =>
         transaction[field] !== EMPTY_VALUES[field] && (drafts.length === 0 || ['taxTag', 'purpose'].includes(field));
@@ -19,8 +19,8 @@ function shouldTakeRoute(kept, removed) {
 }
 
 /**
- * The columns of the `kept` payment after `removed` is merged into it. It takes over the user's values from `removed`
- * where it has none of its own, and counts if either did.
+ * The columns of the `kept` payment after `removed` is merged into it. User-set values are copied from `removed` unless
+ * `kept` has its own, and the result is pending only if both were.
  */
 export function getMergedFields(kept, removed) {
     const typedFigures = kept.drafts.length === 0 ? ['amountSatang', 'occurredAt'] : [];
@@ -44,14 +44,14 @@ export function getMergedFields(kept, removed) {
     };
 }
 
-/** The drafts of `removed` whose role `kept` already fills. They become discarded copies. */
+/** The drafts of `removed` for which `kept` has a draft in the same role. They become discarded copies. */
 export function findRedundantDrafts(kept, removed) {
     const getRole = (draft) => (draft.kind === 'alert' ? draft.ownSide : `slip:${draft.isReceipt}`);
     const filledRoles = kept.drafts.filter((draft) => !draft.duplicateReason).map(getRole);
     return removed.drafts.filter((draft) => !draft.duplicateReason && filledRoles.includes(getRole(draft)));
 }
 
-/** Orders two payments as `[kept, removed]`: a slip knows more than an alert, and an alert more than a typed entry. */
+/** Orders two payments as `[kept, removed]`. The precedence is slip, alert, typed entry, then payday card. */
 export function orderForMerge(earlier, later) {
     const getRank = ({ drafts, transaction }) => {
         if (drafts.length === 0) return transaction.source === 'payday' ? 0 : 1;

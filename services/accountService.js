@@ -10,14 +10,14 @@ import { deriveRouteFields, refreshTransaction } from './derivedFields';
 import { claimAlerts, matchDeposit } from './paymentMatching';
 
 async function rerouteTransaction(services, sql, transactionId) {
-    // Rerouting an earlier card may have merged this one into it.
+    // Rerouting an earlier transaction may have merged this one into it.
     if ((await transactionsTable.findById(sql, transactionId)) === null) return;
     await refreshTransaction(services, sql, transactionId);
     const remainingId = await claimAlerts(services, sql, transactionId, { keepsCountedIds: true });
     await matchDeposit(services, sql, remainingId);
 }
 
-/** Routes the waiting cards again. Call it after any change to the pockets or their aliases. */
+/** Derives the route of each pending transaction again. Call it after any change to the pockets or their aliases. */
 export async function reassignPendingTransactions(services, sql) {
     const pockets = await selectPocketsWithAliases(sql);
     const redirectedIds = [];

@@ -66,7 +66,7 @@ export async function saveAllocation(services, { id, payDay, amountSatang, fromP
     });
 }
 
-/** Its transfers stay in the ledger. */
+/** The transfers that paid the allocation are not deleted. */
 export function deleteAllocation(services, allocationId) {
     return services.database.write((sql) => allocationsTable.remove(sql, allocationId));
 }

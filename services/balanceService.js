@@ -22,7 +22,7 @@ async function loadPlanPrincipalSatang(sql, pocketId) {
     return sumSatang(pocketPlans, (plan) => getPlanProgress(plan).remainingSatang);
 }
 
-/** A payday card is no evidence that money moved, so it gets a question of its own. */
+/** Separates payday cards, which are only expected deposits, because the balance form asks about them separately. */
 async function loadPendingByKind(sql, pocketId) {
     const transactions = await selectPendingOfPocket(sql, pocketId);
     return {
@@ -34,7 +34,7 @@ async function loadPendingByKind(sql, pocketId) {
 /**
  * Makes the pocket's derived balance equal `balanceSatang`. When the balance does not include the pending payments,
  * the timestamp moves to just before the earliest of them, so that confirming them moves the balance. A payday card
- * has no printed time, so it is the card that moves to the matching side of the timestamp.
+ * has no printed time, so its `occurredAt` is set before or after `balanceAsOf`, according to `includesSalary`.
  */
 export async function anchorBalance(services, sql, answers) {
     const { pocketId, balanceSatang, includesPending = true, includesSalary = true } = answers;

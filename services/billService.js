@@ -52,7 +52,7 @@ export async function saveBill(services, values) {
     });
 }
 
-/** Its payments stay in the ledger. */
+/** The transactions that paid the bill are not deleted. */
 export function deleteBill(services, billId) {
     return services.database.write((sql) => billsTable.remove(sql, billId));
 }

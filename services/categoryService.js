@@ -7,14 +7,14 @@ export function listCategories(services) {
     return services.database.read(selectCategories);
 }
 
-/** What the user taught for this counterparty, or else a guess from keywords and the kind of slip. */
+/** The stored category of the counterparty, or else one inferred from keywords and `slipKind`. */
 export async function getSuggestedCategoryId(sql, transaction, slipKind) {
     const counterpartyKey = getCounterpartyKey(transaction);
     const learnedCategoryId = counterpartyKey && (await selectLearnedCategoryId(sql, counterpartyKey));
     return learnedCategoryId ?? suggestCategory(transaction, slipKind);
 }
 
-/** Remembers a corrected category for the transaction's counterparty, and applies it to that party's waiting cards. */
+/** Stores the transaction's category for its counterparty, and applies it to that party's pending transactions. */
 export async function learnCategory(sql, transaction) {
     const counterpartyKey = getCounterpartyKey(transaction);
     if (counterpartyKey === null) return;

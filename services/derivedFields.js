@@ -25,7 +25,7 @@ export function createPocketProposal(services, party) {
     return { name: proposal.accountSuffix ? `${issuerName} ••${proposal.accountSuffix}` : issuerName, ...proposal };
 }
 
-/** The route columns for a payment's evidence. An end that several pockets fit gets neither an id nor a proposal. */
+/** The route columns for a payment's evidence. A side that matches several pockets gets neither an id nor a proposal. */
 export function deriveRouteFields(services, { transaction, drafts }, pockets, routeOptions) {
     const { direction, ends } = resolveTransactionRoute(transaction, groupEvidence(drafts), pockets, routeOptions);
     const fields = { direction, pocketId: null, toPocketId: null, proposedPocket: null, proposedToPocket: null };
@@ -42,7 +42,7 @@ export function deriveRouteFields(services, { transaction, drafts }, pockets, ro
     return fields;
 }
 
-/** A mask shows only a few digits, so the name must agree too. */
+/** The user's confirmed spelling of the payee, or null. A mask has few digits, so the name must also match. */
 async function findConfirmedSpelling(sql, payee) {
     const spellings = payee.mask === null ? [] : await selectConfirmedSpellings(sql, payee.mask);
     const isSameName = ({ confirmedName, readName }) =>
@@ -71,7 +71,7 @@ export async function deriveFields(services, sql, payment, pockets, routeOptions
     return fields;
 }
 
-/** Brings a transaction up to date after its evidence, its locked fields or the pockets have changed. */
+/** Derives a transaction's columns again after its evidence, its locked fields or the pockets have changed. */
 export async function refreshTransaction(services, sql, transactionId, routeOptions) {
     const payment = await selectPayment(sql, transactionId);
     if (payment.drafts.length === 0) return;

@@ -47,7 +47,7 @@ function isCopyOf(first, second) {
 }
 
 /**
- * Makes a discarded copy, or an alert or receipt that was merged, a pending payment of its own for good.
+ * Moves a discarded copy, or a merged alert or receipt, to a new pending payment and sets its `isPinned`.
  * Resolves to its transaction id.
  */
 export function markNotDuplicate(services, evidenceId) {
@@ -76,7 +76,7 @@ export function markNotDuplicate(services, evidenceId) {
     });
 }
 
-/** Answers the question on a card. Yes merges the two payments, and no leaves both. */
+/** Deletes the question of `transactionId`, and merges its two payments when `isSame` is true. */
 export function answerSamePayment(services, transactionId, isSame) {
     return services.database.write(async (sql) => {
         const [question] = await selectQuestions(sql, [transactionId]);

@@ -1,4 +1,4 @@
-/** Carries out decideImport's decisions, inside the caller's database transaction. */
+/** Applies decideImport's decisions, inside the caller's database transaction. */
 import { selectPocketsWithAliases } from '../database/accountQueries';
 import { loadPayment, moveAlert, selectRelatedPayments } from '../database/paymentQueries';
 import { deleteDisprovedQuestions, insertQuestion } from '../database/reviewQueries';
@@ -84,12 +84,12 @@ async function decideDraft(sql, draft) {
     return decideImport(draft, { payments, pockets: await selectPocketsWithAliases(sql) });
 }
 
-/** A displaced alert is decided again, and must match neither itself nor its discarded repeats. */
+/** A displaced alert is decided again, and must match neither itself nor its discarded copies. */
 function isSameRecord(stored, draft) {
     return draft.id !== undefined && draft.kind === 'alert' && stored.alertText === draft.alertText;
 }
 
-/** Sends a slip or an alert down the one import path. Resolves to `{ outcome, transactionId }`. */
+/** Decides and applies the import of a slip or alert `draft`. Resolves to `{ outcome, transactionId }`. */
 export async function recordEvidence(services, sql, draft) {
     const decision = await decideDraft(sql, draft);
     if (decision.action === 'discard') return discardCopy(services, sql, draft, decision);

@@ -18,7 +18,11 @@ async function findCardForDeposit(sql, deposit) {
     const getTimeDistance = (card) => Math.abs(card.occurredAt - deposit.occurredAt);
     const [nearestCard] = (await selectPaydayCards(sql))
         .filter((card) => isDepositForCard(deposit, card, salariesById.get(card.incomeSourceId)))
-        .sort((a, b) => getTimeDistance(a) - getTimeDistance(b) || getAmountDistance(a) - getAmountDistance(b));
+        .sort(
+            (first, second) =>
+                getTimeDistance(first) - getTimeDistance(second) ||
+                getAmountDistance(first) - getAmountDistance(second),
+        );
     return nearestCard;
 }
 

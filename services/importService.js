@@ -1,5 +1,5 @@
 /**
- * The entrances to the ledger. Each import is one database transaction, and resolves to
+ * Imports slips, alerts and entries. Each import is one database transaction, and resolves to
  * `{ outcome, transactionId, slipId, reading, hasQuestion }`, where `outcome` is one of:
  *
  * - 'created': a new pending card.
@@ -77,7 +77,7 @@ export function importReading(services, image, { origin, beforeCommit }) {
         : importChosenImage(services, image, beforeCommit);
 }
 
-/** `origin` is 'scan', 'picker' or 'share'. A picked or shared image always gives a card, if only a failed one. */
+/** `origin` is 'scan', 'picker' or 'share'. A picked or shared image is recorded even when it cannot be read. */
 export async function importImage(services, source, options) {
     const { reading, imageHash } = await readImage(services, source, { isSlipExpected: options.origin !== 'scan' });
     return importReading(services, { source, reading, imageHash }, options);

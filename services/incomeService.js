@@ -11,7 +11,7 @@ import { loadAdjacentPaydays, loadPendingPaydayCards, syncPaydayCards } from './
 /** Long enough to hold three payments of a monthly income. */
 const DETECTION_WINDOW_MS = 100 * DAY_MS;
 
-/** The stored income source, or else `defaults` with the first everyday bank account as the fallback pocket. */
+/** The stored income source, or else `defaults` with the first spendable bank account as the fallback pocket. */
 export function getIncomeSourceDraft(services, { incomeSourceId = null, defaults = {} }) {
     return services.database.read(async (sql) => {
         const storedSource = await incomeSourcesTable.findById(sql, incomeSourceId);
@@ -55,7 +55,7 @@ async function upsertIncomeSource(services, sql, id, fields) {
         await updatePendingCards(sql, id, fields);
         return;
     }
-    // A source that changes kind starts afresh, so that it creates no cards for past paydays.
+    // A source that changes kind is recreated, so that it creates no cards for past paydays.
     if (storedSource) await removeIncomeSource(sql, id);
     await incomeSourcesTable.insert(sql, { id, createdAt: services.clock.now(), ...fields });
 }

@@ -34,7 +34,7 @@ export async function confirmPending(services, sql, transactionId) {
     return pocketChanges;
 }
 
-/** An imported payment always leaves a tombstone, so that no rescan brings it back. */
+/** An imported payment always leaves a tombstone, so that a rescan does not import it again. */
 export async function removeTransaction(services, sql, transactionId, { isRestorable = false } = {}) {
     const { transaction, drafts } = await loadPayment(sql, transactionId);
     if (isRestorable || drafts.length > 0) {

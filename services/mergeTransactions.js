@@ -10,7 +10,7 @@ import { deriveRouteFields, refreshTransaction } from './derivedFields';
 import { activateProposedPlan } from './planService';
 import { applyPocketChanges } from './pocketChanges';
 
-/** Joining two ends can make a confirmed payment a transfer to an account that has no pocket yet. */
+/** A merge can turn a confirmed payment into a transfer to an account that has no pocket yet. */
 async function completeReviewedRoute(services, sql, transactionId) {
     const payment = await loadPayment(sql, transactionId);
     if (!isReviewed(payment.transaction) || payment.drafts.length === 0) return;
@@ -22,7 +22,7 @@ async function completeReviewedRoute(services, sql, transactionId) {
     await transactionsTable.update(sql, transactionId, { ...route, ...routeFields });
 }
 
-/** Makes two transactions one. The evidence, the user's values and every link of `removedId` move to `keptId`. */
+/** Moves the evidence, user-set values and references of `removedId` to `keptId`, then deletes `removedId`. */
 export async function mergeTransactions(services, sql, { keptId, removedId }) {
     const kept = await loadPayment(sql, keptId);
     const removed = await loadPayment(sql, removedId);

@@ -29,11 +29,11 @@ async function findDepositForPayday(sql, payday, schedule) {
     const deposits = await selectUnlinkedDeposits(sql, getSalaryArrivalRange(payday.actualDate));
     const [earliestDeposit] = deposits
         .filter((deposit) => isPaymentOfSource(deposit, getSalary(schedule, payday.incomeSourceId)))
-        .sort((a, b) => a.occurredAt - b.occurredAt);
+        .sort((first, second) => first.occurredAt - second.occurredAt);
     return earliestDeposit;
 }
 
-/** The paydays from the day `salary` was added until `today` that have not been handled. Coinciding ones collapse. */
+/** The paydays from the day `salary` was added until `today` that have not been handled. Equal dates count once. */
 async function listUnhandledPaydays(sql, salary, schedule, today) {
     const salarySchedule = getScheduleOfSalary(schedule, salary.id);
     const lastHandledDate = await selectLastHandledDate(sql, salary.id);
@@ -85,7 +85,7 @@ async function handlePayday(services, sql, payday, schedule) {
 }
 
 /**
- * Creates one pending card for each payday that has come without its salary, and withdraws the pending card of a
+ * Creates one pending card for each payday that has come without its salary, and deletes the pending card of a
  * payday that was moved into the future. It writes nothing when there is no change.
  */
 export async function syncPaydayCards(services) {

@@ -77,7 +77,7 @@ export async function savePlan(services, values) {
     });
 }
 
-/** Its payments stay in the ledger. */
+/** The transactions that paid the plan are not deleted. */
 export function deletePlan(services, planId) {
     return services.database.write((sql) => plansTable.remove(sql, planId));
 }
@@ -87,8 +87,8 @@ function getScheduleStartingOn(date) {
 }
 
 /**
- * Attaches an inactive plan to the pending transaction that is its first instalment. The last instalment absorbs the
- * rounding, so that the plan adds up to `totalSatang`.
+ * Attaches an inactive plan to the pending transaction that is its first instalment. The last instalment includes the
+ * rounding remainder, so that the plan adds up to `totalSatang`.
  */
 export async function proposePlan(services, sql, { transactionId, name, totalCount, totalSatang }) {
     const { amountSatang } = await transactionsTable.findById(sql, transactionId);

@@ -1,4 +1,4 @@
-/** What confirming a payment changes in the pockets, and how to take it back. */
+/** Applies and reverts the pocket and alias changes that confirming a payment causes. */
 import { hasCountedTransactions, replacePendingPocket, selectPocketsWithAliases } from '../database/accountQueries';
 import { hasReferences } from '../database/foreignKeys';
 import { pocketAliasesTable, pocketsTable } from '../database/tables';
@@ -34,7 +34,7 @@ async function learnAlias(services, sql, party, pocketId) {
     return [{ type: 'aliasAdded', aliasId }];
 }
 
-/** A deleted pocket's balance is shown nowhere, so a payment that moves it brings the pocket back. */
+/** Unarchives a pocket whose balance the payment changes, because no screen shows an archived pocket's balance. */
 async function reopenPocket(sql, pocketId, occurredAt) {
     const { isArchived, balanceAsOf } = await pocketsTable.findById(sql, pocketId);
     if (!isArchived || occurredAt <= (balanceAsOf ?? -Infinity)) return [];
@@ -43,7 +43,7 @@ async function reopenPocket(sql, pocketId, occurredAt) {
 }
 
 /**
- * Creates the pockets that `transaction` proposes and remembers its accounts as their aliases.
+ * Creates the pockets that `transaction` proposes and stores its accounts as their aliases.
  * Returns `{ routeFields, pocketChanges }`: the columns to store, and the list that revertPocketChanges takes.
  */
 export async function applyPocketChanges(services, sql, { transaction, drafts }) {

@@ -20,7 +20,7 @@ async function loadDeletionImpact(sql, pocketId) {
     };
 }
 
-/** What must be settled before the pocket can go: its balance, pending transactions and commitments. */
+/** What must be settled before the pocket can be deleted: its balance, pending transactions and commitments. */
 export function getDeletionImpact(services, pocketId) {
     return services.database.read((sql) => loadDeletionImpact(sql, pocketId));
 }

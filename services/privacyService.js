@@ -2,8 +2,9 @@ import { eraseBackupKey } from './backupKey';
 import { cancelAllReminders } from './reminderService';
 
 /**
- * Deletes everything that the app stores on the device. The backup key goes first, so that the emptied ledger cannot
- * overwrite a backup, and the settings go last, so that the lock outlives a failure.
+ * Deletes everything that the app stores on the device.
+ * The backup key is deleted first, so that the empty ledger cannot overwrite a backup.
+ * The settings are reset last, so that the lock stays enabled if an earlier step fails.
  */
 export async function eraseAllData(services) {
     await eraseBackupKey(services);

@@ -11,7 +11,7 @@ import { canReadPhotos, getRetryDelayMs } from '../rules/photos';
 import { assertImageSize } from '../utils/assertImageSize';
 import { importImage } from './importService';
 
-/** Failures that every other photo would meet too. */
+/** Errors that are not specific to one photo. */
 const SCAN_STOPPING_ERROR_CODES = [
     'errors.diskFull',
     'errors.databaseDamaged',

@@ -13,7 +13,7 @@ import { scanPhoto } from './scanPhoto';
 import { buildScanQueue } from './scanQueue';
 
 const BACK_SCAN_MONTH_COUNT = 12;
-/** When this many photos in a row crash the reader, the reader is at fault and not the photos. */
+/** This many consecutive crashes indicate a faulty reader rather than faulty photos, and stop the scan. */
 const MAX_CONSECUTIVE_CRASH_COUNT = 3;
 
 async function getCurrentWindowStart(services) {

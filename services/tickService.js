@@ -53,7 +53,7 @@ function insertTick(services, sql, due, fields) {
     });
 }
 
-/** The part of a transfer to a card or pay-later pocket that pays debt which its balance never held. */
+/** The part of a transfer to a card or pay-later pocket that exceeds the debt recorded in that pocket. */
 async function loadUnrecordedDebtSatang(sql, { due, dues, payment }) {
     if (isStatement(due)) {
         const card = await loadPocketBalance(sql, due.toPocketId);
@@ -111,7 +111,7 @@ export function linkPayment(services, dueKey, transactionId) {
         if (needsConversion) {
             await transactionsTable.update(sql, transactionId, getTransferFields(due, payment.lockedFields));
         }
-        // Remembering the printed name lets next month's slip be suggested.
+        // Storing the printed name lets next month's slip be suggested.
         if (due.kind !== 'allocation' && due.counterparty === '') {
             await STORAGE_BY_KIND[due.kind].table.update(sql, due.commitmentId, { counterparty });
         }

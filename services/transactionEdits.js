@@ -9,7 +9,7 @@ import { checkTypedEntry } from './evidenceWrites';
 import { claimAlerts, matchDeposit } from './paymentMatching';
 import { applyPocketChanges } from './pocketChanges';
 
-/** Clears the columns that the direction or a chosen pocket has made meaningless. */
+/** Clears the columns that do not apply to the transaction's direction or chosen pockets. */
 export function clearUnusedColumns(transaction) {
     const isTransfer = transaction.direction === 'transfer';
     const isDepositPurpose = ['refund', 'repayment'].includes(transaction.purpose);

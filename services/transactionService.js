@@ -98,7 +98,7 @@ export function confirmTransaction(services, transactionId) {
     });
 }
 
-/** Returns the cards to the review queue, and takes back the pockets and aliases that confirming them added. */
+/** Sets `transactionIds` back to pending and reverts `pocketChanges`. */
 export function undoConfirmation(services, { transactionIds, pocketChanges }) {
     return services.database.write(async (sql) => {
         for (const transactionId of transactionIds) {
@@ -115,7 +115,7 @@ export async function deleteTransaction(services, transactionId) {
     return transactionId;
 }
 
-/** Brings a deleted transaction back with its edits and links. If its pocket is gone, it returns pending and unlinked. */
+/** Restores a deleted transaction with its edits and links, or as pending and unlinked if its pocket was deleted. */
 export function restoreDeletedTransaction(services, transactionId) {
     return services.database.write(async (sql) => {
         const payment = await selectPayment(sql, transactionId);
@@ -148,7 +148,7 @@ export function listDeletedTransactions(services, { limit }) {
     });
 }
 
-/** Files the imported cards before `beforeAt` as unreviewed history, which moves no balance. Resolves to their count. */
+/** Archives the pending imports before `beforeAt` as unreviewed, so they change no balance. Resolves to their count. */
 export function archiveOlderSlips(services, beforeAt) {
     return services.database.write((sql) => archivePendingImports(sql, beforeAt));
 }

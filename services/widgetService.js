@@ -1,5 +1,5 @@
 /**
- * Widgets run without the app, so they are handed finished strings: a timeline of `{ labels, entries }` with one
+ * Widgets run without the app, so they receive formatted strings: a timeline of `{ labels, entries }` with one
  * entry a day. targets/widgets/WidgetTimeline.swift declares the same shape.
  */
 import { getLanguage, getTranslator } from '../locales/i18n';
@@ -17,7 +17,7 @@ const TIMELINE_DAY_COUNT = 14;
 const MAX_BILL_COUNT = 4;
 const LABEL_NAMES = ['title', 'description', 'add', 'scan', 'premium'];
 
-/** Balances are read once and dues once a cycle. Each further day is arithmetic. */
+/** Balances are read once and dues once a cycle. The other days are calculated from them. */
 async function loadDailySummaries(sql, dates) {
     const summaries = [await loadBudgetSummary(sql, dates[0])];
     for (const date of dates.slice(1)) {

@@ -7,7 +7,7 @@ import { useLockStore } from './lockStore';
 import { showImportResults } from './showImportResults';
 import { showError, showToast } from './toastStore';
 
-/** Runs take turns, so that two of them never list the same item. */
+/** Runs are serialized, so that two of them never list the same item. */
 const enqueueRun = createTaskQueue();
 
 async function importQueuedItems(services) {

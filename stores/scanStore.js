@@ -23,7 +23,7 @@ export const useScanStore = create(() => ({
     error: null,
 }));
 
-/** Scans and picked images take turns, so that no photo is read twice. */
+/** Scans and picker imports are serialized, so that no photo is read twice. */
 const enqueueImports = createTaskQueue();
 let scanController = new AbortController();
 
@@ -89,7 +89,7 @@ function showAccessDeniedToast(services) {
     });
 }
 
-/** The user's own request: it asks for access if undecided and ends a pause. Resolves once the scan has started. */
+/** A user-initiated scan: requests access if undetermined and ends a pause. Resolves once the scan has started. */
 export async function startScan(services) {
     const access = await refreshPhotoAccess(services);
     if (access === 'undetermined') {

@@ -9,7 +9,7 @@ async function restoreTransactions(services, results) {
     }
 }
 
-/** Sums up the import results of what the user picked or shared, in one toast. */
+/** Summarizes the `results` of picked or shared imports in one toast. */
 export function showImportResults(services, results) {
     const filterByOutcome = (outcome) => results.filter((result) => result.outcome === outcome);
     const deletedResults = filterByOutcome('deleted');

@@ -1,6 +1,6 @@
 import { dispatchLockEvent } from './lockStore';
 
-/** By convention, a service method that opens system UI is named `present…` or `request…`; the spec adds `purchase`. */
+/** By convention, a service method that opens system UI is named `present…`, `request…` or `purchase`. */
 const SYSTEM_UI_METHOD_PATTERN = /^(present|request)[A-Z]|^purchase$/;
 
 function trackMethod(method) {

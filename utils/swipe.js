@@ -4,7 +4,7 @@ export const SWIPE_THRESHOLD = 110;
 const MIN_FLICK_DISTANCE = 48;
 const PROJECTION_SECONDS = 0.1;
 
-/** 'left', 'right' or null for a released drag. A flick counts by where it is heading, and a flick back cancels. */
+/** 'left', 'right' or null for a released drag. The threshold applies to the position projected from `velocityX`. */
 export function getSwipeDirection({ translationX, velocityX }) {
     'worklet';
     const projectedX = translationX + velocityX * PROJECTION_SECONDS;

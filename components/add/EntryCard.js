@@ -5,7 +5,7 @@ import { toBangkokDate } from '../../rules/dates';
 import { Card, Divider, ListRow } from '../cards';
 import { Amount, AppText, Badge, Column, Notice, PrivateText, Row } from '../common';
 
-/** An interpreted phrase, with everything that was assumed spelled out. */
+/** The result of interpretPhrase, including each inferred value. */
 export const EntryCard = ({ entry }) => {
     const { t } = useTranslation();
     const { formatAmount, formatDate } = useFormatters();

@@ -15,7 +15,7 @@ function previewPhrase(services, text, pockets) {
     }
 }
 
-/** What `text` will record, or what it still lacks. */
+/** The entry that `text` parses to, or its parse error. */
 export const PhrasePreview = ({ text }) => {
     const { t } = useTranslation();
     const services = useServices();

@@ -6,7 +6,7 @@ import { describeError } from '../../utils/describeError';
 import { Notice } from '../common';
 import { MicrophoneButton } from './MicrophoneButton';
 
-/** The microphone, or the reason to type instead. */
+/** The microphone button, or a notice when on-device speech recognition is unavailable. */
 export const VoiceInput = ({ onTranscript }) => {
     const { t } = useTranslation();
     const { status, error, toggle } = useSpeechInput(onTranscript);

@@ -19,7 +19,7 @@ export const TickSheet = ({ due, onClose }) => {
     const { formatShortDate } = useFormatters();
     const dueKey = getDueKey(due);
     const optionsQuery = useQuery(getTickOptions, dueKey);
-    const [isLinkingByHand, setIsLinkingByHand] = useState(false);
+    const [isLinkingManually, setIsLinkingManually] = useState(false);
     const [error, setError] = useState(null);
     const actionCallbacks = { onSuccess: onClose, onError: setError };
     const linkAction = useAction(linkPayment, actionCallbacks);
@@ -36,7 +36,7 @@ export const TickSheet = ({ due, onClose }) => {
             title={t('ticks.otherPayments')}
             candidates={candidates}
             actionLabel={t('common.back')}
-            onAction={() => setIsLinkingByHand(false)}
+            onAction={() => setIsLinkingManually(false)}
             onSelect={linkCandidate}
         />
     );
@@ -56,7 +56,7 @@ export const TickSheet = ({ due, onClose }) => {
                 due={due}
                 payingPocket={payingPocket}
                 actionCallbacks={actionCallbacks}
-                onLinkByHand={() => setIsLinkingByHand(true)}
+                onLinkByHand={() => setIsLinkingManually(true)}
                 onOpenScreen={openScreen}
             />
         </>
@@ -65,7 +65,7 @@ export const TickSheet = ({ due, onClose }) => {
     return (
         <Sheet title={`${due.name} · ${formatShortDate(due.dueDate)}`} onClose={onClose}>
             <ErrorNotice error={error} />
-            <QueryView query={optionsQuery}>{isLinkingByHand ? renderCandidates : renderOptions}</QueryView>
+            <QueryView query={optionsQuery}>{isLinkingManually ? renderCandidates : renderOptions}</QueryView>
         </Sheet>
     );
 };

@@ -1,6 +1,6 @@
 import { Amount, AppText, Column, Row } from '../common';
 
-/** One term of the arithmetic. `isTotal` marks the result of the lines above it. */
+/** One line of the left-to-spend calculation. `isTotal` marks the result of the lines above it. */
 export const BreakdownLine = ({ label, detail, satang, isTotal = false }) => (
     <Row testID="breakdown-line" align="flex-start">
         <Column fill>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getPocketGroup, isSpendable } from '../../rules/pockets';
 import { BreakdownSection } from './BreakdownSection';
 
-/** Money that the user may expect in the figure, with the reason why it is not. */
+/** The amounts that left to spend excludes, each with its reason. */
 export const ExclusionSection = ({ summary, pending }) => {
     const { t } = useTranslation();
     const pocketLines = summary.pockets

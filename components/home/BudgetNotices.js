@@ -5,7 +5,7 @@ import { getDueId } from '../../rules/dues';
 import { DoubleCountNotice } from '../bills';
 import { Notice } from '../common';
 
-/** What keeps the headline from being exact, or else why it is negative. */
+/** Notices for missing data that makes left to spend inexact, and for a negative amount. */
 export const BudgetNotices = ({ overview }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -13,7 +13,7 @@ export const BudgetNotices = ({ overview }) => {
     const { summary, doubleCountedDues, pocketsWithoutBalance } = overview;
     const [pocketWithoutBalance] = pocketsWithoutBalance;
     const hasPockets = summary.pockets.length > 0;
-    const isShort = summary.leftSatang < 0 && hasPockets && !pocketWithoutBalance;
+    const isOverspent = summary.leftSatang < 0 && hasPockets && !pocketWithoutBalance;
 
     return (
         <>
@@ -36,7 +36,7 @@ export const BudgetNotices = ({ overview }) => {
             {doubleCountedDues.map((due) => (
                 <DoubleCountNotice key={getDueId(due)} due={due} />
             ))}
-            {isShort && !areAmountsHidden && <Notice tone="neutral" icon="leaf" message={t('home.short')} />}
+            {isOverspent && !areAmountsHidden && <Notice tone="neutral" icon="leaf" message={t('home.short')} />}
         </>
     );
 };

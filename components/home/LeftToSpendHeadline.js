@@ -6,7 +6,7 @@ import { HeaderFigure } from '../budget';
 import { Touchable } from '../buttons';
 import { AppText, Icon, Row } from '../common';
 
-/** The figure in Home's header. It opens its own arithmetic. */
+/** The left-to-spend amount in Home's header. Pressing it opens the Breakdown screen. */
 export const LeftToSpendHeadline = ({ summary }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { Card } from '../cards';
 import { AppText, Badge, Column, IconDisc, Row } from '../common';
 import { SlipThumbnail } from '../scan';
 
-/** Something found in the user's records, with its latest `slip` if it has one, and a button to add it. */
+/** A suggested pocket, bill or income source, with its latest `slip` if it has one, and a button to add it. */
 export const SuggestionCard = ({ icon, title, detail, evidence, slip, onAdd }) => {
     const { t } = useTranslation();
 

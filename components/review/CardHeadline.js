@@ -19,7 +19,7 @@ const TextHeadline = ({ title, detail }) => (
     </>
 );
 
-/** The amount, counterparty and time of a review card. A payday card asks instead, and a failed card explains. */
+/** The amount, counterparty and time of a review card. Payday and unreadable cards show a message instead. */
 export const CardHeadline = ({ card }) => {
     const { t } = useTranslation();
     const { formatAmount, formatDate, formatDateTime } = useFormatters();

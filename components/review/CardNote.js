@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
 import { AppText, Column, Icon, PrivateText, Row } from '../common';
 
-/** One line of small print on a card. `isPrivate` is for free text that can contain an amount. */
+/** One line of secondary text on a card. `isPrivate` is for free text that can contain an amount. */
 export const CardNote = ({ icon, text, color = 'secondary', isPrivate = false }) => {
     const styles = useStyles();
     const NoteText = isPrivate ? PrivateText : AppText;

@@ -3,7 +3,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { CardNote } from './CardNote';
 import { ProposedPlanNote } from './ProposedPlanNote';
 
-/** What was read beside the main fields, and what keeps the card from being confirmed. */
+/** The card's secondary fields, and its first blocker or its doubtful fields. */
 export const CardNotes = ({ card }) => {
     const { t } = useTranslation();
     const { formatAmount } = useFormatters();

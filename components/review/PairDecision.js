@@ -6,7 +6,7 @@ import { openTab } from '../../stores/navigationStore';
 import { showToast } from '../../stores/toastStore';
 import { Button } from '../buttons';
 
-/** The two answers to a duplicate shown beside its original. */
+/** The buttons that keep a duplicate discarded or make it a separate payment. */
 export const PairDecision = ({ duplicateId }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();

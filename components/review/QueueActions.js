@@ -5,7 +5,7 @@ import { confirmFullyReadWithUndo } from '../../stores/undoableActions';
 import { Button } from '../buttons';
 import { AppText, Notice } from '../common';
 
-/** What applies to the whole queue, above its cards. `queue` is the result of listReviewCards. */
+/** The bulk actions above the review cards. `queue` is the result of listReviewCards. */
 export const QueueActions = ({ queue }) => {
     const { t } = useTranslation();
     const confirmAllAction = useAction(confirmFullyReadWithUndo);

@@ -4,7 +4,7 @@ import { restoreDeletedTransaction } from '../../services/transactionService';
 import { showToast } from '../../stores/toastStore';
 import { Button } from '../buttons';
 
-/** Brings the deleted transaction `transactionId` back. */
+/** Restores the deleted transaction `transactionId`. */
 export const RestoreButton = ({ transactionId, label }) => {
     const { t } = useTranslation();
     const restoreAction = useAction(restoreDeletedTransaction, {

@@ -4,7 +4,7 @@ import { createStyles, useTheme } from '../../hooks/useTheme';
 import { SWIPE_THRESHOLD } from '../../utils/swipe';
 import { Icon } from '../common';
 
-/** The surface that a swipe in `direction` (left or right) uncovers. It is opaque once releasing would act. */
+/** The surface that a swipe in `direction` (left or right) uncovers. It is opaque from SWIPE_THRESHOLD on. */
 export const SwipeHint = ({ offsetX, direction, icon, tone }) => {
     const { colors } = useTheme();
     const styles = useStyles();

@@ -8,7 +8,7 @@ import { Button } from '../buttons';
 import { Card } from '../cards';
 import { AppText } from '../common';
 
-/** Offers to mail an unreadable slip to support. The user sends the mail personally. */
+/** Offers to mail an unreadable slip to support. It only opens the composer. */
 export const SupportCard = ({ slip }) => {
     const { t } = useTranslation();
     const hasSupportAddress = useServices().mail.getSupportAddress() !== null;

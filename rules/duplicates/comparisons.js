@@ -4,7 +4,7 @@ import { findMinBy } from '../lookups';
 
 export const COPY_WINDOW_MS = 2 * MINUTE_MS;
 export const MERGE_WINDOW_MS = 10 * MINUTE_MS;
-/** A card issuer confirms a payment, or the user ticks it off, as late as after a weekend. */
+/** A card issuer's alert, or the user's tick, can follow a payment by a whole weekend. */
 export const LATE_RECORD_WINDOW_MS = 3 * DAY_MS;
 
 /** Infinity when either time is missing. */
@@ -27,7 +27,7 @@ export function doAmountsMatch(first, second) {
     );
 }
 
-/** Like compareAccounts, but also knows which pocket each identifier, such as a PromptPay ID, stands for. */
+/** Like compareAccounts, but also compares the `pocketIds` that each identifier, such as a PromptPay ID, maps to. */
 export function compareOwnAccounts(first, second) {
     if (first.pocketIds.some((pocketId) => second.pocketIds.includes(pocketId))) return 'same';
     const comparison = compareAccounts(first, second);

@@ -17,15 +17,15 @@ export function preparePayment(payment, pockets) {
     };
 }
 
-function discardAsCopy(payment, reason) {
+function createDiscardDecision(payment, reason) {
     return { action: 'discard', paymentId: payment.id, isPaymentDeleted: payment.isDeleted, reason };
 }
 
-function mergeInto({ payment, displacedAlert = null }) {
+function createMergeDecision({ payment, displacedAlert = null }) {
     return { action: 'merge', paymentId: payment.id, displacedAlert };
 }
 
-function createOrAsk(draft, payments, possibleMatch) {
+function decideNewPayment(draft, payments, possibleMatch) {
     if (possibleMatch) return { action: 'ask', paymentId: possibleMatch.payment.id, reason: possibleMatch.result };
     const typedMatch = findTypedMatch(draft, payments);
     return typedMatch
@@ -35,25 +35,25 @@ function createOrAsk(draft, payments, possibleMatch) {
 
 function decideSlip(slip, payments) {
     const provenCopy = findProvenCopy(slip, payments);
-    if (provenCopy) return discardAsCopy(provenCopy.payment, provenCopy.reason);
+    if (provenCopy) return createDiscardDecision(provenCopy.payment, provenCopy.reason);
 
     const { copy, possibleCopy } = findSimilarSlips(slip, payments);
     const { partner, possiblePartner } = findPartners(slip, payments);
-    // An alert without a slip shows a further payment, so merging comes first. But a copy repeats its original's
-    // minute, and must not take the alert of a payment made at another time.
+    // An unpaired alert indicates a separate payment, so merging takes precedence over discarding, unless `slip` has
+    // the same minute as the similar slip and a different minute from that alert.
     const isLikelyCopy = (similarSlip) =>
         similarSlip !== null &&
         (partner === null ||
             (haveSameMinute(slip, similarSlip.original) &&
                 !partner.payment.evidence.all.some((evidence) => haveSameMinute(slip, evidence))));
     if (isLikelyCopy(copy) || (copy && copy.payment === partner.payment)) {
-        return discardAsCopy(copy.payment, 'sameDetails');
+        return createDiscardDecision(copy.payment, 'sameDetails');
     }
-    if (isLikelyCopy(possibleCopy)) return createOrAsk(slip, payments, possibleCopy);
+    if (isLikelyCopy(possibleCopy)) return decideNewPayment(slip, payments, possibleCopy);
 
     const claim = findClaimableAlert(slip, payments, { sides: SIDES });
-    if (partner && (claim === null || partner.cost <= claim.cost)) return mergeInto(partner);
-    return createOrAsk(slip, payments, claim === null ? possiblePartner : null);
+    if (partner && (claim === null || partner.cost <= claim.cost)) return createMergeDecision(partner);
+    return decideNewPayment(slip, payments, claim === null ? possiblePartner : null);
 }
 
 function findAlertWithSameText(alert, payments) {
@@ -62,7 +62,7 @@ function findAlertWithSameText(alert, payments) {
             .filter((stored) => stored.alertText === alert.alertText)
             .map((stored) => ({ payment, cost: getTimeDifference(alert, stored) })),
     );
-    // Text that prints only a time of day, or no year, names another instant when it arrives later.
+    // Text that prints only a time of day, or no year, parses to a different instant when it is received later.
     const isRepeat = ({ payment, cost }) => (alert.alert.hasPrintedTime ? cost === 0 : !payment.isDeleted);
     return findMinCostCandidate(candidates.filter(isRepeat));
 }
@@ -71,25 +71,25 @@ function decideAlert(alert, payments) {
     const repeat = findAlertWithSameText(alert, payments);
     if (repeat) {
         return alert.alert.hasPrintedTime
-            ? discardAsCopy(repeat.payment, 'sameAlert')
+            ? createDiscardDecision(repeat.payment, 'sameAlert')
             : { action: 'ask', paymentId: repeat.payment.id, reason: 'repeatedAlert' };
     }
     const { partner, possiblePartner } = findPartners(alert, payments);
-    return partner ? mergeInto(partner) : createOrAsk(alert, payments, possiblePartner);
+    return partner ? createMergeDecision(partner) : decideNewPayment(alert, payments, possiblePartner);
 }
 
 /**
- * The one decision for a draft from any source, given the stored payments that could be related to it.
+ * Decides how to import a draft from any source, given the stored payments that could be related to it.
  *
  * - `{ action: 'create' }`: a new payment.
  * - `{ action: 'ask', paymentId, reason }`: a new payment, with a "Same payment?" question about `paymentId`.
  * - `{ action: 'merge', paymentId, displacedAlert }`: further evidence of `paymentId`. The caller decides again for
- *   `displacedAlert`, a worse-fitting alert that the payment held until now.
+ *   `displacedAlert`, the higher-cost alert that `draft` replaces.
  * - `{ action: 'discard', paymentId, isPaymentDeleted, reason }`: a copy of evidence that `paymentId` already has.
  */
 export function decideImport(draft, { payments, pockets }) {
     const preparedPayments = payments.map((payment) => preparePayment(payment, pockets));
-    if (draft.kind === 'entry') return createOrAsk(draft, preparedPayments, null);
+    if (draft.kind === 'entry') return decideNewPayment(draft, preparedPayments, null);
     const routedDraft = addRouteToDraft(draft, pockets);
     return draft.kind === 'slip'
         ? decideSlip(routedDraft, preparedPayments)

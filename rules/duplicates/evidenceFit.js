@@ -1,6 +1,6 @@
 /**
  * Whether two different kinds of evidence describe one payment.
- * Each function returns 'same', 'different' or the reason to ask.
+ * Each function returns 'same', 'different' or the reason code of a "Same payment?" question.
  */
 import { compareAccounts, doBanksConflict, findBankCodeInText, haveSameBank } from '../accounts';
 import { isAccountDoubtful, OPPOSITE_SIDE } from '../drafts';
@@ -43,35 +43,35 @@ export function compareAlertWithSlip(alert, slip) {
         return isAccountDoubtful(slip, side) && !doBanksConflict(alert[side], slip[side]) ? 'unclearRead' : 'different';
     }
     if (otherComparison === 'same' || haveSameBank(alert[side], slip[side]) || slip.isSelfTransfer) return 'same';
-    const isPaidToSomeoneElse =
+    const isPaidToThirdParty =
         side === 'payee' && slip.payer.pocketIds.length > 0 && doNamesConflict(slip.payer.name, slip.payee.name);
-    return isPaidToSomeoneElse ? 'different' : 'otherEnd';
+    return isPaidToThirdParty ? 'different' : 'otherEnd';
 }
 
 /** A debit alert of one own account and a credit alert of another are the two ends of a transfer. */
 export function compareAlerts(first, second) {
     if (first.ownSide === second.ownSide || !doAmountsMatch(first, second)) return 'different';
     const [debit, credit] = first.ownSide === 'payer' ? [first, second] : [second, first];
-    const isImpossible =
+    const isTransferExcluded =
         credit.alert.isRefund ||
         debit.payer.type === 'card' ||
         compareOwnAccounts(debit.payer, credit.payee) === 'same' ||
         (haveSameBank(debit.payer, credit.payee) && debit.payer.mask === credit.payee.mask) ||
         compareAccounts(credit.payer, debit.payer) === 'different';
-    if (isImpossible) return 'different';
+    if (isTransferExcluded) return 'different';
 
     const timeDifference = getTimeDifference(debit, credit);
     if (timeDifference > MERGE_WINDOW_MS) {
         return credit.alert.isCardPayment && timeDifference <= LATE_RECORD_WINDOW_MS ? 'otherEnd' : 'different';
     }
-    const namesOtherEnd =
+    const identifiesOtherAccount =
         compareOwnAccounts(debit.payee, credit.payee) === 'same' ||
         compareOwnAccounts(credit.payer, debit.payer) === 'same' ||
         haveSameBank({ bankCode: findBankCodeInText(debit.payee.name) }, credit.payee);
-    if (namesOtherEnd || credit.alert.isCardPayment) return 'same';
+    if (identifiesOtherAccount || credit.alert.isCardPayment) return 'same';
     if (debit.payee.name !== null && debit.payee.mask === null) return 'different';
-    const namesUnknownParty = debit.payee.mask !== null || credit.payer.name !== null;
-    return namesUnknownParty ? 'otherEnd' : 'same';
+    const hasUnknownParty = debit.payee.mask !== null || credit.payer.name !== null;
+    return hasUnknownParty ? 'otherEnd' : 'same';
 }
 
 /** A bank's top-up slip and the wallet's receipt carry different issuers' references, yet are one transfer. */

@@ -1,5 +1,5 @@
 /**
- * Pairs slips, wallet receipts and alerts one to one. A nearer partner takes an alert from a farther one, so the pairs
+ * Pairs slips, wallet receipts and alerts one to one. An alert is reassigned when a lower-cost partner appears, so the pairs
  * do not depend on the order of arrival.
  */
 import { compareAccounts } from '../accounts';
@@ -8,7 +8,7 @@ import { OWN_SIDES_BY_DIRECTION } from '../routing';
 import { findCandidateToAsk, findMinCostCandidate, getTimeDifference, MERGE_WINDOW_MS } from './comparisons';
 import { compareAlerts, compareAlertWithSlip, compareReceiptWithSlip } from './evidenceFit';
 
-/** Larger than any time difference within a pair, so that the kind of support decides before the time does. */
+/** Larger than any time difference within a pair, so that the kind of evidence takes precedence over the time. */
 const COST_STEP = MERGE_WINDOW_MS + 1;
 
 function compareEvidence(first, second) {
@@ -29,7 +29,7 @@ function getPairCost(first, second) {
 }
 
 /** The evidence of `payment` that has the role which `draft` would take, or null. */
-function findOccupant(draft, { evidence }) {
+function findEvidenceInSameRole(draft, { evidence }) {
     if (draft.kind === 'alert') return evidence.alerts.find((alert) => alert.ownSide === draft.ownSide) ?? null;
     return draft.isReceipt ? evidence.receipt : evidence.slip;
 }
@@ -41,22 +41,25 @@ function needsApproval(draft, { transaction }) {
     return needsNewPocket || transaction.lockedFields.includes('direction');
 }
 
-function describeCandidate(draft, payment) {
-    const occupant = findOccupant(draft, payment);
-    const others = payment.evidence.all.filter((evidence) => evidence !== occupant);
-    // A slip names both parties, so it speaks for its payment.
+function createCandidate(draft, payment) {
+    const sameRoleEvidence = findEvidenceInSameRole(draft, payment);
+    const others = payment.evidence.all.filter((evidence) => evidence !== sameRoleEvidence);
+    // A slip identifies both parties, so a payment that has one is compared by its slip alone.
     const partners = others[0]?.kind === 'slip' ? [others[0]] : others;
     const results = partners.map((partner) => compareEvidence(draft, partner));
     if (results.length === 0 || results.includes('different')) return null;
 
     const cost = Math.min(...partners.map((partner) => getPairCost(draft, partner)));
     const result = results.includes('same') ? 'same' : results[0];
-    if (occupant === null) {
+    if (sameRoleEvidence === null) {
         return { payment, cost, result: result === 'same' && needsApproval(draft, payment) ? 'otherEnd' : result };
     }
     const canDisplace =
-        result === 'same' && draft.kind === 'alert' && !occupant.isPinned && cost < getPairCost(occupant, partners[0]);
-    return canDisplace ? { payment, cost, result, displacedAlert: occupant } : null;
+        result === 'same' &&
+        draft.kind === 'alert' &&
+        !sameRoleEvidence.isPinned &&
+        cost < getPairCost(sameRoleEvidence, partners[0]);
+    return canDisplace ? { payment, cost, result, displacedAlert: sameRoleEvidence } : null;
 }
 
 /**
@@ -66,7 +69,7 @@ function describeCandidate(draft, payment) {
 export function findPartners(draft, payments) {
     const candidates = payments
         .filter((payment) => !payment.isDeleted)
-        .map((payment) => describeCandidate(draft, payment))
+        .map((payment) => createCandidate(draft, payment))
         .filter(Boolean);
     return {
         partner: findMinCostCandidate(candidates.filter(({ result }) => result === 'same')),
@@ -91,7 +94,7 @@ export function findClaimableAlert(slip, payments, { sides }) {
     return findMinCostCandidate(candidates);
 }
 
-/** The other end of a transfer for an alert that has lost its partner, among the alerts that have none either. */
+/** For a payment that has only an unpaired alert, finds the unpaired alert of the transfer's other account. */
 function findOppositeAlert(payment, otherPayments) {
     const isUnpairedAlert = ({ evidence, transaction }) =>
         evidence.all.length === 1 &&
@@ -105,7 +108,7 @@ function findOppositeAlert(payment, otherPayments) {
     return partner && { ...partner, alert: partner.payment.evidence.alerts[0] };
 }
 
-/** The alert that a stored payment should take from another payment, as for findClaimableAlert. */
+/** The alert to reassign from one of `otherPayments` to `payment`, as for findClaimableAlert. */
 export function findAlertForPayment(payment, otherPayments) {
     const { slip, alerts } = payment.evidence;
     if (slip === null) return findOppositeAlert(payment, otherPayments);

@@ -12,11 +12,11 @@ function getSlips(payment) {
     return payment.drafts.filter((draft) => draft.kind === 'slip');
 }
 
-function holdsOtherQrReference(payment, slip) {
+function hasOtherQrReference(payment, slip) {
     return slip.qrRef !== null && getSlips(payment).some(({ qrRef }) => qrRef !== null && qrRef !== slip.qrRef);
 }
 
-/** The reason for which two slips are certainly one, or null. Two printed references alone can be a biller's. */
+/** 'sameImage', 'sameReference' or null. Equal printed references alone prove nothing, since a biller reuses them. */
 export function getCopyProof(first, second) {
     if (first.imageHash && first.imageHash === second.imageHash) return 'sameImage';
     if (first.qrRef !== null && second.qrRef !== null) return first.qrRef === second.qrRef ? 'sameReference' : null;
@@ -30,7 +30,7 @@ export function findProvenCopy(slip, payments) {
     const candidates = payments.flatMap((payment) =>
         getSlips(payment).flatMap((stored) => {
             const reason = getCopyProof(slip, stored);
-            const isOverruled = reason !== 'sameImage' && stored.qrRef === null && holdsOtherQrReference(payment, slip);
+            const isOverruled = reason !== 'sameImage' && stored.qrRef === null && hasOtherQrReference(payment, slip);
             const cost = (payment.isDeleted ? 2 : 0) + (reason === 'sameImage' ? 0 : 1);
             return reason === null || isOverruled ? [] : [{ payment, reason, cost }];
         }),
@@ -73,7 +73,8 @@ function compareParties(slip, original) {
     const sharesParty = SIDES.some(
         (side) => accounts[side] === 'same' || doNamesMatch(slip[side].name, original[side].name),
     );
-    const areOpposite = [slip.direction, original.direction].sort().join() === 'in,out';
+    const directions = [slip.direction, original.direction];
+    const areOpposite = directions.includes('in') && directions.includes('out');
     return areOpposite && !sharesParty ? 'unclearRead' : 'same';
 }
 
@@ -97,7 +98,7 @@ function compareSlips(slip, original) {
     return canBeMisread ? 'unclearRead' : 'different';
 }
 
-/** Copies that only the fallback matched are left out, or 12:00, 12:02 and 12:04 would chain into one payment. */
+/** Excludes copies that only findSimilarSlips matched; otherwise 12:00, 12:02 and 12:04 would chain into one payment. */
 function getOriginalReads(payment) {
     const originals = getSlips(payment).filter((slip) => !slip.duplicateReason);
     return getSlips(payment).filter((slip) =>
@@ -111,7 +112,7 @@ function getOriginalReads(payment) {
  */
 export function findSimilarSlips(slip, payments) {
     const candidates = payments
-        .filter((payment) => !holdsOtherQrReference(payment, slip))
+        .filter((payment) => !hasOtherQrReference(payment, slip))
         .flatMap((payment) =>
             getOriginalReads(payment).map((original) => ({
                 payment,

@@ -1,4 +1,4 @@
-/** Typed and spoken entries carry no proof, so a match with one only ever asks. */
+/** Typed and spoken entries have no reference or hash, so a match creates a question and never a merge. */
 import { toBangkokDate } from '../dates';
 import { SIDES } from '../drafts';
 import { getPocketIdsBySide, OWN_SIDES_BY_DIRECTION } from '../routing';
@@ -20,7 +20,7 @@ function getDraftPocketIds(draft) {
     return Object.fromEntries(SIDES.map((side) => [side, draft[side].pocketIds[0] ?? null]));
 }
 
-/** The pocket of a spoken entry or a ticked bill is a guess. Only one chosen in the form rules a match out. */
+/** The pocket of a spoken entry or a ticked bill is inferred. Only a pocket chosen in the form excludes a match. */
 function hasChosenPocket({ source, lockedFields }) {
     return source === 'manual' && lockedFields.includes('pocketId');
 }

@@ -1,5 +1,5 @@
 export const SCAN_TABLES = `
--- Photos that a scan has read. This is all that is kept of a photo that is no slip.
+-- Photos that a scan has read. Nothing else is stored for a photo that is not a slip.
 CREATE TABLE seenPhotos (
     assetId TEXT PRIMARY KEY
 ) STRICT, WITHOUT ROWID;
