@@ -5,7 +5,7 @@
  * - returnedSatang: refunds and repayments received in personal pockets.
  * - incomeSatang: other deposits into personal pockets, plus draws. Money paid into a card is never income.
  * - salesSatang: deposits into business pockets, less refunds paid to customers.
- * - costsSatang: paid from business pockets, with fees, less refunds and repayments received.
+ * - costsSatang: paid from business pockets, with fees, less refunds received and repayments of the business's bills.
  * - drawsSatang: transfers from a business pocket to a personal one.
  * Adjustments enter no total. Unreviewed history without a pocket is personal.
  */
@@ -16,6 +16,16 @@ const IS_PERSONAL = 'COALESCE(pocket.isBusiness, 0) = 0';
 const IS_PAYMENT = "direction = 'out' AND purpose != 'adjustment'";
 const IS_REFUND_PAID = "direction = 'out' AND purpose = 'refund'";
 const IS_MONEY_RETURNED = "direction = 'in' AND purpose IN ('refund', 'repayment')";
+// A friend repays a personal bill into a business pocket when the user's one PromptPay ID belongs to that pocket.
+const IS_COST_RETURNED = `${IS_MONEY_RETURNED} AND (purpose = 'refund' OR transactions.rowid IN (
+    SELECT repayment.rowid FROM shareRepayments
+    JOIN transactions AS repayment ON repayment.id = shareRepayments.transactionId
+    JOIN splitShares ON splitShares.id = shareRepayments.shareId
+    JOIN splits ON splits.id = splitShares.splitId
+    JOIN transactions AS expense ON expense.id = splits.expenseId
+    CROSS JOIN pockets AS expensePocket ON expensePocket.id = expense.pocketId
+    WHERE expensePocket.isBusiness = 1
+))`;
 const IS_DEPOSIT = "direction = 'in' AND purpose = 'general' AND COALESCE(pocket.kind, '') NOT IN ('card', 'paylater')";
 const IS_DRAW = "direction = 'transfer' AND pocket.isBusiness = 1 AND toPocket.isBusiness = 0";
 const IS_INCOME = `((${IS_DEPOSIT} AND ${IS_PERSONAL}) OR (${IS_DRAW}))`;
@@ -31,7 +41,7 @@ const EXPRESSIONS_BY_TOTAL = {
     incomeSatang: toAmountExpression(IS_INCOME),
     salesSatang: `IIF(${IS_BUSINESS}, ${toAmountExpression(IS_DEPOSIT)} - ${toAmountExpression(IS_REFUND_PAID)}, 0)`,
     costsSatang: `IIF(${IS_BUSINESS}, ${toAmountExpression(`${IS_PAYMENT} AND NOT (${IS_REFUND_PAID})`)} + ${FEE}
-        - ${toAmountExpression(IS_MONEY_RETURNED)}, 0)`,
+        - ${toAmountExpression(IS_COST_RETURNED)}, 0)`,
     drawsSatang: toAmountExpression(IS_DRAW),
 };
 

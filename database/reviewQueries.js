@@ -3,6 +3,11 @@ import { evidenceTable, questionsTable, transactionsTable } from './tables';
 
 const HAS_NO_QUESTION = 'NOT EXISTS (SELECT 1 FROM samePaymentQuestions WHERE transactionId = transactions.id)';
 const IS_IMPORTED = "source IN ('slip', 'share', 'sms')";
+// A slip paid from an account that no pocket is known to hold can be a customer's or a friend's.
+const IS_PAYER_ASSUMED = `direction = 'out' AND source != 'sms' AND (pocketId IS NULL OR pocketId IN (
+    SELECT id FROM pockets WHERE kind = 'bank' AND accountSuffix IS NULL
+        AND id NOT IN (SELECT pocketId FROM pocketAliases WHERE type = 'account')
+))`;
 
 export function selectPendingSummary(sql) {
     return sql.getFirst(
@@ -24,17 +29,17 @@ export function selectReviewPayments(sql, limit) {
     );
 }
 
-/** The imported cards that have no doubtful field and nothing to fix, oldest first. */
-export async function selectFullyReadIds(sql, latestAt) {
-    const rows = await sql.getAll(
-        `SELECT id FROM transactions
+/** The imported cards that have no doubtful field, no assumed payer and nothing to fix, oldest first. */
+export function selectFullyReadCards(sql, latestAt) {
+    return sql.getAll(
+        `SELECT id, direction, purpose, counterparty, amountSatang, occurredAt FROM transactions
          WHERE status = 'pending' AND occurredAt <= ? AND ${IS_IMPORTED} AND ${HAS_NO_QUESTION}
          AND amountSatang IS NOT NULL AND doubtfulFields = '[]' AND COALESCE(pocketId, proposedPocket) IS NOT NULL
          AND (direction != 'transfer' OR COALESCE(toPocketId, proposedToPocket) IS NOT NULL)
+           AND NOT (${IS_PAYER_ASSUMED})
          ORDER BY occurredAt`,
         [latestAt],
     );
-    return rows.map((row) => row.id);
 }
 
 /** Resolves to the number of archived transactions. Those without an amount or with an open question stay pending. */

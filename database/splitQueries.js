@@ -8,12 +8,14 @@ export const shareRepaymentsTable = defineTable('shareRepayments', { booleanColu
 // A debt is derived from its deposits, so that editing or deleting one reopens it.
 const SHARE_BALANCES = `(
     SELECT *, IIF(isClosed, 0, MAX(0, amountSatang - repaidSatang)) AS owedSatang FROM (
-        SELECT splitShares.*, splitShares.rowid AS position, (
+        SELECT splitShares.*, splitShares.rowid AS position, splits.title AS splitTitle,
+            MIN(splits.createdAt, COALESCE(expense.occurredAt, splits.createdAt)) AS billPaidAt, (
             SELECT COALESCE(SUM(transactions.amountSatang), 0)
             FROM shareRepayments CROSS JOIN transactions ON transactions.id = shareRepayments.transactionId
             WHERE shareRepayments.shareId = splitShares.id AND transactions.direction = 'in'
         ) AS repaidSatang
-        FROM splitShares
+        FROM splitShares JOIN splits ON splits.id = splitShares.splitId
+        LEFT JOIN transactions AS expense ON expense.id = splits.expenseId
     )
 ) AS shares`;
 
@@ -35,11 +37,10 @@ export function selectSharesOfSplit(sql, splitId) {
 /** The unsettled shares, oldest first, each with its split's title and the friend's remembered bank names. */
 export async function selectOpenShares(sql) {
     const rows = await sql.getAll(
-        `SELECT shares.*, splits.title AS splitTitle, splits.createdAt AS splitCreatedAt, (
+        `SELECT shares.*, (
             SELECT json_group_array(senderName) FROM friendAliases WHERE friendAliases.friendName = shares.friendName
          ) AS aliases
-         FROM ${SHARE_BALANCES} JOIN splits ON splits.id = shares.splitId
-         WHERE owedSatang > 0 ORDER BY position`,
+         FROM ${SHARE_BALANCES} WHERE owedSatang > 0 ORDER BY position`,
     );
     return rows.map((row) => ({ ...row, aliases: JSON.parse(row.aliases) }));
 }
@@ -70,11 +71,11 @@ export async function selectRecentFriendNames(sql, limit) {
     return rows.map((row) => row.friendName);
 }
 
-/** The newest transactions since `sinceAt` that belong to no split. A null `amountSatang` matches any amount. */
-export function selectUnlinkedTransactions(sql, { direction, sinceAt, amountSatang = null, limit }) {
+/** The newest transactions since `sinceAt` that belong to no split. A null `direction` or `amountSatang` matches any. */
+export function selectUnlinkedTransactions(sql, { sinceAt, direction = null, amountSatang = null, limit }) {
     return selectListedTransactions(
         sql,
-        `WHERE transactions.occurredAt >= ? AND transactions.direction = ?
+        `WHERE transactions.occurredAt >= ? AND transactions.direction = COALESCE(?, transactions.direction)
             AND transactions.amountSatang = COALESCE(?, transactions.amountSatang)
             AND transactions.source != 'payday' AND transactions.purpose != 'adjustment'
             AND NOT EXISTS (SELECT 1 FROM splits WHERE expenseId = transactions.id)

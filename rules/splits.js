@@ -1,14 +1,9 @@
 import { AppError } from './AppError';
 import { assertValidAmount, parseAmount, parseBalance } from './money';
-import { doNamesMatch } from './names';
 import { normalizeText } from './text';
 
 export const MAX_FRIEND_COUNT = 50;
 export const MAX_SPLIT_TEXT_LENGTH = 80;
-
-// A part payment or a rounded-up one is worth a question; an unrelated deposit is not.
-const MIN_SIMILAR_AMOUNT_RATIO = 0.5;
-const MAX_SIMILAR_AMOUNT_RATIO = 1.1;
 
 /**
  * Returns `{ shareSatang, ownSatang }`. Friends owe equal shares, so that one QR serves them all, and the organiser
@@ -45,28 +40,6 @@ export function parseFriendNames(typedNames) {
 /** Converts the typed `total` and `ownShare` of the split form to `{ totalSatang, ownSatang }`. */
 export function parseSplitAmounts({ total, ownShare }) {
     return { totalSatang: parseAmount(total), ownSatang: ownShare.trim() === '' ? null : parseBalance(ownShare) };
-}
-
-function isSentByFriend(share, { senderName }) {
-    return Boolean(senderName) && [share.friendName, ...share.aliases].some((name) => doNamesMatch(name, senderName));
-}
-
-/** The only share that matches `payment` by both sender and amount, or null when none or several do. */
-export function findUniqueShare(openShares, payment) {
-    const matches = openShares.filter(
-        (share) => share.owedSatang === payment.amountSatang && isSentByFriend(share, payment),
-    );
-    return matches.length === 1 ? matches[0] : null;
-}
-
-/** The shares that `payment` may repay, those of its sender first. */
-export function listCandidateShares(openShares, payment) {
-    const senderShares = openShares.filter((share) => isSentByFriend(share, payment));
-    const similarShares = openShares.filter((share) => {
-        const amountRatio = payment.amountSatang / share.owedSatang;
-        return amountRatio >= MIN_SIMILAR_AMOUNT_RATIO && amountRatio <= MAX_SIMILAR_AMOUNT_RATIO;
-    });
-    return [...new Set([...senderShares, ...similarShares])];
 }
 
 export function getShareStatus({ owedSatang, repaidSatang }) {

@@ -27,7 +27,7 @@ const SplitDetail = ({ split }) => {
             <Section title={t('splits.friends')}>
                 <ListCard>
                     {split.shares.map((share) => (
-                        <ShareRow key={share.id} share={share} splitCreatedAt={split.createdAt} />
+                        <ShareRow key={share.id} share={share} />
                     ))}
                 </ListCard>
                 {!isSettled && (

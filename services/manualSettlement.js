@@ -6,8 +6,8 @@ import {
     selectUnlinkedTransactions,
     splitSharesTable,
 } from '../database/splitQueries';
-import { transactionsTable } from '../database/tables';
-import { DAY_MS } from '../rules/dates';
+import { pocketsTable, transactionsTable } from '../database/tables';
+import { getEarliestRepaymentAt } from '../rules/repayments';
 import { insertTransaction, removeTransaction } from './ledgerWrites';
 import { loadOpenShare } from './shareMatchService';
 import { settleShare } from './splitSettlement';
@@ -16,15 +16,15 @@ const SEARCHED_DEPOSIT_COUNT = 200;
 const OFFERED_DEPOSIT_COUNT = 4;
 const RECEIVING_POCKET_KINDS = ['bank', 'ewallet', 'cash'];
 
-/** The `deposits` since the split that are closest to the debt, and the `pockets` that can receive a repayment. */
-export function getSettlementOptions(services, { owedSatang, splitCreatedAt }) {
+/** The `deposits` since the bill that are closest to the debt, and the `pockets` that can receive a repayment. */
+export function getSettlementOptions(services, { owedSatang, billPaidAt }) {
     const getDifference = (deposit) => Math.abs(deposit.amountSatang - owedSatang);
 
     return services.database.read(async (sql) => {
         const pockets = await selectActivePockets(sql);
         const deposits = await selectUnlinkedTransactions(sql, {
             direction: 'in',
-            sinceAt: splitCreatedAt - DAY_MS,
+            sinceAt: getEarliestRepaymentAt({ billPaidAt }),
             limit: SEARCHED_DEPOSIT_COUNT,
         });
         deposits.sort((first, second) => getDifference(first) - getDifference(second));
@@ -39,12 +39,15 @@ export function getSettlementOptions(services, { owedSatang, splitCreatedAt }) {
 export function recordRepayment(services, { shareId, pocketId }) {
     return services.database.write(async (sql) => {
         const share = await loadOpenShare(sql, shareId);
+        const pocket = await pocketsTable.findById(sql, pocketId);
         const transactionId = await insertTransaction(services, sql, {
             direction: 'in',
             purpose: 'repayment',
             amountSatang: share.owedSatang,
             counterparty: share.friendName,
             pocketId,
+            // Cash has no slip. The locked pocket keeps another friend's slip from being taken for this payment.
+            lockedFields: pocket.kind === 'cash' ? ['pocketId'] : [],
         });
         await settleShare(sql, shareId, transactionId, { isRecordedManually: true });
     });
@@ -66,7 +69,7 @@ export function reopenShare(services, shareId) {
             if (isRecordedManually && !hasEvidence) {
                 await removeTransaction(services, sql, transactionId);
             } else {
-                await transactionsTable.update(sql, transactionId, { purpose: 'general' });
+                await transactionsTable.update(sql, transactionId, { purpose: 'general', categoryId: 'income' });
                 await deleteFriendAlias(sql, { friendName, senderName });
             }
         }

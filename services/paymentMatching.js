@@ -2,10 +2,8 @@
 import { selectPocketsWithAliases } from '../database/accountQueries';
 import { loadPayment, moveAlert, selectRelatedPayments } from '../database/paymentQueries';
 import { hasOpenQuestion } from '../database/reviewQueries';
-import { groupEvidence } from '../rules/drafts';
 import { preparePayment } from '../rules/duplicates/decideImport';
 import { findAlertForPayment } from '../rules/duplicates/pairing';
-import { resolveTransactionRoute } from '../rules/paymentFields';
 import { refreshTransaction } from './derivedFields';
 import { replaceExpectedSalary } from './expectedSalary';
 import { mergeTransactions } from './mergeTransactions';
@@ -44,27 +42,20 @@ export async function claimAlerts(services, sql, transactionId, { keepsCountedId
     return claimAlerts(services, sql, transactionId, { keepsCountedIds });
 }
 
-async function findRepaidShare(sql, { transaction, drafts }) {
-    const { amountSatang, occurredAt, source, purpose, lockedFields } = transaction;
-    const evidence = groupEvidence(drafts);
-    const senderName = evidence.all.map((draft) => draft.payer.name).find(Boolean);
-    if (!senderName || amountSatang === null || purpose === 'refund') return null;
-
-    const route = resolveTransactionRoute(transaction, evidence, await selectPocketsWithAliases(sql));
-    const canBeDeposit = route.direction === 'in' || (route.isAssumed && !lockedFields.includes('direction'));
-    const paidAt = source === 'slip' ? occurredAt : null;
-    return canBeDeposit ? findShareForPayment(sql, { senderName, amountSatang, paidAt }) : null;
+/** Settles a share with a stored payment. An assumed expense thereby becomes a deposit, and takes its bank alert. */
+export async function applyRepayment(services, sql, { shareId, transactionId }) {
+    await settleShare(sql, shareId, transactionId);
+    await refreshTransaction(services, sql, transactionId);
+    await claimAlerts(services, sql, transactionId);
 }
 
 /** Lets a deposit settle a friend's share or replace an expected salary. A possible duplicate does neither. */
 export async function matchDeposit(services, sql, transactionId) {
     if (await hasOpenQuestion(sql, transactionId)) return;
     const payment = await loadPayment(sql, transactionId);
-    const share = await findRepaidShare(sql, payment);
+    const share = await findShareForPayment(sql, payment);
     if (share) {
-        await settleShare(sql, share.id, transactionId);
-        await refreshTransaction(services, sql, transactionId);
-        await claimAlerts(services, sql, transactionId);
+        await applyRepayment(services, sql, { shareId: share.id, transactionId });
     } else if (payment.transaction.direction === 'in') {
         await replaceExpectedSalary(services, sql, transactionId);
     }

@@ -2,11 +2,13 @@ import { loadPayment } from '../database/paymentQueries';
 import {
     hasOpenQuestion,
     selectDuplicateEvidence,
-    selectFullyReadIds,
+    selectFullyReadCards,
     selectPendingSummary,
     selectReviewPayments,
 } from '../database/reviewQueries';
+import { selectOpenShares } from '../database/splitQueries';
 import { transactionsTable } from '../database/tables';
+import { listLikelyShares } from '../rules/repayments';
 import { findUnresolvedColumn } from '../rules/routing';
 import { CLOCK_SKEW_MS } from '../rules/transactionChecks';
 import { confirmPending } from './ledgerWrites';
@@ -20,8 +22,16 @@ export function getPendingSummary(services) {
     return services.database.read(selectPendingSummary);
 }
 
-function loadFullyReadIds(services, sql) {
-    return selectFullyReadIds(sql, services.clock.now() + CLOCK_SKEW_MS);
+function isLikelyRepayment({ direction, purpose, counterparty, amountSatang, occurredAt }, openShares) {
+    if (direction !== 'in' || purpose !== 'general') return false;
+    return listLikelyShares(openShares, { senderName: counterparty, amountSatang, paidAt: occurredAt }).length > 0;
+}
+
+/** A likely repayment is left out, because it would count as income with its question unanswered. */
+async function loadFullyReadIds(services, sql) {
+    const cards = await selectFullyReadCards(sql, services.clock.now() + CLOCK_SKEW_MS);
+    const openShares = await selectOpenShares(sql);
+    return cards.filter((card) => !isLikelyRepayment(card, openShares)).map((card) => card.id);
 }
 
 /** `{ cards, duplicates, pendingCount, fullyReadCount, hasMore }`, with at most `limit` items in each list. */

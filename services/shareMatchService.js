@@ -1,19 +1,23 @@
+import { selectPocketsWithAliases } from '../database/accountQueries';
+import { selectPayment } from '../database/paymentQueries';
 import { insertFriendAlias, selectOpenShares, selectShare, selectShareRepaidBy } from '../database/splitQueries';
-import { transactionsTable } from '../database/tables';
 import { AppError } from '../rules/AppError';
-import { listCandidateShares } from '../rules/splits';
-import { settleShare } from './splitSettlement';
+import { listCandidateShares, toRepayment } from '../rules/repayments';
+import { applyRepayment } from './paymentMatching';
 
-/** Returns `{ repaidShare, candidateShares }`: the share that a deposit repays, or else the ones that it may repay. */
+async function loadRepayment(sql, transactionId) {
+    const payment = await selectPayment(sql, transactionId);
+    if (payment === null || payment.isDeleted) return null;
+    return toRepayment(payment, await selectPocketsWithAliases(sql));
+}
+
+/** Returns `{ repaidShare, candidateShares }`: the share that a payment repays, or else the ones that it may repay. */
 export function getShareMatch(services, transactionId) {
     return services.database.read(async (sql) => {
-        const deposit = await transactionsTable.findById(sql, transactionId);
-        if (deposit?.direction !== 'in' || deposit.amountSatang === null || deposit.source === 'payday') {
-            return { repaidShare: null, candidateShares: [] };
-        }
+        const repayment = await loadRepayment(sql, transactionId);
+        if (repayment === null) return { repaidShare: null, candidateShares: [] };
         const repaidShare = await selectShareRepaidBy(sql, transactionId);
-        const payment = { senderName: deposit.counterparty, amountSatang: deposit.amountSatang };
-        const candidateShares = repaidShare ? [] : listCandidateShares(await selectOpenShares(sql), payment);
+        const candidateShares = repaidShare ? [] : listCandidateShares(await selectOpenShares(sql), repayment);
         return { repaidShare, candidateShares };
     });
 }
@@ -30,13 +34,13 @@ export async function loadOpenShare(sql, shareId) {
 export function linkRepayment(services, { shareId, transactionId }) {
     return services.database.write(async (sql) => {
         const share = await loadOpenShare(sql, shareId);
-        const deposit = await transactionsTable.findById(sql, transactionId);
-        if (deposit?.direction !== 'in' || (await selectShareRepaidBy(sql, transactionId))) {
+        const repayment = await loadRepayment(sql, transactionId);
+        if (repayment === null || (await selectShareRepaidBy(sql, transactionId))) {
             throw new AppError('splits.errors.paymentUnavailable', `${transactionId} is not an unlinked deposit`);
         }
-        await settleShare(sql, shareId, transactionId);
-        if (deposit.counterparty) {
-            await insertFriendAlias(sql, { friendName: share.friendName, senderName: deposit.counterparty });
+        await applyRepayment(services, sql, { shareId, transactionId });
+        if (repayment.senderName) {
+            await insertFriendAlias(sql, { friendName: share.friendName, senderName: repayment.senderName });
         }
     });
 }

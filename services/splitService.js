@@ -1,4 +1,6 @@
+import { selectPayment } from '../database/paymentQueries';
 import { selectActivePockets } from '../database/pocketQueries';
+import { hasOpenQuestion } from '../database/reviewQueries';
 import {
     selectRecentFriendNames,
     selectSharesOfSplit,
@@ -13,10 +15,14 @@ import { getTranslator } from '../locales/i18n';
 import { AppError } from '../rules/AppError';
 import { DAY_MS } from '../rules/dates';
 import { sumSatang } from '../rules/money';
+import { getEarliestRepaymentAt } from '../rules/repayments';
 import { divideBill, parseFriendNames } from '../rules/splits';
 import { confirmPending, insertTransaction } from './ledgerWrites';
+import { applyRepayment } from './paymentMatching';
+import { findShareForPayment } from './splitSettlement';
 
 const RECENT_FRIEND_COUNT = 8;
+const SEARCHED_REPAYMENT_COUNT = 200;
 const EXPENSE_CANDIDATE_COUNT = 10;
 const EXPENSE_SEARCH_AGE_MS = 60 * DAY_MS;
 // An older payment of the same amount is offered but not preselected: it is more likely to be a different one.
@@ -106,6 +112,24 @@ async function resolveExpenseId(services, sql, values) {
         : claimExpense(services, sql, { expenseId, totalSatang });
 }
 
+/** Friends often pay at the table, before the split is entered. Such a slip can be waiting as an assumed expense. */
+async function applyEarlierRepayments(services, sql, splitId) {
+    const [firstShare] = await selectSharesOfSplit(sql, splitId);
+    const transactions = await selectUnlinkedTransactions(sql, {
+        amountSatang: firstShare.amountSatang,
+        sinceAt: getEarliestRepaymentAt(firstShare),
+        limit: SEARCHED_REPAYMENT_COUNT,
+    });
+    for (const { id: transactionId } of transactions) {
+        // Null for an alert that an earlier iteration merged into its slip.
+        const payment = await selectPayment(sql, transactionId);
+        const share = payment && (await findShareForPayment(sql, payment));
+        if (share?.splitId === splitId && !(await hasOpenQuestion(sql, transactionId))) {
+            await applyRepayment(services, sql, { shareId: share.id, transactionId });
+        }
+    }
+}
+
 /**
  * Resolves to the new split's id. It links and confirms the recorded payment `expenseId`, by default the suggested one.
  * A null `expenseId` records a payment from `pocketId` at `paidAt`. A null `ownSatang` splits equally.
@@ -124,6 +148,7 @@ export async function createSplit(services, values) {
             const share = { id: services.crypto.createId(), splitId: split.id, friendName, amountSatang: shareSatang };
             await splitSharesTable.insert(sql, share);
         }
+        await applyEarlierRepayments(services, sql, split.id);
         return split.id;
     });
 }

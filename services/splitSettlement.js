@@ -1,16 +1,12 @@
+import { selectPocketsWithAliases } from '../database/accountQueries';
 import { selectOpenShares, selectShareRepaidBy, shareRepaymentsTable } from '../database/splitQueries';
 import { transactionsTable } from '../database/tables';
-import { DAY_MS } from '../rules/dates';
-import { findUniqueShare } from '../rules/splits';
+import { findUniqueShare, toRepayment } from '../rules/repayments';
 
-/**
- * The only open share that matches the payment's sender and amount, or null.
- * A library scan also passes `paidAt`, so that an old slip from the same friend cannot settle a later bill.
- */
-export async function findShareForPayment(sql, { senderName, amountSatang, paidAt = null }) {
-    const openShares = await selectOpenShares(sql);
-    const eligibleShares = openShares.filter((share) => paidAt === null || paidAt >= share.splitCreatedAt - DAY_MS);
-    return findUniqueShare(eligibleShares, { senderName, amountSatang });
+/** The only open share that matches the stored `payment` by sender and amount, or null. */
+export async function findShareForPayment(sql, payment) {
+    const repayment = toRepayment(payment, await selectPocketsWithAliases(sql));
+    return repayment && findUniqueShare(await selectOpenShares(sql), repayment);
 }
 
 /** Counts the deposit `transactionId` towards the share and keeps it out of income. A deposit repays one share. */

@@ -12,10 +12,10 @@ import { FieldFrame } from '../inputs';
 import { Sheet } from '../modals';
 
 /** Settles `share` by hand: with a recorded deposit, with a new one, or with none. */
-export const SettleSheet = ({ share, splitCreatedAt, onClose }) => {
+export const SettleSheet = ({ share, onClose }) => {
     const { t } = useTranslation();
     const { formatAmount, formatDateTime } = useFormatters();
-    const optionsQuery = useQuery(getSettlementOptions, { owedSatang: share.owedSatang, splitCreatedAt });
+    const optionsQuery = useQuery(getSettlementOptions, share);
     const linkAction = useAction(linkRepayment);
     const recordAction = useAction(recordRepayment);
     const closeAction = useAction(closeShare);

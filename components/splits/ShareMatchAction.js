@@ -8,12 +8,13 @@ import { ListRow } from '../cards';
 import { Amount, AppText, Badge, Column, Notice } from '../common';
 import { Sheet } from '../modals';
 
-/** Asks which friend's share a deposit repays when that is unclear, and names the share once it is known. */
+/** Asks which friend's share a payment repays when that is unclear, and names the share once it is known. */
 export const ShareMatchAction = ({ transaction }) => {
     const { t } = useTranslation();
     const { data: match } = useQuery(getShareMatch, transaction.id);
     const linkAction = useAction(linkRepayment);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const [isDismissed, setIsDismissed] = useState(false);
     const closeSheet = () => setIsSheetOpen(false);
 
     function chooseShare(share) {
@@ -26,7 +27,7 @@ export const ShareMatchAction = ({ transaction }) => {
             <Badge tone="success" icon="people" label={t('splits.repays', { name: match.repaidShare.friendName })} />
         );
     }
-    if (!match?.candidateShares.length) return null;
+    if (isDismissed || !match?.candidateShares.length) return null;
     return (
         <>
             <Notice
@@ -52,7 +53,7 @@ export const ShareMatchAction = ({ transaction }) => {
                             />
                         ))}
                     </Column>
-                    <Button variant="neutral" label={t('splits.match.none')} onPress={closeSheet} />
+                    <Button variant="neutral" label={t('splits.match.none')} onPress={() => setIsDismissed(true)} />
                 </Sheet>
             )}
         </>

@@ -12,7 +12,7 @@ import { SettleSheet } from './SettleSheet';
 const TONE_BY_STATUS = { open: 'neutral', partial: 'warning', settled: 'success' };
 
 /** One friend's debt. Its tick settles it by hand, or reopens it. */
-export const ShareRow = ({ share, splitCreatedAt }) => {
+export const ShareRow = ({ share }) => {
     const { t } = useTranslation();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const status = getShareStatus(share);
@@ -55,9 +55,7 @@ export const ShareRow = ({ share, splitCreatedAt }) => {
                     </AppText>
                 )}
             </ListRow>
-            {isSheetOpen && (
-                <SettleSheet share={share} splitCreatedAt={splitCreatedAt} onClose={() => setIsSheetOpen(false)} />
-            )}
+            {isSheetOpen && <SettleSheet share={share} onClose={() => setIsSheetOpen(false)} />}
         </>
     );
 };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { divideBill, listCandidateShares, parseFriendNames, parseSplitAmounts } from '../../rules/splits';
+import { listCandidateShares } from '../../rules/repayments';
+import { divideBill, parseFriendNames, parseSplitAmounts } from '../../rules/splits';
 
 describe('divideBill', () => {
     test.each([
@@ -59,6 +60,7 @@ test('two friends cannot have the same name in different case', () => {
 
 test('a salary from a stranger is not offered as a repayment', () => {
     const openShares = [{ friendName: 'Bee', aliases: [], owedSatang: 30_000 }];
+    const salary = { senderName: 'ACME Ltd', amountSatang: 4_000_000, paidAt: null, isPersonalDeposit: true };
 
-    expect(listCandidateShares(openShares, { senderName: 'ACME Ltd', amountSatang: 4_000_000 })).toEqual([]);
+    expect(listCandidateShares(openShares, salary)).toEqual([]);
 });

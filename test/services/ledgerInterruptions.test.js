@@ -2,6 +2,7 @@ import { createDatabase } from '../../database/createDatabase';
 import { mergeDuplicatePockets } from '../../services/accountService';
 import { importAlert } from '../../services/importService';
 import { confirmFullyReadCards } from '../../services/reviewService';
+import { confirmTransaction } from '../../services/transactionService';
 import { createFaultyDriver } from '../support/createFaultyDriver';
 import {
     createAlertText,
@@ -59,7 +60,13 @@ test('importing an alert that displaces another is atomic', async () => {
 
 test('confirming into a new pocket is atomic', async () => {
     await importSlip(services, createReading({ time: '09:00' }));
-    await importSlip(services, createReading({ time: '10:00' }));
+    const { transactionId } = await importSlip(services, createReading({ time: '10:00' }));
+    expect((await interruptAtEveryWrite(() => confirmTransaction(services, transactionId))).count).toBe(1);
+});
+
+test('confirming all cards at once is atomic', async () => {
+    await importTestAlert(services, { time: '09:00' });
+    await importTestAlert(services, { time: '10:00' });
     expect((await interruptAtEveryWrite(() => confirmFullyReadCards(services))).count).toBe(2);
 });
 

@@ -92,9 +92,10 @@ describe('direction', () => {
 
 describe('new pockets', () => {
     test('slips and alerts of one account share the pocket that the first confirmation creates', async () => {
-        await importCard({ time: '09:00' });
+        const firstCard = await importCard({ time: '09:00' });
         await importCard({ time: '10:00', from: { ...KBANK_ACCOUNT, account: 'xxx-xxx678-9' } });
         await importTestAlert(services, { time: '11:00' });
+        await confirmTransaction(services, firstCard.id);
         await confirmFullyReadCards(services);
 
         const pockets = await listPockets(services);

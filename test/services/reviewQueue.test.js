@@ -11,11 +11,13 @@ import {
 import {
     createLedgerServices,
     createReading,
+    CUSTOMER,
     getBalanceBaht,
     importSlip,
     importTestAlert,
     insertKBankPocket,
     listTransactions,
+    OWN_PROMPTPAY,
     parseTestTime,
     SHOP,
 } from '../support/ledgerFixtures';
@@ -77,6 +79,17 @@ describe('confirming', () => {
         expect((await listReviewCards(services)).cards).toMatchObject([
             { amountSatang: 2000, doubtfulFields: ['date'] },
         ]);
+    });
+
+    test('all at once leaves a slip from an unknown account, which can be a customer’s', async () => {
+        await importCardId({ from: CUSTOMER, to: OWN_PROMPTPAY });
+        expect((await confirmFullyReadCards(services)).count).toBe(0);
+    });
+
+    test('all at once leaves a slip that matches a pocket only by its bank', async () => {
+        await insertTestPocket(services, { name: 'SCB', bankCode: CUSTOMER.bankCode });
+        await importCardId({ from: CUSTOMER, to: OWN_PROMPTPAY });
+        expect((await confirmFullyReadCards(services)).count).toBe(0);
     });
 
     test('archived, unreviewed history moves no balance', async () => {

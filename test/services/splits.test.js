@@ -1,17 +1,22 @@
 import { answerSamePayment } from '../../services/duplicateService';
 import { closeShare, getSettlementOptions, recordRepayment, reopenShare } from '../../services/manualSettlement';
+import { confirmFullyReadCards } from '../../services/reviewService';
 import { getShareMatch, linkRepayment } from '../../services/shareMatchService';
 import { deleteSplit, getSplitDetail, listExpenseCandidates } from '../../services/splitService';
+import { getMonthTotals } from '../../services/statsService';
 import { confirmTransaction, deleteTransaction, restoreDeletedTransaction } from '../../services/transactionService';
-import { createReading, importSlip, listPockets } from '../support/ledgerFixtures';
+import { createReading, importSlip, insertScbPocket, listPockets, SCB_ACCOUNT } from '../support/ledgerFixtures';
 import {
     createOrganiserServices,
     getOrganiserFigures,
     MALEE,
+    PRASERT,
     shareRepaymentSlip,
     splitDinner,
 } from '../support/splitFixtures';
-import { toSatang } from '../support/testServices';
+import { insertTestPocket, parseBangkokTime, toSatang } from '../support/testServices';
+
+const UNKNOWN_PROMPTPAY = { name: 'นาย ธนา สายชล', account: 'xxx-xxx-3030', bankCode: null };
 
 let services;
 
@@ -177,6 +182,92 @@ describe('a repayment slip', () => {
 
         expect(await getFigures()).toMatchObject({ owedBaht: 50 });
     });
+
+    test('under a nickname asks even when it pays an unknown PromptPay ID, and then counts as received', async () => {
+        await splitWithFriend('Bee');
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE, to: UNKNOWN_PROMPTPAY });
+        const [shareId] = await listCandidateIds(transactionId);
+
+        await linkRepayment(services, { shareId, transactionId });
+        await confirmTransaction(services, transactionId);
+
+        expect(await getFigures()).toEqual({ leftBaht: 4700, owedBaht: 0 });
+    });
+
+    test('under a nickname is left out when all cards are confirmed at once', async () => {
+        await splitWithFriend('Bee');
+        await shareRepaymentSlip(services, { from: MALEE });
+
+        expect((await confirmFullyReadCards(services)).count).toBe(0);
+    });
+});
+
+describe('a slip that arrives before the split is entered', () => {
+    async function confirmSlipFromMalee(time) {
+        const { transactionId } = await shareRepaymentSlip(services, {
+            from: MALEE,
+            occurredAt: parseBangkokTime(time),
+        });
+        await confirmTransaction(services, transactionId);
+        return transactionId;
+    }
+
+    test('settles its share while it waits as an assumed expense', async () => {
+        await shareRepaymentSlip(services, { from: MALEE, to: UNKNOWN_PROMPTPAY });
+
+        await splitDinner(services);
+
+        expect(await getFigures()).toEqual({ leftBaht: 4100, owedBaht: 300 });
+    });
+
+    test('settles its share of a back-dated bill after it was confirmed', async () => {
+        await confirmSlipFromMalee('2027-02-06 09:00');
+
+        await splitDinner(services, { paidAt: parseBangkokTime('2027-02-05 20:00') });
+
+        expect(await getFigures()).toEqual({ leftBaht: 4400, owedBaht: 300 });
+    });
+
+    test('neither settles nor asks when it is from before the bill', async () => {
+        const transactionId = await confirmSlipFromMalee('2027-02-06 09:00');
+
+        await splitDinner(services);
+
+        expect([await listCandidateIds(transactionId), (await getFigures()).owedBaht]).toEqual([[], 600]);
+    });
+});
+
+describe('with a business pocket', () => {
+    async function confirmRepaymentToShop() {
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE, to: SCB_ACCOUNT });
+        await confirmTransaction(services, transactionId);
+    }
+
+    beforeEach(() => insertScbPocket(services, { id: 'shop', isBusiness: true }));
+
+    test('a sale of a similar amount does not ask', async () => {
+        await splitWithFriend('Bee');
+
+        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE, to: SCB_ACCOUNT, baht: 290 });
+
+        expect(await listCandidateIds(transactionId)).toEqual([]);
+    });
+
+    test('a repayment of a personal bill changes neither sales nor costs', async () => {
+        await splitDinner(services);
+
+        await confirmRepaymentToShop();
+
+        expect(await getMonthTotals(services, '2027-02')).toMatchObject({ salesSatang: 0, costsSatang: 0 });
+    });
+
+    test('a repayment of a business bill lowers costs', async () => {
+        await splitDinner(services, { pocketId: 'shop' });
+
+        await confirmRepaymentToShop();
+
+        expect(await getMonthTotals(services, '2027-02')).toMatchObject({ salesSatang: 0, costsSatang: toSatang(600) });
+    });
 });
 
 describe('settling by hand', () => {
@@ -209,6 +300,16 @@ describe('settling by hand', () => {
         expect([hasQuestion, await getFigures()]).toEqual([true, { leftBaht: 4700, owedBaht: 0 }]);
     });
 
+    test('in cash does not hold up another friend’s slip', async () => {
+        await insertTestPocket(services, { id: 'cash', kind: 'cash' });
+        await splitWithFriend('ประเสริฐ');
+        await recordRepayment(services, { shareId, pocketId: 'cash' });
+
+        await shareRepaymentSlip(services, { from: PRASERT });
+
+        expect(await getFigures()).toMatchObject({ owedBaht: 0 });
+    });
+
     test('can close the debt without money', async () => {
         await closeShare(services, shareId);
 
@@ -222,7 +323,7 @@ describe('settling by hand', () => {
 
         const { deposits } = await getSettlementOptions(services, {
             owedSatang: toSatang(300),
-            splitCreatedAt: services.clock.now(),
+            billPaidAt: services.clock.now(),
         });
 
         expect(deposits[0].id).toBe(transactionId);
