@@ -1,5 +1,5 @@
-/** A cell is a character with the Thai marks above and below it. Sara am counts as a mark. */
-const CELL_PATTERN = /.[\u0e31\u0e33-\u0e3a\u0e47-\u0e4e]*/g;
+/** A cell is a character with the Thai marks above and below it. Sara aa and sara am count as marks. */
+const CELL_PATTERN = /.[\u0e31-\u0e3a\u0e47-\u0e4e]*/g;
 
 function getGapCost(cell) {
     return cell === ' ' ? 0.4 : 0.9;

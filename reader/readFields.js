@@ -1,8 +1,11 @@
+import { findBankCodeInText } from '../rules/accounts';
 import { isWalletCode } from '../rules/banks';
 import { DAY_MS } from '../rules/dates';
 import { isValidAmount } from '../rules/money';
 import { findIssuerCode } from './fields/issuer';
+import { touchesPageEdge } from './fields/positions';
 import { decodeReference } from './fields/reference';
+import { TOP_UP_WORD } from './layouts/vocabulary';
 import { readAccount } from './verification/readAccount';
 import { readAmount, readFee } from './verification/readAmount';
 import { correctText, readName } from './verification/readName';
@@ -20,15 +23,19 @@ function getTimeHint({ slipQr, printedRef, now }) {
     return { date: slipQr.date, ...decoded, isFromQr: true };
 }
 
-async function readPaidAmount(reread, { line, isCertain }) {
+/** On an image that is not a slip, even a clearly printed amount may not be what was paid. */
+async function readPaidAmount(reread, { line, isCertain }, isSlip) {
     const { value, isConfirmed } = await readAmount(reread, line);
-    return isValidAmount(value) ? { value, isConfirmed: isConfirmed && isCertain } : MISSING_FIELD;
+    return isValidAmount(value)
+        ? { value, isConfirmed: isConfirmed && isCertain && isSlip && !touchesPageEdge(line) }
+        : MISSING_FIELD;
 }
 
 async function readPaymentTime(reread, { lines, isCertain }, context) {
     const hint = getTimeHint(context);
     const { value, isConfirmed } = await readTime(reread, lines, hint);
-    const isPlausible = (isCertain || Boolean(hint?.date)) && value <= context.now + DAY_MS;
+    const isPlausible =
+        ((isCertain && !lines.some(touchesPageEdge)) || Boolean(hint?.date)) && value <= context.now + DAY_MS;
     return { value, isConfirmed: isConfirmed && isPlausible };
 }
 
@@ -44,14 +51,22 @@ export function getIssuerFields(issuerCode) {
     return { bankCode: isWalletCode(issuerCode) ? null : issuerCode, senderBankCode: issuerCode };
 }
 
+/** A bank's top-up slip names the wallet as its recipient. On a wallet's own receipt, the issuer is the recipient. */
+function getTopUpFields(issuerCode, { sender, recipient }, recipientName) {
+    if (isWalletCode(issuerCode) && sender.bankCode !== issuerCode) {
+        return { senderBankCode: sender.bankCode, recipientBankCode: issuerCode };
+    }
+    return { recipientBankCode: recipient.bankCode ?? findBankCodeInText(recipientName) };
+}
+
 /** Reads the lines that locateFields chose again, until each field is confirmed or known to be doubtful. */
-export async function readFields(reread, layout, { slipQr, now }) {
+export async function readFields(reread, layout, { slipQr, isSlip, now }) {
     const { sender, recipient } = layout;
     // With a QR, the printed reference adds nothing.
     const printedRef = !slipQr && layout.referenceLine ? await readReference(reread, layout.referenceLine) : null;
     const [amountSatang, feeSatang, occurredAt, senderAccount, recipientAccount, recipientName, memo] =
         await Promise.all([
-            layout.amount ? readPaidAmount(reread, layout.amount) : MISSING_FIELD,
+            layout.amount ? readPaidAmount(reread, layout.amount, isSlip) : MISSING_FIELD,
             layout.feeLine ? readFee(reread, layout.feeLine) : UNPRINTED_FIELD,
             readPaymentTime(reread, layout.time, { slipQr, printedRef, now }),
             sender.accountLine ? readAccount(reread, sender.accountLine) : MISSING_FIELD,
@@ -60,14 +75,17 @@ export async function readFields(reread, layout, { slipQr, now }) {
             readName(reread, layout.memoLine ? [layout.memoLine] : []),
         ]);
     const fields = { amountSatang, feeSatang, occurredAt, senderAccount, recipientAccount, recipientName };
+    const issuerCode = slipQr?.issuerCode ?? findIssuerCode(layout, printedRef);
+    const kind = recipientName.value?.startsWith(TOP_UP_WORD) ? 'topUp' : (layout.heading?.kind ?? 'transfer');
     return {
         ...Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.value])),
-        ...getIssuerFields(slipQr?.issuerCode ?? findIssuerCode(layout, printedRef)),
+        ...getIssuerFields(issuerCode),
+        recipientBankCode: recipient.bankCode,
+        ...(kind === 'topUp' && getTopUpFields(issuerCode, layout, recipientName.value)),
         readState: getReadState(fields),
         printedRef,
-        kind: layout.heading?.kind ?? 'transfer',
+        kind,
         senderName: correctText(sender.nameLines),
-        recipientBankCode: recipient.bankCode,
         memo: memo.value,
         doubtfulFields: Object.keys(fields).filter((name) => !fields[name].isConfirmed),
     };

@@ -4,19 +4,19 @@ import { findIssuerCode } from './fields/issuer';
 import { labelLine } from './fields/labels';
 import { locateFields } from './locateFields';
 import { countSlipTraits } from './looksLikeSlip';
+import { retryLine } from './retryLine';
 
 /** The first pass only has to find the fields, so it reads small. Every value is then read again. */
 const FIRST_PASS_SETTINGS = { model: 'script', glyphHeightPx: 15, baselinePx: 32, stretch: 0.92, noiseFloor: 0.2 };
 const NUMBER_SETTINGS = { model: 'script', glyphHeightPx: 24, stretch: 1.1, noiseFloor: 0.25 };
 /** A slip inside a chat screenshot has about half as many lines. A page with more is a document. */
 const MAX_LINE_COUNT = 90;
-/** In glyph heights. */
-const MIN_SPACE_WIDTH = 0.38;
 const MIN_TEXT_CONFIDENCE = 70;
 const MIN_ACCOUNT_CONFIDENCE = 80;
 const MAX_ACCOUNT_LENGTH = 16;
 const MIN_TEXT_LINE_COUNT = 6;
 const MIN_PROMISING_TRAIT_COUNT = 2;
+const MIN_RETRY_TRAIT_COUNT = 3;
 
 /** Judges by its start whether the rest of a long line can hold a field. A QR makes references redundant. */
 function isWorthCompleting(line, hasSlipQr) {
@@ -39,7 +39,7 @@ function mayBeGarbledAccount({ role, text, confidence, cut, box }) {
 
 async function completeLine(reread, line) {
     const [rest] = await reread({ ...line, box: { ...line.box, left: line.cut.right } }, [FIRST_PASS_SETTINGS]);
-    const separator = getWidth(line.cut) >= line.glyphHeight * MIN_SPACE_WIDTH ? ' ' : '';
+    const separator = line.cut.isSpace ? ' ' : '';
     const confidence = Math.min(line.confidence, rest.confidence);
     return labelLine({ ...line, text: line.text + separator + rest.text, confidence, cut: null });
 }
@@ -73,18 +73,34 @@ async function extendPage(context, knownLines, polarity) {
     return { lines, layout: locateFields(lines), isPromising };
 }
 
+/** Whether a dark theme, a coloured header or a white logo may hold what the dark text lacks. */
+function needsLightText({ lines, layout, isPromising }, hasSlipQr) {
+    if (!isPromising) {
+        return lines.filter((line) => line.confidence >= MIN_TEXT_CONFIDENCE).length < MIN_TEXT_LINE_COUNT;
+    }
+    const hasIssuer = hasSlipQr || findIssuerCode(layout, layout.referenceLine?.value) !== null;
+    return !layout.amount || layout.time.lines.length === 0 || !hasIssuer;
+}
+
+function needsRetry({ layout }, hasSlipQr) {
+    const { amount, time, sender, recipient } = layout;
+    const isComplete =
+        amount?.isCertain && time.lines.length > 0 && sender.accountLine && recipient.nameLines.length > 0;
+    return !isComplete && (hasSlipQr || countSlipTraits(layout) >= MIN_RETRY_TRAIT_COUNT);
+}
+
 /**
- * Reads the open image into `{ lines, layout }`. It reads the dark text first, and the light text only when a dark
- * theme, a coloured header or a white logo may hold what is missing. `context` is `{ engine, reread, hasSlipQr }`.
+ * Reads the open image into `{ lines, layout }`, doing more work only while fields are missing.
+ * `context` is `{ engine, reread, hasSlipQr }`.
  */
 export async function readPage(context) {
-    const page = await extendPage(context, [], 'dark');
-    const { amount, time, referenceLine } = page.layout;
-    const isComplete =
-        amount &&
-        time.lines.length > 0 &&
-        (context.hasSlipQr || findIssuerCode(page.layout, referenceLine?.value) !== null);
-    const textLineCount = page.lines.filter((line) => line.confidence >= MIN_TEXT_CONFIDENCE).length;
-    const isUnrelated = !page.isPromising && textLineCount >= MIN_TEXT_LINE_COUNT;
-    return isComplete || isUnrelated ? page : extendPage(context, page.lines, 'light');
+    let page = await extendPage(context, [], 'dark');
+    if (needsLightText(page, context.hasSlipQr)) {
+        page = await extendPage(context, page.lines, 'light');
+    }
+    if (!needsRetry(page, context.hasSlipQr)) {
+        return page;
+    }
+    const lines = await Promise.all(page.lines.map((line) => retryLine(context.reread, line)));
+    return { lines, layout: locateFields(lines) };
 }

@@ -36,7 +36,7 @@ async function readImage(engine, { bytes, qrText }, { now, isSlipExpected = fals
     if (!isSlip && !isSlipExpected) {
         return FAILED_READING;
     }
-    const fields = await readFields(reread, layout, { slipQr, now });
+    const fields = await readFields(reread, layout, { slipQr, isSlip, now });
     return { ...qrReading, ...fields, isSlip };
 }
 

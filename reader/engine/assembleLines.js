@@ -3,19 +3,41 @@ import { findMaxBy, getSimilarity } from '../statistics';
 import { createCluster } from './clusters';
 
 const MAX_MARK_CLUSTER_SIZE = 4;
-const MIN_WORD_COVERAGE = 0.3;
+const MIN_WORD_COVERAGE = 0.25;
 const MIN_CONTRAST_RATIO = 0.5;
 /** In glyph heights. Thai stacks up to two marks above a letter and one below it. */
 const MAX_ASCENT = 2.15;
 const MAX_DESCENT = 0.8;
 const MAX_PUNCTUATION_GAP = 0.5;
-const MAX_WORD_GAP = 1.15;
+const MAX_LETTER_GAP = 1.15;
+const MAX_FIRST_WORD_GAP = 0.9;
+const MAX_WORD_GAP = 1.4;
 
 function getBodyBox({ box, baseline, glyphHeight }) {
     return { left: box.left, top: baseline - glyphHeight, right: box.right, bottom: baseline };
 }
 
-/** Whether `part` can be a mark, punctuation or a single letter of `word`. Icons are too large in both dimensions. */
+/** Asterisks, which mask names and accounts, hang above the baseline and can stand a whole space away. */
+function isRaised(word, part) {
+    return (
+        part.baseline <= word.baseline - word.glyphHeight * 0.25 &&
+        part.baseline >= word.baseline - word.glyphHeight * 0.85
+    );
+}
+
+function canAttachOnRow(word, part, gap) {
+    const { baseline, glyphHeight } = word;
+    const isOnBaseline = Math.abs(part.baseline - baseline) <= glyphHeight * 0.12;
+    // An icon is too large in both dimensions. So is a letter that touches its marks, but it is on the baseline.
+    const maxSize = glyphHeight * (isOnBaseline && !isSquare(part.box) ? 2 : 1.35);
+    return (
+        Math.min(getWidth(part.box), getHeight(part.box)) <= maxSize &&
+        (part.glyphs.length <= MAX_MARK_CLUSTER_SIZE || part.strokeCount <= word.strokeCount * 2.5) &&
+        gap <= (isOnBaseline || isRaised(word, part) ? MAX_LETTER_GAP : MAX_PUNCTUATION_GAP)
+    );
+}
+
+/** Whether `part` can be a mark, punctuation or a single letter of `word`. */
 function canAttach(word, part) {
     const { baseline, glyphHeight } = word;
     const isInBand =
@@ -25,15 +47,17 @@ function canAttach(word, part) {
     }
     const gap = getHorizontalGap(word.box, part.box) / glyphHeight;
     if (getVerticalGap(getBodyBox(word), part.box) < 0) {
-        const isOnBaseline = Math.abs(part.baseline - baseline) <= glyphHeight * 0.12;
-        const isDash = getHeight(part.box) <= glyphHeight * 0.25 && getWidth(part.box) >= getHeight(part.box) * 2;
-        const isLetterSized =
-            Math.min(getWidth(part.box), getHeight(part.box)) <=
-                glyphHeight * (isOnBaseline && !isSquare(part.box) ? 2 : 1.35) &&
-            part.strokeCount <= word.strokeCount * 2;
-        return isLetterSized && gap <= (isOnBaseline || isDash ? MAX_WORD_GAP : MAX_PUNCTUATION_GAP);
+        return canAttachOnRow(word, part, gap);
     }
     return gap <= 0.1 && part.glyphs.length <= MAX_MARK_CLUSTER_SIZE && getWidth(part.box) <= glyphHeight * 3;
+}
+
+/** Adjacent marks and runs of asterisks look like small words. */
+function isPartOfLargerWord(words, cluster) {
+    return words.some(
+        (word) =>
+            cluster.glyphHeight <= word.glyphHeight * (isRaised(word, cluster) ? 0.9 : 0.6) && canAttach(word, cluster),
+    );
 }
 
 function findNearestWord(words, part) {
@@ -56,9 +80,11 @@ function attachParts(words, parts) {
 
 function continuesLine(line, word) {
     const maxHeight = Math.max(line.glyphHeight, word.glyphHeight);
+    // What is left of a pale icon looks like a very short word, so only longer words may be a double space apart.
+    const maxGap = getWidth(line.box) >= maxHeight * 2 ? MAX_WORD_GAP : MAX_FIRST_WORD_GAP;
     return (
         Math.abs(line.baseline - word.baseline) <= maxHeight * 0.35 &&
-        getHorizontalGap(line.box, word.box) <= maxHeight * MAX_WORD_GAP &&
+        getHorizontalGap(line.box, word.box) <= maxHeight * maxGap &&
         getSimilarity(line.glyphHeight, word.glyphHeight) >= 0.45 &&
         getSimilarity(line.contrast, word.contrast) >= MIN_CONTRAST_RATIO
     );
@@ -88,15 +114,14 @@ function isMostlyWords({ glyphs, box }) {
  * A wide gap, as after a label, ends a line.
  */
 export function assembleLines(clusters, isWord) {
-    const candidateWords = clusters.filter(isWord);
-    const isPartOfLargerWord = (cluster) =>
-        candidateWords.some((word) => cluster.glyphHeight <= word.glyphHeight * 0.6 && canAttach(word, cluster));
-    const words = new Set(candidateWords.filter((cluster) => !isPartOfLargerWord(cluster)));
-    let lines = joinWords(words);
+    const words = new Set(clusters.filter(isWord));
+    let lines = [...words];
     let parts = clusters.filter((cluster) => !words.has(cluster));
     // Abbreviations such as "น.ส." are single letters and dots, each of which brings the next within reach.
     for (let passIndex = 0; passIndex < 3; passIndex += 1) {
-        parts = attachParts(lines, parts);
+        const smallWords = lines.filter((line) => isPartOfLargerWord(lines, line));
+        lines = joinWords(lines.filter((line) => !smallWords.includes(line)));
+        parts = attachParts(lines, [...smallWords, ...parts]);
         lines = joinWords(lines);
     }
     return lines.filter(isMostlyWords);

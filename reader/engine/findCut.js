@@ -1,8 +1,11 @@
-import { getWidth } from '../boxes';
+import { getHeight, getWidth } from '../boxes';
 import { findMaxBy } from '../statistics';
 
 /** In glyph heights. The start of a line must be long enough to hold a label. */
-const MAX_UNCUT_WIDTH = 13.5;
+const MAX_UNCUT_WIDTH = 15;
+/** A cut inside a word costs accuracy, so lines as short as a name are cut only at a space. */
+const MAX_NAME_WIDTH = 22;
+const MIN_SPACE_WIDTH = 0.38;
 const MIN_CUT_OFFSET = 6;
 const MAX_CUT_OFFSET = 10.5;
 
@@ -17,7 +20,7 @@ function isBlankColumn({ image, background, cellSize }, { box, baseline, contras
     return true;
 }
 
-/** The blank `{ left, right }` at which a long line can be read in two parts, or null for a short or unbroken line. */
+/** The gap `{ left, right, isSpace }` at which a long line can be read in two parts, or null. */
 export function findCut(page, region) {
     const { box, glyphHeight } = region;
     if (getWidth(box) <= glyphHeight * MAX_UNCUT_WIDTH) {
@@ -33,6 +36,9 @@ export function findCut(page, region) {
             gaps.push({ left, right: x });
         }
     }
-    // A space is best. Among the gaps between letters, a later one leaves more of a label to recognise.
-    return findMaxBy(gaps, (gap) => getWidth(gap) + gap.left * 0.04) ?? null;
+    // Among the gaps between letters, a later one leaves more of a label to recognise.
+    const cut = findMaxBy(gaps, (gap) => getWidth(gap) + gap.left * 0.04);
+    const isSpace = cut && getWidth(cut) >= glyphHeight * MIN_SPACE_WIDTH;
+    const mayBeName = getWidth(box) <= glyphHeight * MAX_NAME_WIDTH && getHeight(box) > glyphHeight * 1.3;
+    return cut && (isSpace || !mayBeName) ? { ...cut, isSpace } : null;
 }

@@ -16,7 +16,7 @@ export function isMaskedAccount(text) {
     if (BLURRED_MASK_PATTERN.test(compactText)) {
         return true;
     }
-    const [maskCount, digitCount, dashCount, lookalikeCount] = [/[x*%×]/gi, /\d/g, /-/g, /[oOKN«ABGIT]/g].map(
+    const [maskCount, digitCount, dashCount, lookalikeCount] = [/[x*%×]/gi, /\d/g, /-/g, /[oOkKN«ABGIT]/g].map(
         (pattern) => countMatches(compactText, pattern),
     );
     const hasMask = maskCount >= 2 || (maskCount + lookalikeCount >= 1 && (dashCount >= 1 || compactText.length <= 12));
@@ -57,9 +57,11 @@ function fitsWidth(template, aspectRatio) {
 /** Beside a mask, the script model reads digits as capitals and the mask's "x" as almost anything. */
 function normalizeAccountText(text) {
     return text
+        .replace(/^.*:/, '')
+        .replace(/["”°+]/g, '*')
         .replace(/[ABGISTl]/g, (letter) => DIGIT_BY_LOOKALIKE[letter])
         .replace(/O(?=O*\d)|(?<=\d-?O?)O/g, '0')
-        .replace(/[%×«oOKNY]/g, 'x')
+        .replace(/[%×«oOkKNY]/g, 'x')
         .replace(/[^\dxX* -]/g, '')
         .replace(/ ?-[ -]*/g, '-')
         .replace(/^[ -]+|[ -]+$/g, '');
@@ -80,7 +82,8 @@ function fitTemplate(text, template) {
     if (digits.length !== countMatches(template, /#/g) || template.endsWith('#') !== /\d$/.test(text)) {
         return null;
     }
-    const cost = getShapeDistance(toShape(maskedText), toShape(template)) + surplusCount * 0.5;
+    const maskCharacterCost = text.includes('*') === template.includes('*') ? 0 : 0.1;
+    const cost = getShapeDistance(toShape(maskedText), toShape(template)) + surplusCount * 0.5 + maskCharacterCost;
     return { account: template.replace(/#/g, () => digits.shift()), cost };
 }
 

@@ -6,12 +6,16 @@ const DECIMAL_MONEY_PATTERN =
     /^\D{0,7}?(\d{1,3}(?:[,. ]{1,2}\d{3})+|\d+)(?: ?\. ?(\d\d)(?![.:/]\d)|[, ](\d\d)(?![\d:])).{0,8}$/;
 const WHOLE_MONEY_PATTERN = /^\D{0,7}?(\d{1,3}(?:, ?\d{3})+|\d+)(?: ?[^\d\s.,:]\D{0,5})?$/;
 const DECIMALS_PATTERN = /\d\. ?\d\d/;
-const CURRENCY_PATTERN = /บาท|thb|baht|^B ?\d/i;
+const CURRENCY_PATTERN = /บาท|thb|baht|^[B$] ?\d/i;
+const BAHT_SIGN_AS_DIGIT_PATTERN = /^8[. ](?=\d{1,2}[.,]\d|\d{3},)/;
 const MAX_BAHT_DIGIT_COUNT = 8;
 
 /** Parses OCR text such as "1,275.00 บาท" into satang, or returns null. */
 export function parsePrintedAmount(text) {
-    const digitText = text.replace(/[Oo](?=[\dOo.,])|(?<=[\d.][Oo]?)[Oo]/g, '0').replace(/[lI](?=[\d,])/g, '1');
+    const digitText = text
+        .replace(BAHT_SIGN_AS_DIGIT_PATTERN, '')
+        .replace(/[Oo](?=[\dOo.,])|(?<=[\d.][Oo]?)[Oo]/g, '0')
+        .replace(/[lI](?=[\d,])/g, '1');
     const match = DECIMAL_MONEY_PATTERN.exec(digitText) ?? WHOLE_MONEY_PATTERN.exec(digitText);
     // A leading zero means that the digits before it were lost.
     if (!match || /^0+[^0]/.test(match[1])) {

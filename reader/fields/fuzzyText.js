@@ -15,6 +15,8 @@ export const DIGIT_BY_LOOKALIKE = {
     B: '8',
 };
 const IGNORED_CHARACTER_PATTERN = /[^a-zก-ะาเ-ไ\d]/g;
+/** In tightly set fonts, the first two letters of "เงิน" (money), which most labels contain, merge into one. */
+const MERGED_NGOEN_PATTERN = /(?<=[นยมะด])เ?[ผพ]+ิน/g;
 const skeletonByPhrase = new Map();
 
 /** Slips print no Thai digits, so one in OCR text is a misread letter, and must not become an Arabic digit. */
@@ -27,6 +29,7 @@ export function toSkeleton(text) {
     return text
         .toLowerCase()
         .replace(/\$/g, 's')
+        .replace(MERGED_NGOEN_PATTERN, 'เงิน')
         .replace(/ำ/g, 'า')
         .replace(/[โใ]/g, 'ไ')
         .replace(IGNORED_CHARACTER_PATTERN, '');
@@ -47,7 +50,11 @@ export function getErrorAllowance(phraseSkeleton) {
 
 export function equalsPhrase(skeleton, phrase) {
     const phraseSkeleton = getPhraseSkeleton(phrase);
-    return distance(skeleton, phraseSkeleton) <= getErrorAllowance(phraseSkeleton);
+    const allowance = getErrorAllowance(phraseSkeleton);
+    return (
+        Math.abs(skeleton.length - phraseSkeleton.length) <= allowance &&
+        distance(skeleton, phraseSkeleton) <= allowance
+    );
 }
 
 export function containsPhrase(skeleton, phrase) {

@@ -54,7 +54,7 @@ function matchTrailingFeeLabel(text) {
 
 /** Adds to an engine line its `skeleton`, the `role` of the label that starts it (or null) and the `value` after it. */
 export function labelLine(line) {
-    const text = normalizeOcrText(line.text);
+    const text = normalizeOcrText(line.text).replace(/ 1D\b/, ' ID');
     const { role = null, value = text } = matchTrailingFeeLabel(text) ?? matchLabel(text) ?? {};
     return { ...line, text, skeleton: toSkeleton(text), role, value };
 }

@@ -9,6 +9,7 @@ import { findLinesToRight, findRowLabel, isBelow, isInSameColumn, mergeLines } f
 const PARTY_ROLES = [null, 'from', 'to', 'accountId'];
 const FIELD_ROLES = ['paidAmount', 'amount', 'total', 'fee', 'otherMoney', 'date', 'reference', 'memo'];
 const MIN_NAME_CONFIDENCE = 45;
+const MAX_WORD_LENGTH = 8;
 const MAX_BLOCK_LINE_COUNT = 4;
 /** In glyph heights: the largest distance between the baselines of one party's lines. */
 const MAX_LINE_PITCH = 4.5;
@@ -26,7 +27,7 @@ function canBeName(line) {
     return (
         letterCount >= 2 &&
         letterCount > countMatches(line.value, /\d/g) &&
-        (line.confidence >= MIN_NAME_CONFIDENCE || line.glyphBoxes.length >= 5) &&
+        (line.confidence >= MIN_NAME_CONFIDENCE || line.glyphBoxes.length >= 3) &&
         !isAccountLine(line)
     );
 }
@@ -44,7 +45,8 @@ function continuesName(line, previousLine) {
     const hasSameStyle =
         getSimilarity(line.strokeWeight, previousLine.strokeWeight) >= 0.86 &&
         getSimilarity(line.contrast, previousLine.contrast) >= 0.88;
-    const firstWordWidth = (getWidth(line.box) * line.value.split(' ')[0].length) / line.value.length;
+    const firstWordWidth =
+        (getWidth(line.box) * Math.min(line.value.split(/[ .]/)[0].length, MAX_WORD_LENGTH)) / line.value.length;
     const isPreviousLineFull =
         getWidth(previousLine.box) + firstWordWidth >= previousLine.glyphHeight * MIN_WRAPPED_LINE_WIDTH &&
         previousLine.box.right + firstWordWidth >= previousLine.pageWidth * MIN_WRAP_POSITION;

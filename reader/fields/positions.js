@@ -68,3 +68,8 @@ export function mergeLines(lines) {
     const glyphBoxes = lines.flatMap((line) => line.glyphBoxes);
     return { ...lines[0], box, glyphBoxes, text: joinProperty('text'), value: joinProperty('value') };
 }
+
+/** A crop may have removed the first or last characters of a line that reaches the side of the image. */
+export function touchesPageEdge({ box, glyphHeight, pageWidth }) {
+    return Math.min(box.left, pageWidth - box.right) < glyphHeight * 0.3;
+}

@@ -5,13 +5,13 @@ import { equalsPhrase, getPhraseSkeleton, toSkeleton } from './fuzzyText';
 
 const NAMED_DATE_PATTERN = /(?<!\d)(\d{1,2}) ?([^\d\s]\D{1,13}?) ?(25[5-9]\d|20[1-4]\d(?!:)|\d\d)/;
 const NUMERIC_DATE_PATTERN = /(?<!\d)(\d{1,2})\/(\d{1,2})\/(25[5-9]\d|20[1-4]\d(?!:)|\d\d)/;
-const TIME_PATTERN = /(?<!\d)(\d{1,2}) ?[:.;] ?(\d\d)(?:[:.;]\d\d)?(?!\d) ?(?:([AP])\.?M)?/i;
+const TIME_PATTERN = /(?<!\d)(\d{1,2}) ?[:.;] ?(\d\d)(?:[:.;]\d\d)?(?!\d) ?(?:([AP])\.?[Mพ])?/i;
 const TIME_WITHOUT_COLON_PATTERN = /^\D*(\d\d|\d(?=\d\d ?[AP]))1?(\d\d) ?(?:([AP])M)?\D*$/;
 /** Two-digit years from this one on are Buddhist (2550 is 2007), and lower ones Gregorian. */
 const FIRST_BUDDHIST_SHORT_YEAR = 50;
 
 /** What OCR makes of the letters of abbreviated Thai months, mostly in fonts without loops. */
-const MONTH_LETTER_BY_LOOKALIKE = {
+const THAI_LETTER_BY_LOOKALIKE = {
     n: 'ก',
     ท: 'ก',
     ถ: 'ก',
@@ -29,12 +29,18 @@ const MONTH_LETTER_BY_LOOKALIKE = {
     ร: 'ธ',
 };
 
+const LATIN_LETTER_BY_LOOKALIKE = { ง: 'j', น: 'u', ท: 'n', ก: 'n', ค: 'a', ล: 'a', ฐ: 'g', พ: 'm' };
+
+function replaceLookalikes(text, letterByLookalike) {
+    return [...text].map((letter) => letterByLookalike[letter] ?? letter).join('');
+}
+
 function findMonths(names, isMatch) {
     return names.flatMap((name, index) => (isMatch(name) ? [index + 1] : []));
 }
 
 function parseThaiMonthAbbreviation(text, skeleton) {
-    const letters = [...skeleton].map((letter) => MONTH_LETTER_BY_LOOKALIKE[letter] ?? letter).join('');
+    const letters = replaceLookalikes(skeleton, THAI_LETTER_BY_LOOKALIKE);
     const uniqueLetters = letters.replace(/(.)\1+/g, '$1');
     const hasUpperVowel = /[\u0e31\u0e34-\u0e37]/.test(text);
     // Only a vowel separates March from January, and only a vowel or a leading letter separates June from April.
@@ -48,24 +54,31 @@ function parseThaiMonthAbbreviation(text, skeleton) {
     return findMonths(MONTH_NAMES.th.short, (name) => getPhraseSkeleton(name) === uniqueLetters);
 }
 
-/** The months (1 to 12) that OCR text can stand for. */
-function parseMonths(text) {
+function parseEnglishMonths(skeleton, maxErrorCount) {
+    const letters = replaceLookalikes(skeleton, LATIN_LETTER_BY_LOOKALIKE);
+    const spelling = maxErrorCount === 0 ? letters.slice(0, 3) : letters;
+    return findMonths(
+        MONTH_NAMES.en.short,
+        (name) => letters.length >= 3 && distance(spelling, name.toLowerCase()) <= maxErrorCount,
+    );
+}
+
+/** The months (1 to 12) that OCR text can stand for. English is guessed at only beside a Gregorian year. */
+function parseMonths(text, isBuddhistYear) {
     const skeleton = toSkeleton(text);
     const candidateLists = [
-        findMonths(MONTH_NAMES.en.short, (name) => skeleton.startsWith(getPhraseSkeleton(name))),
         parseThaiMonthAbbreviation(text, skeleton),
         findMonths(MONTH_NAMES.th.long, (name) => equalsPhrase(skeleton, name)),
-        findMonths(
-            MONTH_NAMES.en.short,
-            (name) => skeleton.length >= 3 && distance(skeleton, getPhraseSkeleton(name)) === 1,
-        ),
+        isBuddhistYear && /[ก-ฮ]/.test(text) ? [] : parseEnglishMonths(skeleton, 0),
+        isBuddhistYear ? [] : parseEnglishMonths(skeleton, 1),
     ];
     return candidateLists.find((months) => months.length > 0) ?? [];
 }
 
-function toGregorianYear(yearText) {
+function parseYear(yearText) {
     const shortYear = Number(yearText) % 100;
-    return shortYear >= FIRST_BUDDHIST_SHORT_YEAR ? 2500 + shortYear - BUDDHIST_ERA_OFFSET_YEARS : 2000 + shortYear;
+    const isBuddhistYear = shortYear >= FIRST_BUDDHIST_SHORT_YEAR;
+    return { year: shortYear + (isBuddhistYear ? 2500 - BUDDHIST_ERA_OFFSET_YEARS : 2000), isBuddhistYear };
 }
 
 function parseMinuteOfDay(match) {
@@ -87,6 +100,7 @@ function parseMinuteOfDay(match) {
  */
 export function parsePrintedTime(ocrText) {
     const text = ocrText
+        .replace(/[Jง][\u0e31-\u0e37]?[uน]1/, 'Jul ')
         .replace(/(?<![a-zก-๎])[lI|ไา](?=[\d: ])|(?<=[\d:])[lI|](?![a-z])/g, '1')
         .replace(/(?<![a-z])[Oo](?=[\d:])|(?<=[\d:])[Oo](?![a-zC])/g, '0');
     const numericMatch = NUMERIC_DATE_PATTERN.exec(text);
@@ -94,9 +108,10 @@ export function parsePrintedTime(ocrText) {
     if (!match) {
         return { dates: [], minuteOfDay: parseMinuteOfDay(text.includes(':') ? TIME_PATTERN.exec(text) : null) };
     }
-    const months = numericMatch ? [Number(match[2])] : parseMonths(match[2]);
+    const { year, isBuddhistYear } = parseYear(match[3]);
+    const months = numericMatch ? [Number(match[2])] : parseMonths(match[2], isBuddhistYear);
     const dates = months
-        .map((month) => fromBangkokParts({ year: toGregorianYear(match[3]), month, day: Number(match[1]) }))
+        .map((month) => fromBangkokParts({ year, month, day: Number(match[1]) }))
         .filter((instant) => instant !== null)
         .map(toBangkokDate);
     const timeText = text.slice(match.index + match[0].length);
@@ -106,5 +121,5 @@ export function parsePrintedTime(ocrText) {
 
 /** Whether `text` resembles a date, even one too garbled to parse. */
 export function hasDateShape(text) {
-    return NAMED_DATE_PATTERN.test(text) || NUMERIC_DATE_PATTERN.test(text) || /\d\d\D{1,3}\d{1,2}:\d\d/.test(text);
+    return NAMED_DATE_PATTERN.test(text) || NUMERIC_DATE_PATTERN.test(text) || /\d\d\D{1,3}\d{1,4}:\d\d/.test(text);
 }

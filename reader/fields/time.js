@@ -1,16 +1,21 @@
 import { findMaxBy } from '../statistics';
+import { isMaskedAccount } from './account';
 import { findLinesToRight, findRowLabel, findValueLine, isBelow } from './positions';
 import { hasDateShape, parsePrintedTime } from './printedTime';
 
 const TIME_LINE_PATTERN = /^\D{0,6}\d{1,2}(?::\d\d)?:?\d\d\D{0,4}$/;
-/** In glyph heights: how far a slip's own date can be from its heading or its nearest label. */
-const MAX_ANCHOR_DISTANCE = 6;
+/** In glyph heights: how far a slip's own date can be from its heading, a label or an account. */
+const MAX_ANCHOR_DISTANCE = 11;
 
-/** A gallery or a chat around a slip shows dates too, but above the slip's heading or far from its labels. */
-function isInsideSlip(line, lines, headingLine) {
-    const anchorLines = lines.filter((other) => other.role !== null || other === headingLine);
-    const isNear = (other) => Math.abs(other.baseline - line.baseline) <= line.glyphHeight * MAX_ANCHOR_DISTANCE;
-    return !(headingLine && isBelow(headingLine, line)) && anchorLines.some(isNear);
+/** A gallery or a chat around a slip shows dates too, but above the slip's heading or far from its other lines. */
+function getAnchorDistance(line, lines, headingLine) {
+    if (headingLine && isBelow(headingLine, line)) {
+        return Infinity;
+    }
+    const anchorLines = lines.filter(
+        (other) => other.role !== null || other === headingLine || isMaskedAccount(other.text),
+    );
+    return Math.min(...anchorLines.map((other) => Math.abs(other.baseline - line.baseline) / line.glyphHeight));
 }
 
 function createCandidate(line, lines, headingLine) {
@@ -18,11 +23,11 @@ function createCandidate(line, lines, headingLine) {
     const searchedLines = dates.length > 0 ? lines : findLinesToRight(lines, line);
     const isTimeLine = (other) => other !== line && TIME_LINE_PATTERN.test(other.value);
     const timeLine = minuteOfDay === null ? findValueLine(searchedLines, line, isTimeLine) : undefined;
-    const partCount = Number(dates.length > 0) + Number(minuteOfDay !== null || timeLine !== undefined);
-    const isCertain = isInsideSlip(line, lines, headingLine);
+    const distance = getAnchorDistance(line, lines, headingLine);
     const isLabelled = (line.role ?? findRowLabel(lines, line)?.role) === 'date';
-    const score = partCount === 0 && !isLabelled ? 0 : partCount * 2 + (isCertain ? 3 : 0) + (isLabelled ? 1 : 0);
-    return { lines: timeLine ? [line, timeLine] : [line], isCertain, score };
+    const hasTime = minuteOfDay !== null || timeLine !== undefined || /\d:\d/.test(line.value);
+    const partCount = [dates.length > 0, hasTime, isLabelled].filter(Boolean).length;
+    return { lines: timeLine ? [line, timeLine] : [line], distance, partCount, hasTime, isLabelled };
 }
 
 /**
@@ -35,6 +40,10 @@ export function findTime(lines, headingLine) {
             (line) => hasDateShape(line.value) && (line.role ?? findRowLabel(lines, line)?.role ?? 'date') === 'date',
         )
         .map((line) => createCandidate(line, lines, headingLine))
-        .filter(({ score }) => score > 0);
-    return findMaxBy(candidates, ({ score }) => score) ?? { lines: [], isCertain: false };
+        .filter(({ partCount }) => partCount > 0)
+        .sort((first, second) => first.distance - second.distance);
+    const insideCandidates = candidates.filter(({ distance }) => distance <= MAX_ANCHOR_DISTANCE);
+    const best = findMaxBy(insideCandidates.length > 0 ? insideCandidates : candidates, ({ partCount }) => partCount);
+    const hasRival = insideCandidates.some((candidate) => candidate !== best && candidate.hasTime);
+    return { lines: best?.lines ?? [], isCertain: insideCandidates.length > 0 && (best.isLabelled || !hasRival) };
 }

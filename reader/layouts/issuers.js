@@ -42,6 +42,7 @@ export const ACCOUNT_TEMPLATES = [
     'x-####',
     'xxx-xxx-####',
     '###-xxx-####',
+    '***-***-####',
     '##*-***-####',
     'x-xxxx-xxxx#-##-#',
     '###-xxxxxxxx-####',

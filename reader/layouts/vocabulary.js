@@ -66,9 +66,11 @@ export const LABELS = {
     ],
 };
 
+export const TOP_UP_WORD = 'เติมเงิน';
+
 /** A heading is one of these verbs together with a success word. The first match gives the slip's kind. */
 export const HEADING_VERBS = [
-    { kind: 'topUp', words: ['เติมเงิน', 'top up'] },
+    { kind: 'topUp', words: [TOP_UP_WORD, 'top up'] },
     { kind: 'bill', words: ['จ่ายบิล', 'ชำระบิล', 'bill'] },
     { kind: 'payment', words: ['ชำระ', 'จ่ายเงิน', 'payment', 'to pay'] },
     { kind: 'transfer', words: ['โอน', 'รายการ', 'transfer', 'transaction'] },

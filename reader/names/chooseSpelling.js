@@ -5,8 +5,8 @@ import { PRINTED_LETTERS_BY_READING, PRINTED_MARKS_BY_READING } from './misreads
 const BEAM_WIDTH = 5;
 const MAX_CANDIDATE_COUNT = 12;
 /** In bits, like the letter model's costs. */
-const COMMON_MISREAD_COST = 11;
-const DROPPED_COST = 15;
+const COMMON_MISREAD_COST = 12;
+const DROPPED_COST = 13;
 const RARE_MISREAD_COST = 21;
 
 /** The tail of these letters hangs below the line, so a read that misses the letter often adds a lower vowel. */

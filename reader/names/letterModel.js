@@ -3,7 +3,7 @@ import ngramsByCost from '../../assets/models/thaiNgrams.json';
 
 export const WORD_BOUNDARY = '_';
 const CONTEXT_LENGTH = 3;
-const BACKOFF_COST = 3;
+const BACKOFF_COST = 2.5;
 /** Offsets part of each letter's cost, so that a spelling does not win by being shorter. */
 const LETTER_BONUS = 2;
 const UNKNOWN_LETTER_COST = 16;

@@ -1,7 +1,7 @@
 /** Only sara am has a mark above its letter and a vowel after it, so any such reading is sara am. */
 const BROKEN_SARA_AM_PATTERN = /[\u0e31\u0e34-\u0e37\u0e49]([\u0e48\u0e49])[าำ]/g;
 /** An icon just left of a name reads as a symbol, a digit or a single letter. */
-const ICON_PATTERN = /^(?:[^\p{L}\d(]+|\S{1,2} (?=น\.?ส|นา[งย]|M(?:r|rs|s|iss)\b))/iu;
+const ICON_PATTERN = /^(?:[^\p{L}\d(]+|\S{1,2} (?=น\.?ส|นา[งยจว]|M(?:r|rs|s|iss)\b))/iu;
 const TITLE_REPAIRS = [
     [/^นา.{1,2}สาว/, 'นางสาว'],
     [/^บ[อง]\./, 'บจ.'],

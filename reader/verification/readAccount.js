@@ -1,8 +1,8 @@
 import { getHeight, getWidth } from '../boxes';
 import { parseAccount } from '../fields/account';
 import { countMatches } from '../fields/fuzzyText';
+import { stripLabel } from '../fields/labels';
 import { countVotes } from './countVotes';
-import { cropLabel } from './cropLabel';
 
 const MIN_SINGLE_READ_CONFIDENCE = 88;
 /** The script model reads the mask. The Thai model has no Latin letters, and so never takes a digit for one. */
@@ -43,17 +43,19 @@ function decideAccount(readings, digitVotes) {
 
 /** Resolves to `{ value, isConfirmed }` for the account number on `line`. */
 export async function readAccount(reread, line) {
-    const { box } = cropLabel(line);
+    const hasLabel = line.role !== null;
     // Lower-case masks make the glyph height smaller than the digits, so the box gives the scale.
-    const region = { ...line, box, glyphHeight: line.role === null ? getHeight(box) : line.glyphHeight * 1.2 };
-    const parse = (text) => parseAccount(text, getWidth(box) / region.glyphHeight);
+    const region = { ...line, glyphHeight: hasLabel ? line.glyphHeight * 1.2 : getHeight(line.box) };
+    const aspectRatio = hasLabel ? null : getWidth(line.box) / region.glyphHeight;
+    const parse = (text) => parseAccount(stripLabel(line, text), aspectRatio);
     const readings = [parse(line.value)];
     if (readings[0]?.isKnownFormat && line.confidence >= MIN_SINGLE_READ_CONFIDENCE) {
         return { value: readings[0].account, isConfirmed: true };
     }
     const digitVotes = [];
     for (const [roundIndex, settings] of ROUNDS.entries()) {
-        const startsWithKnownMask = () => readings.at(-1)?.isKnownFormat && /^\D/.test(readings.at(-1).account);
+        const startsWithKnownMask = () =>
+            !hasLabel && readings.at(-1)?.isKnownFormat && /^\D/.test(readings.at(-1).account);
         if (roundIndex > 0 || !startsWithKnownMask()) {
             const [{ text }] = await reread(region, [{ ...settings, model: 'script' }]);
             readings.push(parse(text));

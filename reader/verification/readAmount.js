@@ -19,7 +19,7 @@ const MIN_DIGIT_HEIGHT_RATIO = 0.66;
 
 /** Neither model knows "฿", and both can read it as a digit. Its stem passes the digits at the top and the bottom. */
 function startsWithBahtSign({ glyphBoxes: [firstBox, secondBox], role, value }) {
-    if (role !== null || secondBox === undefined || /^\d[,.]/.test(value)) {
+    if (role !== null || secondBox === undefined || /^\d[,.]\d\d/.test(value)) {
         return false;
     }
     const overshoot = Math.min(secondBox.top - firstBox.top, firstBox.bottom - secondBox.bottom);

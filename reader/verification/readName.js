@@ -5,18 +5,19 @@ import { repairName } from '../names/repairName';
 
 /**
  * The second read, then the reads that settle a disagreement with the first pass.
- * Both models read stacked Thai marks best at a glyph height of 14 to 16 pixels.
+ * Both models read stacked Thai marks best at a glyph height of about 16 pixels.
  */
 const THAI_READS = [
     { model: 'thai', glyphHeightPx: 16, baselinePx: 34, noiseFloor: 0.15 },
-    { model: 'thai', glyphHeightPx: 14, baselinePx: 36, noiseFloor: 0.1 },
+    { model: 'thai', glyphHeightPx: 18, baselinePx: 36, stretch: 0.9, letterSpacingPx: 1, noiseFloor: 0.05 },
     { model: 'script', glyphHeightPx: 16, baselinePx: 35, noiseFloor: 0.1 },
 ];
 const LATIN_READS = [
     { model: 'script', glyphHeightPx: 17, noiseFloor: 0.1 },
     { model: 'script', glyphHeightPx: 20, noiseFloor: 0.25 },
 ];
-const CLEAR_LATIN_PATTERN = /[A-Z](?:[a-z]{4}|[A-Z]{4})/;
+/** Thai misread as Latin gives one short word at a time. */
+const CLEAR_LATIN_PATTERN = /[a-z]{5}|[a-z]{2} [a-z]{3}/i;
 const LATIN_WORD_PATTERN = /[a-z]{2}|(?:^| )[A-Z](?![ก-๎])/i;
 /** Text in the wrong alphabet is read with a confidence below this. */
 const MIN_CLEAR_CONFIDENCE = 88;
@@ -29,7 +30,7 @@ function countDifferences(text, otherText) {
 /** The script model turns bold Thai into Latin noise, such as "nnd" for "ทีทีบี", which the Thai model reads well. */
 async function readAsThai(reread, line) {
     const hasLatinLetters = LATIN_WORD_PATTERN.test(repairName(line.value));
-    if (CLEAR_LATIN_PATTERN.test(line.value) && line.confidence >= MIN_CLEAR_CONFIDENCE) {
+    if (CLEAR_LATIN_PATTERN.test(line.value)) {
         return null;
     }
     const [result] = await reread(line, THAI_READS.slice(0, 1));

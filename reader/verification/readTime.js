@@ -4,8 +4,7 @@ import { parsePrintedTime } from '../fields/printedTime';
 import { countVotes } from './countVotes';
 
 const THAI_WHITELIST = `0123456789 :,-/น${MONTH_NAMES.th.short.join('')}`;
-const ENGLISH_WHITELIST = `0123456789 :,-/P${MONTH_NAMES.en.long.join('')}`;
-const GREGORIAN_YEAR_PATTERN = /(?:20|\D)[1-4]\d[ ,-]+\d{1,2}:?\d\d/;
+const GREGORIAN_YEAR_PATTERN = /(?:20|\D)[1-4]\d[ ,-]+\d{1,2}[:.]?\d\d/;
 const ENGLISH_MONTH_PATTERN = new RegExp(`${MONTH_NAMES.en.short.join('|')}|[AP]M`, 'i');
 /** A reference can be issued a little before the payment completes. */
 const MAX_REFERENCE_LAG_MINUTES = 2;
@@ -22,10 +21,10 @@ const ROUNDS = [
     ],
 ];
 
-/** A whitelist keeps a month in its own alphabet. When the month is unreadable, a Gregorian year suggests English. */
-function getLanguageSettings(text, { dates }) {
-    if (ENGLISH_MONTH_PATTERN.test(text) || (dates.length === 0 && GREGORIAN_YEAR_PATTERN.test(text))) {
-        return { model: 'script', whitelist: ENGLISH_WHITELIST };
+/** A whitelist keeps a Thai month Thai. When the month is unreadable, a Gregorian year suggests English. */
+function getLanguageSettings(text) {
+    if (ENGLISH_MONTH_PATTERN.test(text) || (!/[ก-ฮ]\.[ก-ฮ]/.test(text) && GREGORIAN_YEAR_PATTERN.test(text))) {
+        return { model: 'script' };
     }
     const hasThaiWord = /[ก-๎]{5}/.test(text);
     return hasThaiWord ? {} : { whitelist: THAI_WHITELIST };
@@ -87,7 +86,7 @@ export async function readTime(reread, timeLines, hint) {
         if (decideInstant(readings, hint).isConfirmed) {
             break;
         }
-        const settingsList = round.map((settings) => ({ ...settings, ...getLanguageSettings(firstText, readings[0]) }));
+        const settingsList = round.map((settings) => ({ ...settings, ...getLanguageSettings(firstText) }));
         const resultsByLine = await Promise.all(timeLines.map((line) => reread(expandRegion(line), settingsList)));
         const texts = round.map((_, index) => resultsByLine.map((results) => results[index].text).join(' '));
         readings.push(...texts.map(parsePrintedTime));
