@@ -11,7 +11,7 @@ import { createSearchCsv } from '../services/csvExport';
 /** The route's params are the filters to start from, such as `{ pocketId }`. */
 export default function HistoryScreen({ route }) {
     const { t } = useTranslation();
-    const { query, filters, hasFilters, updateFilters, clearFilters, loadMore } = useSearch(route.params);
+    const { query, filters, hasFilters, updateFilters, clearFilters } = useSearch(route.params);
     const csvExport = useExport(createSearchCsv);
 
     const actions = (
@@ -51,7 +51,7 @@ export default function HistoryScreen({ route }) {
                         transactions={transactions}
                         filters={filters}
                         emptyState={<EmptyHistory hasFilters={hasFilters} onClearFilters={clearFilters} />}
-                        onEndReached={loadMore}
+                        onEndReached={query.loadMore}
                     />
                 )}
             </QueryView>
