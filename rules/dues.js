@@ -155,3 +155,9 @@ export function listDues({ bills, plans, allocations }, cycle, schedule) {
         ...listAllocationDues(allocations, cycle, schedule),
     ].sort((first, second) => compareDates(first.dueDate, second.dueDate));
 }
+
+export function getAllocationStatus({ due, toPocket }) {
+    if (!due) return 'upcoming';
+    if (due.tick) return due.tick.method === 'skipped' ? 'skipped' : 'done';
+    return toPocket.isSavings ? 'reserved' : 'open';
+}

@@ -1,5 +1,6 @@
 /** Converts between a transaction and the values of its form. */
 import { AppError } from '../rules/AppError';
+import { findById } from '../rules/lookups';
 import { parseAmount, parseBalance } from '../rules/money';
 import { isFutureTime } from '../rules/transactionChecks';
 import { toAmountText } from './formatMoney';
@@ -8,8 +9,14 @@ import { toAmountText } from './formatMoney';
 export const PROPOSED_POCKET_ID = 'proposed';
 
 /** Repayments and balance adjustments are set by other features, and the form keeps them. */
-export function canMarkRefund({ purpose }) {
+function canMarkRefund({ purpose }) {
     return purpose === 'general' || purpose === 'refund';
+}
+
+/** Any deposit can be a refund, but only a business pocket pays one out. */
+export function hasRefundField(transaction, { direction, pocketId, isRefund }, pockets) {
+    if (!canMarkRefund(transaction) || direction === 'transfer') return false;
+    return direction === 'in' || isRefund || Boolean(findById(pockets, pocketId)?.isBusiness);
 }
 
 /** A fee is rare, so its field appears only for a transfer, a known fee or a slip that was not fully read. */

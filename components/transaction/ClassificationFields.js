@@ -2,15 +2,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TAX_TAGS } from '../../rules/tax';
 import { toCategoryOption } from '../../utils/selectOptions';
-import { canMarkRefund } from '../../utils/transactionForm';
+import { hasRefundField } from '../../utils/transactionForm';
 import { SelectField, SwitchField } from '../inputs';
 
-/** The category, the tax tag and the refund flag. Only a business pays refunds out. */
+/** The category, the tax tag and the refund flag. */
 export const ClassificationFields = ({ control, transaction, pockets, categories }) => {
     const { t } = useTranslation();
     const [direction, pocketId, isRefund] = useWatch({ control, name: ['direction', 'pocketId', 'isRefund'] });
-    const isBusinessPocket = pockets.some((pocket) => pocket.id === pocketId && pocket.isBusiness);
-    const canBeRefund = direction === 'in' || (direction === 'out' && (isBusinessPocket || isRefund));
     const categoryOptions = [
         ...(direction === transaction.direction && transaction.categoryId !== null
             ? []
@@ -33,7 +31,7 @@ export const ClassificationFields = ({ control, transaction, pockets, categories
                 />
             )}
             <SelectField control={control} name="taxTag" label={t('transactionForm.taxTag')} options={taxTagOptions} />
-            {canBeRefund && canMarkRefund(transaction) && (
+            {hasRefundField(transaction, { direction, pocketId, isRefund }, pockets) && (
                 <SwitchField
                     control={control}
                     name="isRefund"
