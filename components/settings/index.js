@@ -1,3 +1,4 @@
 export { GeneralSettingsCard } from './GeneralSettingsCard';
 export { LinkList } from './LinkList';
 export { LockSettingsCard } from './LockSettingsCard';
+export { PromptPayForm } from './PromptPayForm';
