@@ -4,7 +4,7 @@ export const STATS_MONTH_COUNT = 6;
 const UNCHANGED_SPENDING_TOLERANCE = 0.05;
 
 /** The rows that have any spending, largest first. */
-export function rankBySpending(rows) {
+export function sortBySpending(rows) {
     return rows
         .filter((row) => row.spendingSatang > 0)
         .sort((first, second) => second.spendingSatang - first.spendingSatang);
@@ -44,7 +44,7 @@ function describeTopCategory({ categories: [category] }) {
 }
 
 function describeTopDay({ days }) {
-    const [day] = rankBySpending(days);
+    const [day] = sortBySpending(days);
     return day && { kind: 'topDay', date: day.date, amountSatang: day.spendingSatang };
 }
 

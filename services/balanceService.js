@@ -36,7 +36,7 @@ async function loadPendingByKind(sql, pocketId) {
  * the timestamp moves to just before the earliest of them, so that confirming them moves the balance. A payday card
  * has no printed time, so its `occurredAt` is set before or after `balanceAsOf`, according to `includesSalary`.
  */
-export async function anchorBalance(services, sql, answers) {
+export async function writePocketBalance(services, sql, answers) {
     const { pocketId, balanceSatang, includesPending = true, includesSalary = true } = answers;
     const now = services.clock.now();
     const lastTransactionAt = await selectLastTransactionAt(sql, pocketId, { startAt: now - MINUTE_MS, endAt: now });
@@ -79,6 +79,6 @@ export function setPocketBalance(services, { pocketId, balanceSatang, includesPl
         const netBalanceSatang = includesPlans
             ? -subtractPlanPrincipal(-balanceSatang, await loadPlanPrincipalSatang(sql, pocketId))
             : balanceSatang;
-        await anchorBalance(services, sql, { ...answers, pocketId, balanceSatang: netBalanceSatang });
+        await writePocketBalance(services, sql, { ...answers, pocketId, balanceSatang: netBalanceSatang });
     });
 }

@@ -81,7 +81,7 @@ export function canBalanceIncludeSalary(services, incomeSourceId) {
     });
 }
 
-export function withdrawPendingCards(services, incomeSourceId) {
+export function deletePendingPaydayCards(services, incomeSourceId) {
     return services.database.write((sql) => removePendingCards(sql, incomeSourceId));
 }
 

@@ -9,7 +9,7 @@ import { assertValidAmount } from '../rules/money';
 import { toInstantRange } from '../rules/periods';
 import { parseAccountSuffix } from '../rules/pockets';
 import { reassignPendingTransactions } from './accountService';
-import { anchorBalance } from './balanceService';
+import { writePocketBalance } from './balanceService';
 import { loadCurrentCycle } from './cycleService';
 import { assertFeature } from './premiumService';
 import { searchTransactions } from './searchService';
@@ -76,7 +76,7 @@ export function savePocket(services, { id, balanceSatang = null, ...values }) {
         }
         await reassignPendingTransactions(services, sql);
         if (balanceSatang !== null) {
-            await anchorBalance(services, sql, { pocketId, balanceSatang });
+            await writePocketBalance(services, sql, { pocketId, balanceSatang });
         }
         return pocketId;
     });

@@ -3,7 +3,7 @@ import { getRecentCycles, listMonths } from '../rules/cycles';
 import { addMonths, getMonth } from '../rules/dates';
 import { sumSatang } from '../rules/money';
 import { getMonthPeriod, listDates, toInstantRange } from '../rules/periods';
-import { listObservations, rankBySpending, STATS_MONTH_COUNT } from '../rules/stats';
+import { listObservations, sortBySpending, STATS_MONTH_COUNT } from '../rules/stats';
 import { getToday, loadCurrentCycle, loadPaySchedule } from './cycleService';
 import { listPocketBalances } from './pocketService';
 import { assertFeature } from './premiumService';
@@ -19,7 +19,7 @@ async function loadPeriodStats(sql, period) {
     return {
         period,
         totals: sumFlowTotals(dayRows),
-        categories: rankBySpending(await selectFlowsByCategory(sql, range)),
+        categories: sortBySpending(await selectFlowsByCategory(sql, range)),
         days: listDates(period).map(
             (date) => dayRows.find((row) => row.date === date) ?? { date, ...EMPTY_FLOW_TOTALS },
         ),

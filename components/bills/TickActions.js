@@ -7,7 +7,7 @@ import { ListRow } from '../cards';
 import { Column } from '../common';
 
 /** The action rows of TickSheet. `actionCallbacks` are useAction's options. */
-export const TickActions = ({ due, payingPocket, actionCallbacks, onLinkByHand, onOpenScreen }) => {
+export const TickActions = ({ due, payingPocket, actionCallbacks, onLinkManually, onOpenScreen }) => {
     const { t } = useTranslation();
     const { formatAmount } = useFormatters();
     const recordAction = useAction(recordPayment, actionCallbacks);
@@ -35,7 +35,7 @@ export const TickActions = ({ due, payingPocket, actionCallbacks, onLinkByHand, 
             <Column>
                 {transactionId &&
                     renderRow('view', 'receipt', () => onOpenScreen('TransactionForm', { transactionId }))}
-                {canLinkPayment(due) && renderRow(isPlaceholder ? 'replace' : 'link', 'link', onLinkByHand)}
+                {canLinkPayment(due) && renderRow(isPlaceholder ? 'replace' : 'link', 'link', onLinkManually)}
                 {renderRow(isPlaceholder ? 'untickRecorded' : 'untick', 'arrow-undo', () => untickAction.run(dueKey))}
             </Column>
         );
@@ -44,7 +44,7 @@ export const TickActions = ({ due, payingPocket, actionCallbacks, onLinkByHand, 
         <Column>
             {payingPocket && renderRow('record', 'checkmark-done', () => recordAction.run(dueKey))}
             {renderRow(payingPocket ? 'recordOther' : 'recordWithPocket', 'create', openPaymentForm)}
-            {renderRow('link', 'link', onLinkByHand)}
+            {renderRow('link', 'link', onLinkManually)}
             {renderRow('inBalance', 'wallet', () => tickAction.run(dueKey, 'inBalance'))}
             {renderRow('skip', 'play-skip-forward', () => tickAction.run(dueKey, 'skipped'))}
         </Column>

@@ -56,7 +56,7 @@ export const TickSheet = ({ due, onClose }) => {
                 due={due}
                 payingPocket={payingPocket}
                 actionCallbacks={actionCallbacks}
-                onLinkByHand={() => setIsLinkingManually(true)}
+                onLinkManually={() => setIsLinkingManually(true)}
                 onOpenScreen={openScreen}
             />
         </>

@@ -8,8 +8,8 @@ import { isCreditKind } from '../../rules/pockets';
 import {
     canBalanceIncludeSalary,
     deleteIncomeSource,
+    deletePendingPaydayCards,
     saveIncomeSource,
-    withdrawPendingCards,
 } from '../../services/incomeService';
 import { askConfirmation } from '../../stores/confirmationStore';
 import { toAmountText } from '../../utils/formatMoney';
@@ -62,7 +62,7 @@ export const IncomeForm = ({ title, source }) => {
             expectedSatang,
         });
         if ((await canBalanceIncludeSalary(services, id)) && (await askIfBalanceIncludesSalary())) {
-            await withdrawPendingCards(services, id);
+            await deletePendingPaydayCards(services, id);
         }
     }
 
