@@ -7,13 +7,13 @@ import { getChangedFields } from '../rules/paymentFields';
 import { findProposedPocket } from '../rules/pocketMatching';
 import { findDuplicatePockets, getMergedPocketFields } from '../rules/pocketMerging';
 import { deriveRouteFields, refreshTransaction } from './derivedFields';
-import { claimAlerts, matchDeposit } from './paymentMatching';
+import { assignAlerts, matchDeposit } from './paymentMatching';
 
 async function rerouteTransaction(services, sql, transactionId) {
     // Rerouting an earlier transaction may have merged this one into it.
     if ((await transactionsTable.findById(sql, transactionId)) === null) return;
     await refreshTransaction(services, sql, transactionId);
-    const remainingId = await claimAlerts(services, sql, transactionId, { keepsCountedIds: true });
+    const remainingId = await assignAlerts(services, sql, transactionId, { keepsCountedIds: true });
     await matchDeposit(services, sql, remainingId);
 }
 

@@ -12,7 +12,7 @@ import { reassignPendingTransactions } from './accountService';
 import { refreshTransaction } from './derivedFields';
 import { createPayment } from './evidenceWrites';
 import { mergeTransactions } from './mergeTransactions';
-import { claimAlerts, matchDeposit } from './paymentMatching';
+import { assignAlerts, matchDeposit } from './paymentMatching';
 import { loadDuplicates } from './paymentViews';
 
 /** `{ duplicates, hasMore }`: every discarded copy, dismissed or not, most recently imported first. */
@@ -70,7 +70,7 @@ export function markNotDuplicate(services, evidenceId) {
             const releasesEnd = payment.transaction.direction === 'transfer' && !draft.duplicateReason;
             await refreshTransaction(services, sql, payment.id, { releasedSide: releasesEnd ? draft.ownSide : null });
         }
-        await claimAlerts(services, sql, transactionId);
+        await assignAlerts(services, sql, transactionId);
         await matchDeposit(services, sql, transactionId);
         return transactionId;
     });

@@ -7,7 +7,7 @@ import { createEntryDraft } from '../rules/drafts';
 import { decideImport } from '../rules/duplicates/decideImport';
 import { deriveFields, refreshTransaction } from './derivedFields';
 import { insertTransaction } from './ledgerWrites';
-import { claimAlerts, matchDeposit } from './paymentMatching';
+import { assignAlerts, matchDeposit } from './paymentMatching';
 
 const NEW_TRANSACTION = {
     status: 'pending',
@@ -60,7 +60,7 @@ async function discardCopy(services, sql, draft, { paymentId, isPaymentDeleted, 
     await storeEvidence(services, sql, draft, { transactionId: paymentId, duplicateReason: reason });
     await refreshTransaction(services, sql, paymentId, { keepsDirection: true });
     await deleteDisprovedQuestions(sql, paymentId);
-    await claimAlerts(services, sql, paymentId);
+    await assignAlerts(services, sql, paymentId);
     return { outcome: 'duplicate', transactionId: paymentId };
 }
 
@@ -72,7 +72,7 @@ async function mergeEvidence(services, sql, draft, { paymentId, displacedAlert }
     }
     await refreshTransaction(services, sql, paymentId);
     await deleteDisprovedQuestions(sql, paymentId);
-    await claimAlerts(services, sql, paymentId);
+    await assignAlerts(services, sql, paymentId);
     await matchDeposit(services, sql, paymentId);
     return { outcome: 'merged', transactionId: paymentId };
 }
@@ -99,7 +99,7 @@ export async function recordEvidence(services, sql, draft) {
     if (decision.action === 'ask') {
         await insertQuestion(sql, { transactionId, otherTransactionId: decision.paymentId, reason: decision.reason });
     }
-    await claimAlerts(services, sql, transactionId);
+    await assignAlerts(services, sql, transactionId);
     await matchDeposit(services, sql, transactionId);
     return { outcome: 'created', transactionId };
 }

@@ -30,7 +30,7 @@ async function findCardForDeposit(sql, deposit) {
  * Keeps a salary from counting twice. When the new deposit `transactionId` is the salary of a payday card, it replaces
  * a pending card, and is offered for merging with a confirmed one.
  */
-export async function replaceExpectedSalary(services, sql, transactionId) {
+export async function replaceExpectedSalary(sql, transactionId) {
     const deposit = await selectUnlinkedDeposit(sql, transactionId);
     const card = deposit && (await findCardForDeposit(sql, deposit));
     if (!card) return;

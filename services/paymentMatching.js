@@ -9,7 +9,7 @@ import { replaceExpectedSalary } from './expectedSalary';
 import { mergeTransactions } from './mergeTransactions';
 import { findShareForPayment, settleShare } from './splitSettlement';
 
-async function findClaim(sql, transactionId) {
+async function findReassignment(sql, transactionId) {
     const pockets = await selectPocketsWithAliases(sql);
     const payment = preparePayment(await loadPayment(sql, transactionId), pockets);
     if (payment.evidence.all.length === 0) return null;
@@ -24,29 +24,31 @@ async function findClaim(sql, transactionId) {
  * into this one if it has nothing else. Resolves to the payment's id, which changes only under `keepsCountedIds`: then
  * a counted transaction keeps its id in such a merge, because the caller may be holding it.
  */
-export async function claimAlerts(services, sql, transactionId, { keepsCountedIds = false } = {}) {
-    const claim = await findClaim(sql, transactionId);
-    if (claim === null) return transactionId;
+export async function assignAlerts(services, sql, transactionId, { keepsCountedIds = false } = {}) {
+    const reassignment = await findReassignment(sql, transactionId);
+    if (reassignment === null) return transactionId;
 
-    const { id: previousId, evidence, transaction } = claim.payment;
+    const { id: previousId, evidence, transaction } = reassignment.payment;
     if (evidence.all.length === 1) {
         const keepsPreviousId = keepsCountedIds && transaction.status !== 'pending';
         const [keptId, removedId] = keepsPreviousId ? [previousId, transactionId] : [transactionId, previousId];
         await mergeTransactions(services, sql, { keptId, removedId });
-        return claimAlerts(services, sql, keptId, { keepsCountedIds });
+        return assignAlerts(services, sql, keptId, { keepsCountedIds });
     }
-    await moveAlert(sql, claim.alert, transactionId);
-    await refreshTransaction(services, sql, previousId, { releasedSide: evidence.slip ? null : claim.alert.ownSide });
+    await moveAlert(sql, reassignment.alert, transactionId);
+    await refreshTransaction(services, sql, previousId, {
+        releasedSide: evidence.slip ? null : reassignment.alert.ownSide,
+    });
     await refreshTransaction(services, sql, transactionId);
-    await matchDeposit(services, sql, await claimAlerts(services, sql, previousId, { keepsCountedIds }));
-    return claimAlerts(services, sql, transactionId, { keepsCountedIds });
+    await matchDeposit(services, sql, await assignAlerts(services, sql, previousId, { keepsCountedIds }));
+    return assignAlerts(services, sql, transactionId, { keepsCountedIds });
 }
 
 /** Settles a share with a stored payment. An assumed expense thereby becomes a deposit, and takes its bank alert. */
 export async function applyRepayment(services, sql, { shareId, transactionId }) {
     await settleShare(sql, shareId, transactionId);
     await refreshTransaction(services, sql, transactionId);
-    await claimAlerts(services, sql, transactionId);
+    await assignAlerts(services, sql, transactionId);
 }
 
 /** Lets a deposit settle a friend's share or replace an expected salary. A possible duplicate does neither. */
@@ -57,6 +59,6 @@ export async function matchDeposit(services, sql, transactionId) {
     if (share) {
         await applyRepayment(services, sql, { shareId: share.id, transactionId });
     } else if (payment.transaction.direction === 'in') {
-        await replaceExpectedSalary(services, sql, transactionId);
+        await replaceExpectedSalary(sql, transactionId);
     }
 }

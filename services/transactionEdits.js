@@ -6,7 +6,7 @@ import { reassignPendingTransactions } from './accountService';
 import { learnCategory } from './categoryService';
 import { refreshTransaction } from './derivedFields';
 import { checkTypedEntry } from './evidenceWrites';
-import { claimAlerts, matchDeposit } from './paymentMatching';
+import { assignAlerts, matchDeposit } from './paymentMatching';
 import { applyPocketChanges } from './pocketChanges';
 
 /** Clears the columns that do not apply to the transaction's direction or chosen pockets. */
@@ -24,7 +24,7 @@ export function clearUnusedColumns(transaction) {
 
 async function rematchPending(services, sql, previous, editedFields) {
     await refreshTransaction(services, sql, previous.id);
-    await claimAlerts(services, sql, previous.id);
+    await assignAlerts(services, sql, previous.id);
     const hasNewFigures = editedFields.includes('amountSatang') || editedFields.includes('occurredAt');
     if (hasNewFigures && previous.source !== 'payday') {
         await checkTypedEntry(services, sql, previous.id);

@@ -11,7 +11,7 @@ import { getSuggestedCategoryId, learnCategory } from './categoryService';
 import { refreshTransaction } from './derivedFields';
 import { checkTypedEntry } from './evidenceWrites';
 import { confirmPending, insertTransaction, removeTransaction } from './ledgerWrites';
-import { claimAlerts, matchDeposit } from './paymentMatching';
+import { assignAlerts, matchDeposit } from './paymentMatching';
 import { loadCards, summarizePayment } from './paymentViews';
 import { revertPocketChanges } from './pocketChanges';
 import { clearUnusedColumns, editTransaction } from './transactionEdits';
@@ -133,7 +133,7 @@ export function restoreDeletedTransaction(services, transactionId) {
         if (status === transaction.status) await restoreLinks(sql, payment.links);
         await deletedPaymentsTable.remove(sql, transactionId);
         await refreshTransaction(services, sql, transactionId, { keepsDirection: true });
-        await claimAlerts(services, sql, transactionId);
+        await assignAlerts(services, sql, transactionId);
         await matchDeposit(services, sql, transactionId);
     });
 }

@@ -1,7 +1,7 @@
 import { groupEvidence, SIDES } from '../drafts';
 import { addRouteToDraft } from '../routing';
 import { findMinCostCandidate, getTimeDifference, haveSameMinute } from './comparisons';
-import { findClaimableAlert, findPartners } from './pairing';
+import { findPartners, findReassignableAlert } from './pairing';
 import { findProvenCopy, findSimilarSlips } from './slipCopies';
 import { findTypedMatch } from './typedEntries';
 
@@ -51,9 +51,9 @@ function decideSlip(slip, payments) {
     }
     if (isLikelyCopy(possibleCopy)) return decideNewPayment(slip, payments, possibleCopy);
 
-    const claim = findClaimableAlert(slip, payments, { sides: SIDES });
-    if (partner && (claim === null || partner.cost <= claim.cost)) return createMergeDecision(partner);
-    return decideNewPayment(slip, payments, claim === null ? possiblePartner : null);
+    const reassignment = findReassignableAlert(slip, payments, { sides: SIDES });
+    if (partner && (reassignment === null || partner.cost <= reassignment.cost)) return createMergeDecision(partner);
+    return decideNewPayment(slip, payments, reassignment === null ? possiblePartner : null);
 }
 
 function findAlertWithSameText(alert, payments) {

@@ -78,7 +78,7 @@ export function findPartners(draft, payments) {
 }
 
 /** `{ payment, alert, cost }` for the best alert that fits `slip` better than it fits its current payment, or null. */
-export function findClaimableAlert(slip, payments, { sides }) {
+export function findReassignableAlert(slip, payments, { sides }) {
     const candidates = payments
         .filter((payment) => !payment.isDeleted)
         .flatMap((payment) =>
@@ -108,12 +108,12 @@ function findOppositeAlert(payment, otherPayments) {
     return partner && { ...partner, alert: partner.payment.evidence.alerts[0] };
 }
 
-/** The alert to reassign from one of `otherPayments` to `payment`, as for findClaimableAlert. */
+/** The alert to reassign from one of `otherPayments` to `payment`, as for findReassignableAlert. */
 export function findAlertForPayment(payment, otherPayments) {
     const { slip, alerts } = payment.evidence;
     if (slip === null) return findOppositeAlert(payment, otherPayments);
     const sides = OWN_SIDES_BY_DIRECTION[payment.transaction.direction].filter(
         (side) => !alerts.some((alert) => alert.ownSide === side),
     );
-    return findClaimableAlert(slip, otherPayments, { sides });
+    return findReassignableAlert(slip, otherPayments, { sides });
 }
