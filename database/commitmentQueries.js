@@ -1,4 +1,4 @@
-import { billsTable, plansTable } from './budgetTables';
+import { billsTable, plansTable } from './tables';
 
 /**
  * Each tick has its payment's `paidSatang` and `paidAt`, and `isPlaceholder`: the tick created the payment, and no

@@ -1,4 +1,4 @@
-import { incomeSourcesTable } from './budgetTables';
+import { incomeSourcesTable } from './tables';
 
 export function selectSalaries(sql) {
     return incomeSourcesTable.select(sql, "WHERE kind = 'salary' ORDER BY createdAt, rowid");

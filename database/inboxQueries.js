@@ -1,6 +1,4 @@
-import { defineTable } from './defineTable';
-
-export const inboxItemsTable = defineTable('inboxItems');
+import { inboxItemsTable } from './tables';
 
 export function selectInboxItems(sql) {
     return inboxItemsTable.select(sql, 'ORDER BY receivedAt, rowid');

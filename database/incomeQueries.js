@@ -1,7 +1,4 @@
-import { incomeSourcesTable } from './budgetTables';
-import { defineTable } from './defineTable';
-
-export const expectedSalariesTable = defineTable('expectedSalaries');
+import { incomeSourcesTable } from './tables';
 
 /** Bounds the input of income detection, since a shop can have thousands of deposits. */
 const DETECTION_ROW_LIMIT = 200;

@@ -1,9 +1,4 @@
-import { defineTable } from './defineTable';
 import { selectListedTransactions } from './searchQueries';
-
-export const splitsTable = defineTable('splits');
-export const splitSharesTable = defineTable('splitShares', { booleanColumns: ['isClosed'] });
-export const shareRepaymentsTable = defineTable('shareRepayments', { booleanColumns: ['isRecordedManually'] });
 
 // A debt is derived from its deposits, so that editing or deleting one reopens it.
 const SHARE_BALANCES = `(

@@ -21,3 +21,26 @@ export const evidenceTable = defineTable('evidence', {
 export const deletedPaymentsTable = defineTable('deletedPayments', { jsonColumns: ['snapshot', 'links'] });
 
 export const questionsTable = defineTable('samePaymentQuestions');
+
+export const incomeSourcesTable = defineTable('incomeSources', {
+    booleanColumns: ['usesPreviousWorkingDay'],
+    jsonColumns: ['payDays'],
+});
+
+export const billsTable = defineTable('bills');
+
+export const plansTable = defineTable('plans');
+
+export const allocationsTable = defineTable('allocations');
+
+export const ticksTable = defineTable('ticks');
+
+export const expectedSalariesTable = defineTable('expectedSalaries');
+
+export const splitsTable = defineTable('splits');
+
+export const splitSharesTable = defineTable('splitShares', { booleanColumns: ['isClosed'] });
+
+export const shareRepaymentsTable = defineTable('shareRepayments', { booleanColumns: ['isRecordedManually'] });
+
+export const inboxItemsTable = defineTable('inboxItems');

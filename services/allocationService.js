@@ -1,4 +1,4 @@
-import { allocationsTable } from '../database/budgetTables';
+import { allocationsTable } from '../database/tables';
 import { parseDueDay } from '../rules/commitments';
 import { getAllocationPayDay, listPayDaysOfCycle, listPayDaysOfMonth } from '../rules/dues';
 import { findById } from '../rules/lookups';

@@ -1,5 +1,5 @@
-import { billsTable } from '../database/budgetTables';
 import { selectCommitments } from '../database/commitmentQueries';
+import { billsTable } from '../database/tables';
 import { getFirstDueMonth, getPlanProgress, hasStarted, parseCommitmentFields } from '../rules/commitments';
 import { findById, getRecord } from '../rules/lookups';
 import { sumSatang } from '../rules/money';

@@ -1,7 +1,7 @@
 import { selectSalaries } from '../database/cycleQueries';
-import { expectedSalariesTable, selectUnlinkedDeposit, selectPaydayCards } from '../database/incomeQueries';
+import { selectPaydayCards, selectUnlinkedDeposit } from '../database/incomeQueries';
 import { insertQuestion } from '../database/reviewQueries';
-import { transactionsTable } from '../database/tables';
+import { expectedSalariesTable, transactionsTable } from '../database/tables';
 import { toBangkokDate } from '../rules/dates';
 import { getSalaryArrivalRange, isPaymentOfSource } from '../rules/income';
 

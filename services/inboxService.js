@@ -1,5 +1,6 @@
 /** The durable queue between a share's arrival, which may be while the app is locked, and its import. */
-import { inboxItemsTable, isAlertQueued, selectInboxItems } from '../database/inboxQueries';
+import { isAlertQueued, selectInboxItems } from '../database/inboxQueries';
+import { inboxItemsTable } from '../database/tables';
 import { parseAlert } from '../rules/alerts';
 import { AppError } from '../rules/AppError';
 import { MINUTE_MS } from '../rules/dates';

@@ -1,7 +1,6 @@
-import { incomeSourcesTable } from '../database/budgetTables';
 import { selectDepositsForDetection, selectIncomeSources } from '../database/incomeQueries';
 import { selectActivePockets } from '../database/pocketQueries';
-import { pocketsTable, slipsTable, transactionsTable } from '../database/tables';
+import { incomeSourcesTable, pocketsTable, slipsTable, transactionsTable } from '../database/tables';
 import { DAY_MS, getDayStart, toBangkokDate } from '../rules/dates';
 import { toIncomeSourceFields } from '../rules/income';
 import { detectIncome } from '../rules/incomeDetection';

@@ -4,9 +4,8 @@ import {
     deleteRepayments,
     selectRepayments,
     selectUnlinkedTransactions,
-    splitSharesTable,
 } from '../database/splitQueries';
-import { pocketsTable, transactionsTable } from '../database/tables';
+import { pocketsTable, splitSharesTable, transactionsTable } from '../database/tables';
 import { getEarliestRepaymentAt } from '../rules/repayments';
 import { insertTransaction, removeTransaction } from './ledgerWrites';
 import { loadOpenShare } from './shareMatchService';

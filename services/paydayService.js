@@ -1,10 +1,5 @@
-import {
-    expectedSalariesTable,
-    selectLastHandledDate,
-    selectPaydayCards,
-    selectUnlinkedDeposits,
-} from '../database/incomeQueries';
-import { transactionsTable } from '../database/tables';
+import { selectLastHandledDate, selectPaydayCards, selectUnlinkedDeposits } from '../database/incomeQueries';
+import { expectedSalariesTable, transactionsTable } from '../database/tables';
 import { getCycleForDate, listPaydays } from '../rules/cycles';
 import { addDays, getDayStart, toBangkokDate } from '../rules/dates';
 import { groupByKey } from '../rules/grouping';

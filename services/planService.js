@@ -1,6 +1,5 @@
-import { plansTable, ticksTable } from '../database/budgetTables';
 import { selectCommitments, selectProposedPlan } from '../database/commitmentQueries';
-import { pocketsTable, transactionsTable } from '../database/tables';
+import { plansTable, pocketsTable, ticksTable, transactionsTable } from '../database/tables';
 import {
     assertPaidWithinTotal,
     getFirstDueMonth,

@@ -7,10 +7,8 @@ import {
     selectSplitByExpense,
     selectSplitSummaries,
     selectUnlinkedTransactions,
-    splitSharesTable,
-    splitsTable,
 } from '../database/splitQueries';
-import { transactionsTable } from '../database/tables';
+import { splitSharesTable, splitsTable, transactionsTable } from '../database/tables';
 import { getTranslator } from '../locales/i18n';
 import { AppError } from '../rules/AppError';
 import { DAY_MS } from '../rules/dates';

@@ -1,6 +1,6 @@
 import { selectPocketsWithAliases } from '../database/accountQueries';
-import { selectOpenShares, selectShareRepaidBy, shareRepaymentsTable } from '../database/splitQueries';
-import { transactionsTable } from '../database/tables';
+import { selectOpenShares, selectShareRepaidBy } from '../database/splitQueries';
+import { shareRepaymentsTable, transactionsTable } from '../database/tables';
 import { findUniqueShare, toRepayment } from '../rules/repayments';
 
 /** The only open share that matches the stored `payment` by sender and amount, or null. */

@@ -1,7 +1,6 @@
 /** Ticking a due links or creates exactly one payment. Each function takes the due's key (rules/dues.js). */
-import { allocationsTable, billsTable, plansTable, ticksTable } from '../database/budgetTables';
 import { selectCandidate } from '../database/paymentCandidateQueries';
-import { transactionsTable } from '../database/tables';
+import { allocationsTable, billsTable, plansTable, ticksTable, transactionsTable } from '../database/tables';
 import { AppError } from '../rules/AppError';
 import { canPayDue } from '../rules/dueMatching';
 import { canLinkPayment, isStatement } from '../rules/dues';

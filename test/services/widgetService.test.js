@@ -1,4 +1,4 @@
-import { incomeSourcesTable } from '../../database/budgetTables';
+import { incomeSourcesTable } from '../../database/tables';
 import { getCurrentEntry } from '../../rules/widgets';
 import { saveBill } from '../../services/billService';
 import { publishWidgets } from '../../services/widgetService';

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { incomeSourcesTable } from '../../database/budgetTables';
+import { incomeSourcesTable } from '../../database/tables';
 import { createLocalReminders, INITIAL_REMINDER_STATE } from '../../dev/standIns/createLocalReminders';
 import { SATANG_PER_BAHT } from '../../rules/money';
 import { saveBill } from '../../services/billService';
