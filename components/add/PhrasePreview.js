@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import { interpretPhrase } from '../../services/phraseService';
 import { listActivePockets } from '../../services/pocketService';
-import { describeError } from '../../utils/describeError';
-import { Notice, QueryView } from '../common';
+import { ErrorNotice, QueryView } from '../common';
 import { EntryCard } from './EntryCard';
 
 function previewPhrase(services, text, pockets) {
@@ -17,13 +15,12 @@ function previewPhrase(services, text, pockets) {
 
 /** The entry that `text` parses to, or its parse error. */
 export const PhrasePreview = ({ text }) => {
-    const { t } = useTranslation();
     const services = useServices();
     const pocketsQuery = useQuery(listActivePockets);
 
     function renderPreview(pockets) {
         const { entry, error } = previewPhrase(services, text, pockets);
-        return entry ? <EntryCard entry={entry} /> : <Notice tone="neutral" message={describeError(t, error)} />;
+        return entry ? <EntryCard entry={entry} /> : <ErrorNotice error={error} tone="neutral" />;
     }
 
     return <QueryView query={pocketsQuery}>{renderPreview}</QueryView>;

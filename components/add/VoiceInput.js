@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useSpeechInput } from '../../hooks/useSpeechInput';
 import { openSystemSettings } from '../../services/settingsService';
-import { describeError } from '../../utils/describeError';
-import { Notice } from '../common';
+import { ErrorNotice, Notice } from '../common';
 import { MicrophoneButton } from './MicrophoneButton';
 
 /** The microphone button, or a notice when on-device speech recognition is unavailable. */
@@ -24,14 +23,11 @@ export const VoiceInput = ({ onTranscript }) => {
     return (
         <>
             <MicrophoneButton isListening={status === 'listening'} disabled={status === 'loading'} onPress={toggle} />
-            {error && (
-                <Notice
-                    tone="warning"
-                    message={describeError(t, error)}
-                    actionLabel={t('add.openSettings')}
-                    onAction={error.code === 'add.errors.microphoneDenied' ? settingsAction.run : undefined}
-                />
-            )}
+            <ErrorNotice
+                error={error}
+                actionLabel={t('add.openSettings')}
+                onAction={error.code === 'add.errors.microphoneDenied' ? settingsAction.run : undefined}
+            />
         </>
     );
 };

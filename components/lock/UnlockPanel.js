@@ -4,9 +4,8 @@ import { BackHandler, Keyboard } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useBackButton } from '../../hooks/useBackButton';
 import { requestAuthentication, useLockStore } from '../../stores/lockStore';
-import { describeError } from '../../utils/describeError';
 import { Button } from '../buttons';
-import { Column, Notice } from '../common';
+import { Column, ErrorNotice } from '../common';
 
 export const UnlockPanel = () => {
     const { t } = useTranslation();
@@ -24,7 +23,7 @@ export const UnlockPanel = () => {
 
     return (
         <Column gap="md">
-            {promptError && <Notice tone="warning" message={describeError(t, promptError)} />}
+            <ErrorNotice error={promptError} />
             <Button variant="secondary" icon="lock-open" label={t('lock.unlock')} onPress={handleUnlock} />
         </Column>
     );
