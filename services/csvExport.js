@@ -32,14 +32,20 @@ export function encodeCsvRecords(records) {
     return utf8ToBytes(`${lines}\r\n`);
 }
 
+/** A negative amount is passed as a number, because UNSAFE_CELL_PATTERN would escape it as text. */
+export function toAmountCell(satang) {
+    const amountText = toDecimalString(satang);
+    return satang < 0 ? Number(amountText) : amountText;
+}
+
 export function toCsvRecord(t, transaction) {
     const isoText = toBangkokIsoString(transaction.occurredAt);
     return {
         date: isoText.slice(0, 10),
         time: isoText.slice(11, 16),
         type: t(`directions.${transaction.direction}`),
-        amount: toDecimalString(transaction.amountSatang),
-        fee: toDecimalString(transaction.feeSatang),
+        amount: toAmountCell(transaction.amountSatang),
+        fee: toAmountCell(transaction.feeSatang),
         pocket: transaction.pocketName,
         toPocket: transaction.toPocketName,
         counterparty: transaction.counterparty,

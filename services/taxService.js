@@ -4,9 +4,8 @@ import { selectFirstTaggedAt, selectTaxSums } from '../database/taxQueries';
 import { getLanguage, getTranslator } from '../locales/i18n';
 import { AppError } from '../rules/AppError';
 import { toBangkokParts } from '../rules/dates';
-import { toDecimalString } from '../rules/money';
 import { getNetPaidSatang, getTagTotals, getTaxYearDates } from '../rules/tax';
-import { assembleCsvFile, encodeCsvRecords, toCsvRecord } from './csvExport';
+import { assembleCsvFile, encodeCsvRecords, toAmountCell, toCsvRecord } from './csvExport';
 import { assertFeature } from './premiumService';
 import { renderTaxReportHtml } from './taxReportHtml';
 
@@ -49,11 +48,11 @@ export async function createTaxCsv(services, year) {
         .flatMap((section) => section.transactions)
         .map((transaction) => ({
             ...toCsvRecord(t, transaction),
-            amount: toDecimalString(getNetPaidSatang(transaction)),
+            amount: toAmountCell(getNetPaidSatang(transaction)),
         }));
     const totalRecords = sections.map(({ taxTag, totalSatang }) => ({
         type: t('tax.yearlyTotal'),
-        amount: toDecimalString(totalSatang),
+        amount: toAmountCell(totalSatang),
         taxTag: t(`taxTags.${taxTag}`),
     }));
     return assembleCsvFile(t, `slipjai-tax-${year}.csv`, [encodeCsvRecords([...transactionRecords, ...totalRecords])]);

@@ -88,6 +88,14 @@ test('the CSV lists the year’s tagged payments and then each tag’s total', a
     ]);
 });
 
+test('the CSV writes a refund as a negative number', async () => {
+    await insertDonation(200.25, { direction: 'in' });
+
+    const [record] = parseCsv((await createTaxCsv(services, 2027)).bytes);
+
+    expect(record['Amount (THB)']).toBe('-200.25');
+});
+
 test('the PDF needs premium', async () => {
     await expect(createTaxPdf(services, 2027)).rejects.toMatchObject({ code: 'premium.errors.required' });
 });
