@@ -41,3 +41,12 @@ export async function selectProposedPlan(sql, transactionId) {
     const [plan] = await plansTable.select(sql, 'WHERE proposedByTransactionId = ?', [transactionId]);
     return plan ?? null;
 }
+
+/** The raw rows of the charges that ticks added for the payment `transactionId`, except those with a slip or alert. */
+export function selectTickCharges(sql, transactionId) {
+    return sql.getAll(
+        `SELECT * FROM transactions WHERE id IN (SELECT chargeTransactionId FROM ticks WHERE transactionId = ?)
+         AND NOT EXISTS (SELECT 1 FROM evidence WHERE transactionId = transactions.id)`,
+        [transactionId],
+    );
+}

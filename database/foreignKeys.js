@@ -48,6 +48,11 @@ export async function selectLinks(sql, parentTableName, id) {
     return links;
 }
 
+/** A link that makes restoreLinks insert `row` again, for a row that the caller deletes itself. */
+export function createDeletedRowLink(tableName, row) {
+    return { tableName, columnName: 'id', onDelete: 'CASCADE', row };
+}
+
 async function hasAllParents(sql, { tableName, row }) {
     const foreignKeys = (await selectForeignKeys(sql)).filter(
         (foreignKey) => foreignKey.tableName === tableName && row[foreignKey.columnName] !== null,

@@ -1,5 +1,6 @@
 /** Ledger operations that run inside the caller's database transaction. */
-import { selectLinks } from '../database/foreignKeys';
+import { selectTickCharges } from '../database/commitmentQueries';
+import { createDeletedRowLink, selectLinks } from '../database/foreignKeys';
 import { loadPayment, moveEvidenceToTombstone } from '../database/paymentQueries';
 import { hasOpenQuestion } from '../database/reviewQueries';
 import { deletedPaymentsTable, transactionsTable } from '../database/tables';
@@ -37,11 +38,17 @@ export async function confirmPending(services, sql, transactionId) {
 /** An imported payment always leaves a tombstone, so that a rescan does not import it again. */
 export async function removeTransaction(services, sql, transactionId, { isRestorable = false } = {}) {
     const { transaction, drafts } = await loadPayment(sql, transactionId);
+    const charges = await selectTickCharges(sql, transactionId);
     if (isRestorable || drafts.length > 0) {
         const { id, pocketId, toPocketId, ...snapshot } = transaction;
-        const links = await selectLinks(sql, 'transactions', id);
+        // Charges are restored first, because their ticks refer to them.
+        const chargeLinks = charges.map((charge) => createDeletedRowLink('transactions', charge));
+        const links = [...chargeLinks, ...(await selectLinks(sql, 'transactions', id))];
         await deletedPaymentsTable.insert(sql, { id, pocketId, toPocketId, snapshot, links });
         await moveEvidenceToTombstone(sql, id);
     }
     await transactionsTable.remove(sql, transactionId);
+    for (const charge of charges) {
+        await transactionsTable.remove(sql, charge.id);
+    }
 }

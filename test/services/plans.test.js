@@ -2,7 +2,12 @@ import { setPocketBalance } from '../../services/balanceService';
 import { getBillsOverview } from '../../services/billService';
 import { deletePlan, proposePlan } from '../../services/planService';
 import { linkPayment, recordPayment, tickWithoutPayment } from '../../services/tickService';
-import { confirmTransaction, deleteTransaction, undoConfirmation } from '../../services/transactionService';
+import {
+    confirmTransaction,
+    deleteTransaction,
+    restoreDeletedTransaction,
+    undoConfirmation,
+} from '../../services/transactionService';
 import {
     addPlan,
     addPocket,
@@ -51,17 +56,36 @@ describe('a pay-later plan of 10 × 800 with four paid', () => {
         expect(await getBalanceBaht(services, bankId)).toBe(9200);
     });
 
-    test('leaves no credit when its slip was read as a transfer to the pay-later pocket', async () => {
-        const transferId = await addTransaction(services, 800, {
-            direction: 'transfer',
-            pocketId: bankId,
-            toPocketId: payLaterId,
+    describe('with a slip that was read as a transfer to the pay-later pocket', () => {
+        let transferId;
+
+        beforeEach(async () => {
+            transferId = await addTransaction(services, 800, {
+                direction: 'transfer',
+                pocketId: bankId,
+                toPocketId: payLaterId,
+            });
+            await linkPayment(services, await getOpenDue(services, planId), transferId);
         });
 
-        await linkPayment(services, await getOpenDue(services, planId), transferId);
+        test('leaves no credit', async () => {
+            expect(await getBalanceBaht(services, payLaterId)).toBe(0);
+            expect(await getLeftBaht(services)).toBe(9200);
+        });
 
-        expect(await getBalanceBaht(services, payLaterId)).toBe(0);
-        expect(await getLeftBaht(services)).toBe(9200);
+        test('deducts the instalment once after the transfer is deleted', async () => {
+            await deleteTransaction(services, transferId);
+
+            expect(await getLeftBaht(services)).toBe(9200);
+        });
+
+        test('is paid again without a credit after the transfer is restored', async () => {
+            await deleteTransaction(services, transferId);
+
+            await restoreDeletedTransaction(services, transferId);
+
+            expect(await listPlans()).toMatchObject([{ paidCount: 5, pocket: { balanceSatang: 0 } }]);
+        });
     });
 
     test('keeps overdue instalments reserved, up to the six that remain', async () => {
