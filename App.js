@@ -18,13 +18,14 @@ import { useAppStore } from './stores/appStore';
 import { startApp } from './stores/startApp';
 
 const AppContent = () => {
-    const { ReaderHost } = useServices();
+    const { ReaderHost, ScryptHost } = useServices();
     const isDatabaseOpen = useAppStore((state) => state.isDatabaseOpen);
     useToastLifecycle();
 
     return (
         <SettingsGate>
             {ReaderHost && <ReaderHost />}
+            {ScryptHost && <ScryptHost />}
             {isDatabaseOpen && <BackgroundTasks />}
             <LockGate>
                 <ModalHost>

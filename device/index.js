@@ -15,6 +15,7 @@ import { createWebViewReader } from './scan/createWebViewReader';
 import { imagePicker } from './scan/imagePicker';
 import { photoLibrary } from './scan/photoLibrary';
 import { screenPrivacy } from './screenPrivacy';
+import { createWebViewScrypt } from './scrypt/createWebViewScrypt';
 import { appState, clock, locale, systemSettings } from './system';
 
 const secureStorage = {
@@ -47,5 +48,6 @@ export function createDeviceServices() {
         speech,
         widgets,
         ...createWebViewReader(),
+        ...createWebViewScrypt(),
     };
 }

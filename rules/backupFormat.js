@@ -2,7 +2,6 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { hmac } from '@noble/hashes/hmac.js';
-import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, createView, utf8ToBytes } from '@noble/hashes/utils.js';
 import { AppError } from './AppError';
@@ -84,9 +83,9 @@ export function assertBackupSize(byteCount) {
     }
 }
 
-/** Resolves to `{ salt, key }`. */
-export async function deriveBackupKey(passphrase, salt, onProgress) {
-    return { salt, key: await scryptAsync(normalizePassphrase(passphrase), salt, { ...SCRYPT_OPTIONS, onProgress }) };
+/** Resolves to `{ salt, key }`. `scrypt` has the signature of @noble/hashes' scryptAsync. */
+export async function deriveBackupKey(scrypt, passphrase, salt, onProgress) {
+    return { salt, key: await scrypt(normalizePassphrase(passphrase), salt, { ...SCRYPT_OPTIONS, onProgress }) };
 }
 
 /** Checks everything that needs no passphrase and returns `{ salt, noncePrefix, keyCheck }`. */

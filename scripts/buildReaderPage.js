@@ -1,4 +1,4 @@
-/** Bundles the reader's engine, WebAssembly modules and OCR models into one self-contained HTML file. */
+/** Bundles each WebView page into one self-contained HTML file: the reader with its models, and scrypt. */
 const { createHash } = require('node:crypto');
 const { mkdir, writeFile } = require('node:fs/promises');
 const path = require('node:path');
@@ -6,17 +6,19 @@ const { build } = require('esbuild');
 const { readEngineAssets } = require('./readEngineAssets');
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
-const OUTPUT_PATH = path.join(PROJECT_ROOT, 'generated/readerPage.html');
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'generated');
+const SCRYPT_ENTRY = "import { startScryptPage } from './device/scrypt/startScryptPage'; startScryptPage();";
 
-async function bundleScript() {
+function createReaderEntry() {
     const base64Assets = Object.fromEntries(
         Object.entries(readEngineAssets()).map(([name, bytes]) => [name, Buffer.from(bytes).toString('base64')]),
     );
+    return `import { startPage } from './reader/page/startPage'; startPage(${JSON.stringify(base64Assets)});`;
+}
+
+async function bundleScript(entrySource) {
     const { outputFiles } = await build({
-        stdin: {
-            contents: `import { startPage } from './reader/page/startPage'; startPage(${JSON.stringify(base64Assets)});`,
-            resolveDir: PROJECT_ROOT,
-        },
+        stdin: { contents: entrySource, resolveDir: PROJECT_ROOT },
         bundle: true,
         minify: true,
         // The first versions with WebAssembly SIMD.
@@ -44,9 +46,10 @@ function createPageHtml(script) {
 `;
 }
 
-async function buildReaderPage() {
-    await mkdir(path.dirname(OUTPUT_PATH), { recursive: true });
-    await writeFile(OUTPUT_PATH, createPageHtml(await bundleScript()));
+async function buildPage(fileName, entrySource) {
+    await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+    await writeFile(path.join(OUTPUT_DIRECTORY, fileName), createPageHtml(await bundleScript(entrySource)));
 }
 
-buildReaderPage();
+buildPage('readerPage.html', createReaderEntry());
+buildPage('scryptPage.html', SCRYPT_ENTRY);

@@ -39,7 +39,7 @@ function createFrameCallback(onProgress) {
 
 export async function createBackupKey(services, passphrase, onProgress) {
     assertValidPassphrase(passphrase);
-    return deriveBackupKey(passphrase, services.crypto.getRandomBytes(SALT_BYTE_COUNT), onProgress);
+    return deriveBackupKey(services.scrypt, passphrase, services.crypto.getRandomBytes(SALT_BYTE_COUNT), onProgress);
 }
 
 /** Resolves to the encrypted bytes: a manifest frame, then one frame for each chunk of rows. */
@@ -79,9 +79,9 @@ export async function pickBackupFile(services) {
 }
 
 /** Decrypts and verifies `bytes` without changing anything. Pass the result to restoreBackup. */
-export async function openBackup(bytes, passphrase, onProgress) {
+export async function openBackup(services, bytes, passphrase, onProgress) {
     const { salt } = parseBackupHeader(bytes);
-    const backupKey = await deriveBackupKey(passphrase, salt, scaleProgress(onProgress, 0, 0.8));
+    const backupKey = await deriveBackupKey(services.scrypt, passphrase, salt, scaleProgress(onProgress, 0, 0.8));
     const afterFrame = createFrameCallback(scaleProgress(onProgress, 0.8, 1));
     const [manifestFrame, ...rowFrames] = await decryptFrames(bytes, backupKey.key, afterFrame);
     const manifest = JSON.parse(new TextDecoder().decode(manifestFrame));

@@ -30,7 +30,7 @@ export const RestoreSheet = ({ title, bytes, isFromStore, onClose }) => {
     }
 
     async function restoreWithPassphrase(services, passphrase) {
-        const backup = await trackProgress((onProgress) => openBackup(bytes, passphrase, onProgress));
+        const backup = await trackProgress((onProgress) => openBackup(services, bytes, passphrase, onProgress));
         setError(null);
         if (!(await confirmRestore(backup)) || !(await confirmIdentityIfLockEnabled())) return;
         await stopScan();

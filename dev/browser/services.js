@@ -1,3 +1,4 @@
+import { scryptAsync } from '@noble/hashes/scrypt.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDatabase } from '../../database/createDatabase';
 import { crypto } from '../../device/crypto';
@@ -32,6 +33,7 @@ export const browserServices = {
     reader: createReaderClient(openWorkerPage),
     secureStorage: AsyncStorage,
     crypto,
+    scrypt: scryptAsync,
     appState,
     authenticator,
     mail,

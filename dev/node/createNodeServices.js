@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { createDatabase } from '../../database/createDatabase';
 import { createSettings } from '../../services/createSettings';
 import { createMemoryStorage } from '../standIns/createMemoryStorage';
@@ -18,6 +19,7 @@ export async function createNodeServices(overrides = {}) {
             getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
             hashSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         },
+        scrypt: scryptAsync,
         ...overrides,
     };
     await Promise.all([services.database.open(), services.settings.load()]);

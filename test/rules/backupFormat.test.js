@@ -7,6 +7,7 @@ import {
     parseBackupHeader,
 } from '../../rules/backupFormat';
 import { scryptSync } from 'node:crypto';
+import { scryptAsync } from '@noble/hashes/scrypt.js';
 
 const KEYS = {
     salt: new Uint8Array(16).fill(1),
@@ -38,7 +39,7 @@ test('the key is scrypt of the trimmed NFKC passphrase at the documented cost', 
         maxmem: 2 ** 27,
     });
 
-    const { key } = await deriveBackupKey(' น้ำ pass ', KEYS.salt);
+    const { key } = await deriveBackupKey(scryptAsync, ' น้ำ pass ', KEYS.salt);
 
     expect([...key]).toEqual([...expectedKey]);
 });

@@ -31,7 +31,7 @@ beforeAll(async () => {
     await enableAutoBackup(firstPhone, PASSPHRASE, {});
     await runAutoBackup(firstPhone);
     [storedBytes] = firstPhone.backupStore.put.mock.lastCall;
-    storedBackup = await openBackup(storedBytes, PASSPHRASE);
+    storedBackup = await openBackup(firstPhone, storedBytes, PASSPHRASE);
 });
 
 describe('a fresh install', () => {

@@ -32,7 +32,7 @@ beforeAll(async () => {
     originalDatabase = await dumpWithSchema(services);
     originalSettings = services.settings.get();
     fileBytes = (await createBackupFile(services, PASSPHRASE)).bytes;
-    backup = await openBackup(fileBytes, PASSPHRASE);
+    backup = await openBackup(services, fileBytes, PASSPHRASE);
 });
 
 test('the fixture leaves no table empty', () => {
@@ -78,7 +78,7 @@ test('a short passphrase is refused', async () => {
 });
 
 test('a wrong passphrase opens nothing', async () => {
-    await expect(openBackup(fileBytes, 'another passphrase')).rejects.toMatchObject({
+    await expect(openBackup(services, fileBytes, 'another passphrase')).rejects.toMatchObject({
         code: 'backup.errors.wrongPassphrase',
     });
 });

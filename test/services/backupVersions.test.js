@@ -26,7 +26,7 @@ test('an older backup is restored through the migrations', async () => {
     const laterApp = loadLaterApp();
     const newPhone = await laterApp.createTestServices();
 
-    await laterApp.restoreBackup(newPhone, await laterApp.openBackup(bytes, PASSPHRASE));
+    await laterApp.restoreBackup(newPhone, await laterApp.openBackup(newPhone, bytes, PASSPHRASE));
 
     expect(await newPhone.database.read((sql) => sql.getAll('SELECT title FROM pockets'))).toEqual([{ title: 'Cash' }]);
 });
@@ -35,5 +35,7 @@ test('a backup with a newer schema is refused', async () => {
     const laterApp = loadLaterApp();
     const { bytes } = await laterApp.createBackupFile(await laterApp.createTestServices(), PASSPHRASE);
 
-    await expect(currentApp.openBackup(bytes, PASSPHRASE)).rejects.toMatchObject({ code: 'backup.errors.newer' });
+    await expect(currentApp.openBackup(await createTestServices(), bytes, PASSPHRASE)).rejects.toMatchObject({
+        code: 'backup.errors.newer',
+    });
 });

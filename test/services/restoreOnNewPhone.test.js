@@ -23,7 +23,7 @@ async function createOldPhoneBackup() {
     const deleted = await importSlip(oldPhone, DELETED_READING, { assetId: 'photo-2', imageHash: 'deleted' });
     await confirmTransaction(oldPhone, kept.transactionId);
     await deleteTransaction(oldPhone, deleted.transactionId);
-    return openBackup((await createBackupFile(oldPhone, PASSPHRASE)).bytes, PASSPHRASE);
+    return openBackup(oldPhone, (await createBackupFile(oldPhone, PASSPHRASE)).bytes, PASSPHRASE);
 }
 
 describe('after a restore and a rescan on a phone that numbers the same photos differently', () => {
