@@ -10,8 +10,4 @@ CREATE TABLE expectedSalaries (
 ) STRICT;
 
 CREATE INDEX expectedSalaries_by_transaction ON expectedSalaries (transactionId);
-
--- Covers flowQueries.js, so that totals never read the table itself.
-CREATE INDEX transactions_for_flows
-    ON transactions (occurredAt, status, direction, purpose, pocketId, toPocketId, categoryId, amountSatang, feeSatang);
 `;

@@ -87,12 +87,13 @@ CREATE TABLE transactions (
 ) STRICT;
 
 CREATE INDEX transactions_by_status ON transactions (status, occurredAt);
-CREATE INDEX transactions_by_time ON transactions (occurredAt);
 CREATE INDEX transactions_by_amount ON transactions (amountSatang, occurredAt);
 CREATE INDEX transactions_by_pocket ON transactions (pocketId, occurredAt);
 CREATE INDEX transactions_by_toPocket ON transactions (toPocketId, occurredAt);
-CREATE INDEX transactions_by_category ON transactions (categoryId, occurredAt);
 CREATE INDEX transactions_by_slip ON transactions (slipId);
+-- Serves every time-range query, and covers flowQueries.js, so that totals never read the table itself.
+CREATE INDEX transactions_for_flows
+    ON transactions (occurredAt, status, direction, purpose, pocketId, toPocketId, categoryId, amountSatang, feeSatang);
 
 CREATE TABLE slips (
     id TEXT PRIMARY KEY,
