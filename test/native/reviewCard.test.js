@@ -57,9 +57,14 @@ test('a screen reader’s Edit action opens the form', async () => {
     expect(navigation.navigate).toHaveBeenCalledWith('TransactionForm', { transactionId: 'coffee' });
 });
 
-test('a card with a future date says why it cannot be confirmed, and leads to the form', async () => {
+test('a card with a future date says why it cannot be confirmed', async () => {
     await performAccessibilityAction({ ...CARD, blockers: ['dateFuture'] }, 'Fill in');
 
     expect(screen.getByText(/This date is in the future/)).toBeTruthy();
+});
+
+test('a card with a future date opens the form', async () => {
+    await performAccessibilityAction({ ...CARD, blockers: ['dateFuture'] }, 'Fill in');
+
     expect(navigation.navigate).toHaveBeenCalledWith('TransactionForm', { transactionId: 'coffee' });
 });

@@ -163,9 +163,17 @@ test('the same undated text asks', async () => {
     expect(await importAlert(services, UNDATED_ALERT)).toMatchObject({ outcome: 'created', hasQuestion: true });
 });
 
-test('an OTP and its purchase alert give one entry, and the OTP is not stored', async () => {
-    await importAlert(services, 'บัตร KTC ยอด 149.00 THB OTP=918273 สำหรับ SAMPLE MUSIC');
-    await importAlert(services, UNDATED_ALERT);
-    expect(await listTransactions(services)).toHaveLength(1);
-    expect(JSON.stringify(await dumpDatabase(services))).not.toContain('OTP');
+describe('an OTP followed by its purchase alert', () => {
+    beforeEach(async () => {
+        await importAlert(services, 'บัตร KTC ยอด 149.00 THB OTP=918273 สำหรับ SAMPLE MUSIC');
+        await importAlert(services, UNDATED_ALERT);
+    });
+
+    test('gives one transaction', async () => {
+        expect(await listTransactions(services)).toHaveLength(1);
+    });
+
+    test('does not store the OTP', async () => {
+        expect(JSON.stringify(await dumpDatabase(services))).not.toContain('OTP');
+    });
 });

@@ -139,15 +139,26 @@ describe('new pockets', () => {
     });
 });
 
-test('when several pockets fit, the card asks once and the answer is remembered', async () => {
-    await insertKBankPocket(services, { accountSuffix: '6781' });
-    const chosenPocket = await insertKBankPocket(services, { accountSuffix: '6789' });
-    const card = await importCard();
-    expect(card).toMatchObject({ blockers: ['pocketMissing'], pocketChoices: [{}, {}] });
+describe('when several pockets match', () => {
+    let chosenPocket;
+    let card;
 
-    await choosePocket(services, card.id, chosenPocket.id);
-    await confirmTransaction(services, card.id);
-    expect((await importCard({ time: '15:00' })).pocketId).toBe(chosenPocket.id);
+    beforeEach(async () => {
+        await insertKBankPocket(services, { accountSuffix: '6781' });
+        chosenPocket = await insertKBankPocket(services, { accountSuffix: '6789' });
+        card = await importCard();
+    });
+
+    test('the card offers each of them', () => {
+        expect(card).toMatchObject({ blockers: ['pocketMissing'], pocketChoices: [{}, {}] });
+    });
+
+    test('the next slip goes to the chosen pocket', async () => {
+        await choosePocket(services, card.id, chosenPocket.id);
+        await confirmTransaction(services, card.id);
+
+        expect((await importCard({ time: '15:00' })).pocketId).toBe(chosenPocket.id);
+    });
 });
 
 describe('merging pockets at launch', () => {

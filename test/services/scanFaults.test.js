@@ -127,14 +127,25 @@ test('a single reader crash is retried within the same scan', async () => {
     expect(await listSlipAssetIds(services)).toEqual(['slip']);
 });
 
-test('three photos in a row that crash the reader stop one scan, and not the next', async () => {
-    const services = await createServicesWithSlips('faulty1', 'faulty2', 'faulty3', 'healthy');
-    failFaultyPhotos(services, READER_ERROR_CODES.crashed);
-    await expect(scanLibrary(services)).rejects.toMatchObject({ code: READER_ERROR_CODES.crashed });
+describe('three consecutive photos that crash the reader', () => {
+    let services;
 
-    await scanLibrary(services);
+    beforeEach(async () => {
+        services = await createServicesWithSlips('faulty1', 'faulty2', 'faulty3', 'healthy');
+        failFaultyPhotos(services, READER_ERROR_CODES.crashed);
+    });
 
-    expect(await listSlipAssetIds(services)).toEqual(['healthy']);
+    test('stop the scan', async () => {
+        await expect(scanLibrary(services)).rejects.toMatchObject({ code: READER_ERROR_CODES.crashed });
+    });
+
+    test('do not stop the next scan', async () => {
+        await Promise.allSettled([scanLibrary(services)]);
+
+        await scanLibrary(services);
+
+        expect(await listSlipAssetIds(services)).toEqual(['healthy']);
+    });
 });
 
 test.each([READER_ERROR_CODES.unsupported, READER_ERROR_CODES.unavailable, 'errors.diskFull'])(

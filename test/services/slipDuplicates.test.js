@@ -165,16 +165,25 @@ describe('the better read', () => {
 });
 
 describe("the user's decisions", () => {
-    test('a dismissed duplicate leaves the queue and stays reachable beside its original', async () => {
-        const { transactionId } = await importWithoutQr({ time: '12:00' });
-        await importWithoutQr({ time: '12:01' });
-        await dismissAllDuplicates(services);
+    describe('a dismissed duplicate', () => {
+        let transactionId;
 
-        expect((await listReviewCards(services)).duplicates).toEqual([]);
-        expect(await getDuplicatePair(services, (await findFirstDuplicate()).id)).toMatchObject({
-            reason: 'sameDetails',
-            occurredAt: parseTestTime('12:01'),
-            original: { transactionId, occurredAt: parseTestTime('12:00') },
+        beforeEach(async () => {
+            transactionId = (await importWithoutQr({ time: '12:00' })).transactionId;
+            await importWithoutQr({ time: '12:01' });
+            await dismissAllDuplicates(services);
+        });
+
+        test('leaves the queue', async () => {
+            expect((await listReviewCards(services)).duplicates).toEqual([]);
+        });
+
+        test('can still be compared with its original', async () => {
+            expect(await getDuplicatePair(services, (await findFirstDuplicate()).id)).toMatchObject({
+                reason: 'sameDetails',
+                occurredAt: parseTestTime('12:01'),
+                original: { transactionId, occurredAt: parseTestTime('12:00') },
+            });
         });
     });
 
