@@ -17,7 +17,7 @@ import { RootStack } from './navigation/RootStack';
 import { useAppStore } from './stores/appStore';
 import { startApp } from './stores/startApp';
 
-const AppContent = () => {
+const AppShell = () => {
     const { ReaderHost, ScryptHost } = useServices();
     const isDatabaseOpen = useAppStore((state) => state.isDatabaseOpen);
     useToastLifecycle();
@@ -57,7 +57,7 @@ export default function App({ services }) {
                         <ErrorBoundary
                             renderFallback={({ error, retry }) => <FailureView error={error} onRetry={retry} />}
                         >
-                            {isStarted && (areFontsLoaded || fontError) && <AppContent />}
+                            {isStarted && (areFontsLoaded || fontError) && <AppShell />}
                         </ErrorBoundary>
                     </I18nextProvider>
                 </ThemeContext>

@@ -9,7 +9,7 @@ import { describeError } from '../utils/describeError';
 export function useFormField({ control, name, required = false, validate }) {
     const { t } = useTranslation();
 
-    function getErrorMessage(value, formValues) {
+    function validateValue(value, formValues) {
         if (value == null || String(value).trim() === '') {
             return required ? t('errors.required') : undefined;
         }
@@ -21,7 +21,7 @@ export function useFormField({ control, name, required = false, validate }) {
         }
     }
 
-    const { field, fieldState } = useController({ control, name, rules: { validate: getErrorMessage } });
+    const { field, fieldState } = useController({ control, name, rules: { validate: validateValue } });
     const { value, onChange, onBlur, ref: inputRef } = field;
     return { value, onChange, onBlur, inputRef, errorMessage: fieldState.error?.message };
 }

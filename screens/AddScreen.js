@@ -1,6 +1,6 @@
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ExamplePhrases, OtherWaysList, PhrasePreview, VoiceInput } from '../components/add';
+import { EntryMethodList, ExamplePhrases, PhrasePreview, VoiceInput } from '../components/add';
 import { Card } from '../components/cards';
 import { FormPage } from '../components/common';
 import { TextField } from '../components/inputs';
@@ -41,7 +41,7 @@ export default function AddScreen() {
                 {isBlank && <ExamplePhrases onChoose={setPhrase} />}
             </Card>
             {!isBlank && !errors.phrase && <PhrasePreview text={phrase} />}
-            <OtherWaysList />
+            <EntryMethodList />
         </FormPage>
     );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BusinessReport, NoBusinessPocket } from '../components/business';
+import { BusinessEmptyState, BusinessReport } from '../components/business';
 import { HideAmountsButton } from '../components/buttons';
 import { Notice, Page, QueryView } from '../components/common';
 import { PocketList } from '../components/pockets';
@@ -19,7 +19,7 @@ export default function BusinessScreen() {
                 {(pockets) => (
                     <>
                         <PremiumGate feature="business">
-                            {pockets.length > 0 ? <BusinessReport /> : <NoBusinessPocket />}
+                            {pockets.length > 0 ? <BusinessReport /> : <BusinessEmptyState />}
                         </PremiumGate>
                         {pockets.length > 0 && !isAvailable && <Notice message={t('business.stillSeparate')} />}
                         {pockets.length > 0 && <PocketList pockets={pockets} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HideAmountsButton, RoundButton } from '../components/buttons';
 import { Page, QueryView } from '../components/common';
-import { EmptyHistory, ExportProgress, FilterBar, TransactionList } from '../components/history';
+import { ExportProgress, FilterBar, HistoryEmptyState, TransactionList } from '../components/history';
 import { TextBox } from '../components/inputs';
 import { useExport } from '../hooks/useExport';
 import { useSearch } from '../hooks/useSearch';
@@ -50,7 +50,7 @@ export default function HistoryScreen({ route }) {
                     <TransactionList
                         transactions={transactions}
                         filters={filters}
-                        emptyState={<EmptyHistory hasFilters={hasFilters} onClearFilters={clearFilters} />}
+                        emptyState={<HistoryEmptyState hasFilters={hasFilters} onClearFilters={clearFilters} />}
                         onEndReached={query.loadMore}
                     />
                 )}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { HideAmountsButton, RoundButton } from '../components/buttons';
 import { Page } from '../components/common';
 import { OlderSlipsNotice } from '../components/onboarding';
-import { CardList, DuplicateCard, EmptyQueue, QueueActions, ReviewCard } from '../components/review';
+import { CardList, DuplicateCard, QueueActions, ReviewCard, ReviewEmptyState } from '../components/review';
 import { ScanStatus } from '../components/scan';
 import { useAction } from '../hooks/useAction';
 import { usePagedQuery } from '../hooks/usePagedQuery';
@@ -52,7 +52,7 @@ export default function ReviewScreen({ navigation }) {
                 getItems={arrangeReviewItems}
                 renderCard={renderCard}
                 header={header}
-                emptyState={<EmptyQueue />}
+                emptyState={<ReviewEmptyState />}
             />
         </Page>
     );

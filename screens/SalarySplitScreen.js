@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, Page, QueryView } from '../components/common';
-import { PaydaySection } from '../components/salarySplit';
+import { AllocationSection } from '../components/salarySplit';
 import { useQuery } from '../hooks/useQuery';
 import { getSalarySplit } from '../services/allocationService';
 
@@ -14,7 +14,7 @@ export default function SalarySplitScreen({ navigation }) {
                 {({ cycle, paydays }) => (
                     <>
                         {paydays.map((payday) => (
-                            <PaydaySection key={payday.payDay} payday={payday} hasPayday={cycle.hasPayday} />
+                            <AllocationSection key={payday.payDay} payday={payday} hasPayday={cycle.hasPayday} />
                         ))}
                         <Notice tone="neutral" message={t('salarySplit.explanation')} />
                         {!cycle.hasPayday && (

@@ -11,7 +11,7 @@ export const MicrophoneButton = ({ isListening, disabled, onPress }) => {
 
     return (
         <Touchable label={t(`${textKey}.label`)} disabled={disabled} onPress={onPress} style={styles.button}>
-            <View style={[styles.halo, isListening && styles.activeHalo]}>
+            <View style={[styles.ring, isListening && styles.activeRing]}>
                 <GradientSurface style={styles.disc}>
                     <Icon name={isListening ? 'stop' : 'mic'} size="lg" color="onGradient" />
                 </GradientSurface>
@@ -30,8 +30,8 @@ export const MicrophoneButton = ({ isListening, disabled, onPress }) => {
 
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     button: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    halo: { padding: spacing.sm, borderRadius: radii.round, backgroundColor: colors.tint },
-    activeHalo: { outlineWidth: sizes.border, outlineStyle: 'solid', outlineColor: colors.accent },
+    ring: { padding: spacing.sm, borderRadius: radii.round, backgroundColor: colors.tint },
+    activeRing: { outlineWidth: sizes.border, outlineStyle: 'solid', outlineColor: colors.accent },
     disc: {
         width: sizes.raisedTab,
         height: sizes.raisedTab,

@@ -1,4 +1,4 @@
+export { EntryMethodList } from './EntryMethodList';
 export { ExamplePhrases } from './ExamplePhrases';
-export { OtherWaysList } from './OtherWaysList';
 export { PhrasePreview } from './PhrasePreview';
 export { VoiceInput } from './VoiceInput';

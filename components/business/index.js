@@ -1,2 +1,2 @@
+export { BusinessEmptyState } from './BusinessEmptyState';
 export { BusinessReport } from './BusinessReport';
-export { NoBusinessPocket } from './NoBusinessPocket';

@@ -1,7 +1,7 @@
 export { CsvExportButton } from './CsvExportButton';
-export { EmptyHistory } from './EmptyHistory';
 export { ExportButton } from './ExportButton';
 export { ExportProgress } from './ExportProgress';
 export { FilterBar } from './FilterBar';
+export { HistoryEmptyState } from './HistoryEmptyState';
 export { TransactionList } from './TransactionList';
 export { TransactionRow } from './TransactionRow';

@@ -4,7 +4,7 @@ import { toBangkokDate } from '../../rules/dates';
 import { SATANG_PER_BAHT } from '../../rules/money';
 import { isUnreadable } from '../../rules/reviewQueue';
 import { AppText } from '../common';
-import { DoubtMark } from './DoubtMark';
+import { FieldHighlight } from './FieldHighlight';
 import { PaymentAmount } from './PaymentAmount';
 
 /** From this amount on, the largest type no longer fits beside the thumbnail on a small phone. */
@@ -37,25 +37,25 @@ export const CardHeadline = ({ card }) => {
     }
     return (
         <>
-            <DoubtMark isDoubtful={doubtfulFields.includes('amount')}>
+            <FieldHighlight isDoubtful={doubtfulFields.includes('amount')}>
                 <PaymentAmount
                     payment={card}
                     variant={amountSatang < LONG_AMOUNT_SATANG ? 'h2' : 'h3'}
                     color={direction === 'in' ? 'green' : 'text'}
                 />
-            </DoubtMark>
+            </FieldHighlight>
             {Boolean(counterparty) && (
-                <DoubtMark isDoubtful={doubtfulFields.includes('counterparty')}>
+                <FieldHighlight isDoubtful={doubtfulFields.includes('counterparty')}>
                     <AppText weight="semibold" numberOfLines={2}>
                         {direction === 'in' ? t('review.receivedFrom', { name: counterparty }) : counterparty}
                     </AppText>
-                </DoubtMark>
+                </FieldHighlight>
             )}
-            <DoubtMark isDoubtful={doubtfulFields.includes('date') || card.blockers.includes('dateFuture')}>
+            <FieldHighlight isDoubtful={doubtfulFields.includes('date') || card.blockers.includes('dateFuture')}>
                 <AppText variant="detail" color="secondary">
                     {occurredAt === null ? t('review.noDate') : formatDateTime(occurredAt)}
                 </AppText>
-            </DoubtMark>
+            </FieldHighlight>
         </>
     );
 };

@@ -1,9 +1,9 @@
 export { CardList } from './CardList';
 export { DiscardedList } from './DiscardedList';
 export { DuplicateCard } from './DuplicateCard';
-export { EmptyQueue } from './EmptyQueue';
 export { PairComparison } from './PairComparison';
 export { PairDecision } from './PairDecision';
 export { QueueActions } from './QueueActions';
 export { RestoreButton } from './RestoreButton';
 export { ReviewCard } from './ReviewCard';
+export { ReviewEmptyState } from './ReviewEmptyState';

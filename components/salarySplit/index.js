@@ -1,2 +1,2 @@
 export { AllocationForm } from './AllocationForm';
-export { PaydaySection } from './PaydaySection';
+export { AllocationSection } from './AllocationSection';

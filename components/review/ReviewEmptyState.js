@@ -6,7 +6,7 @@ import { Button } from '../buttons';
 import { EmptyState } from '../common';
 import { PickSlipsButton } from '../scan';
 
-export const EmptyQueue = () => {
+export const ReviewEmptyState = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const scanAction = useAction(startScan);

@@ -4,7 +4,7 @@ import { openTab } from '../../stores/navigationStore';
 import { Button } from '../buttons';
 import { EmptyState } from '../common';
 
-export const NoBusinessPocket = () => {
+export const BusinessEmptyState = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
 

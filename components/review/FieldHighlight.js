@@ -3,7 +3,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { Icon, Row } from '../common';
 
 /** Highlights `children` when the reader was unsure of that field. */
-export const DoubtMark = ({ isDoubtful, children }) => {
+export const FieldHighlight = ({ isDoubtful, children }) => {
     const styles = useStyles();
 
     if (!isDoubtful) return children;

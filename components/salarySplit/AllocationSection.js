@@ -12,7 +12,7 @@ function getTitleKey(payDay, hasPayday) {
 }
 
 /** The allocation lines of one payday of the month. */
-export const PaydaySection = ({ payday, hasPayday }) => {
+export const AllocationSection = ({ payday, hasPayday }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatAmount } = useFormatters();

@@ -8,7 +8,7 @@ import { ScanStatus } from '../scan';
 
 const ICONS_BY_TOPIC = { TransactionForm: 'create', picker: 'images', PasteAlert: 'chatbox-ellipses' };
 
-export const OtherWaysList = () => {
+export const EntryMethodList = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const pickAction = useAction(importPickedImages);

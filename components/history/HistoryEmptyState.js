@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../buttons';
 import { EmptyState } from '../common';
 
-export const EmptyHistory = ({ hasFilters, onClearFilters }) => {
+export const HistoryEmptyState = ({ hasFilters, onClearFilters }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
 
