@@ -3,11 +3,11 @@ import { incomeSourcesTable } from './tables';
 /** Bounds the input of income detection, since a shop can have thousands of deposits. */
 const DETECTION_ROW_LIMIT = 200;
 
-const REAL_DEPOSITS = `
+const DEPOSITS = `
     SELECT transactions.id, pocketId, amountSatang, occurredAt, counterparty, note, status, slipId, isBusiness
     FROM transactions LEFT JOIN pockets ON pockets.id = pocketId
-    WHERE direction = 'in' AND purpose = 'general' AND source != 'payday'
-        AND +amountSatang IS NOT NULL AND occurredAt IS NOT NULL`;
+    WHERE direction = 'in' AND purpose = 'general' AND +amountSatang IS NOT NULL AND occurredAt IS NOT NULL`;
+const REAL_DEPOSITS = `${DEPOSITS} AND source != 'payday'`;
 
 const IS_UNLINKED = 'NOT EXISTS (SELECT 1 FROM expectedSalaries WHERE transactionId = transactions.id)';
 
@@ -30,10 +30,10 @@ export function selectDepositsForDetection(sql, startAt) {
     );
 }
 
-/** The deposits in the range that are not linked to a payday, largest first. */
+/** The deposits in the range that are not linked to a payday, largest first. A deleted salary's cards are included. */
 export function selectUnlinkedDeposits(sql, { startAt, endAt }) {
     return sql.getAll(
-        `${REAL_DEPOSITS} AND occurredAt BETWEEN ? AND ? AND ${IS_UNLINKED}
+        `${DEPOSITS} AND occurredAt BETWEEN ? AND ? AND ${IS_UNLINKED}
          ORDER BY +amountSatang DESC LIMIT ${DETECTION_ROW_LIMIT}`,
         [startAt, endAt],
     );

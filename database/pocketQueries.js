@@ -14,18 +14,28 @@ function toNetChangeExpression(pocketId, afterAt) {
              WHERE toPocketId = ${pocketId} AND occurredAt > ${afterAt} AND ${MOVES_BALANCE})`;
 }
 
+const BALANCE_EXPRESSION = `openingBalanceSatang
+    + ${toNetChangeExpression('pockets.id', `COALESCE(balanceAsOf, ${Number.MIN_SAFE_INTEGER})`)}`;
+
 export function selectActivePockets(sql) {
     return pocketsTable.select(sql, 'WHERE isArchived = 0 ORDER BY createdAt, rowid');
 }
 
 /** The active pockets, each with its derived `balanceSatang`. */
 export async function selectPocketBalances(sql) {
-    const netChange = toNetChangeExpression('pockets.id', `COALESCE(balanceAsOf, ${Number.MIN_SAFE_INTEGER})`);
     const rows = await sql.getAll(
-        `SELECT *, openingBalanceSatang + ${netChange} AS balanceSatang
+        `SELECT *, ${BALANCE_EXPRESSION} AS balanceSatang
          FROM pockets WHERE isArchived = 0 ORDER BY createdAt, rowid`,
     );
     return rows.map(pocketsTable.decodeRow);
+}
+
+/** No total includes an archived pocket, so one that a changed transaction leaves with a balance becomes active again. */
+export async function reopenPocketsWithBalance(sql, { pocketId, toPocketId }) {
+    await sql.run(
+        `UPDATE pockets SET isArchived = 0 WHERE id IN (?, ?) AND isArchived = 1 AND ${BALANCE_EXPRESSION} != 0`,
+        [pocketId, toPocketId],
+    );
 }
 
 export async function selectNetChangeSatang(sql, pocketId, afterAt) {

@@ -1,20 +1,22 @@
 import { AppError } from './AppError';
 import { LAST_DAY_OF_MONTH, listPaydays } from './cycles';
-import { addDays, countDaysBetween } from './dates';
+import { addDays, countDaysBetween, toBangkokDate } from './dates';
 import { parseDisplayName } from './displayName';
 import { findMinBy } from './lookups';
-import { assertValidAmount } from './money';
+import { assertValidAmount, SATANG_PER_BAHT } from './money';
 import { doNamesConflict, doNamesMatch } from './names';
 import { getPeriodAround, toInstantRange } from './periods';
 
 export const MAX_PAY_DAY_COUNT = 4;
 
-const EARLY_SALARY_MAX_DAYS = 7;
+export const EARLY_SALARY_MAX_DAYS = 7;
 const LATE_SALARY_MAX_DAYS = 20;
 /** Tax, social security and overtime change a salary by about this fraction. */
 const SALARY_AMOUNT_TOLERANCE = 0.25;
 /** A deposit from the employer below this fraction of the salary is something else, such as expenses. */
 const MIN_EMPLOYER_DEPOSIT_FRACTION = 0.5;
+/** The smallest payment considered for a salary without an expected amount: about a week at the minimum wage. */
+const MIN_UNSPECIFIED_SALARY_SATANG = 2000 * SATANG_PER_BAHT;
 
 export function assertValidPayDays(payDays) {
     const isDayOfMonth = (payDay) => Number.isInteger(payDay) && payDay >= 1 && payDay <= LAST_DAY_OF_MONTH;
@@ -43,6 +45,18 @@ export function isNearAmount(amountSatang, expectedSatang) {
     return Math.abs(amountSatang - expectedSatang) <= expectedSatang * SALARY_AMOUNT_TOLERANCE;
 }
 
+/** Whether `amountSatang` is large enough to be one payment of the salary. A bonus has no upper bound. */
+export function isSalarySized(amountSatang, { expectedSatang }) {
+    const minSatang =
+        expectedSatang === null ? MIN_UNSPECIFIED_SALARY_SATANG : expectedSatang * MIN_EMPLOYER_DEPOSIT_FRACTION;
+    return amountSatang >= minSatang;
+}
+
+function hasOtherSenderOrPocket(deposit, source) {
+    const isOtherPocket = Boolean(source.pocketId && deposit.pocketId) && source.pocketId !== deposit.pocketId;
+    return isOtherPocket || doNamesConflict(source.counterparty, deposit.counterparty);
+}
+
 /** Whether `deposit` looks like one payment of the salary or recurring income `source`, whatever its date. */
 export function isPaymentOfSource(deposit, source) {
     const { expectedSatang } = source;
@@ -51,10 +65,20 @@ export function isPaymentOfSource(deposit, source) {
     }
     if (expectedSatang === null) return false;
 
-    const isOtherPocket = Boolean(source.pocketId && deposit.pocketId) && source.pocketId !== deposit.pocketId;
-    return doNamesConflict(source.counterparty, deposit.counterparty) || isOtherPocket
+    return hasOtherSenderOrPocket(deposit, source)
         ? deposit.amountSatang === expectedSatang
         : isNearAmount(deposit.amountSatang, expectedSatang);
+}
+
+/** A weaker match than isPaymentOfSource, which only justifies a question. Most alerts do not name the employer. */
+export function isPossibleSalary(deposit, salary, paydayDate) {
+    const distanceDays = Math.abs(countDaysBetween(paydayDate, toBangkokDate(deposit.occurredAt)));
+    return (
+        distanceDays <= EARLY_SALARY_MAX_DAYS &&
+        isSalarySized(deposit.amountSatang, salary) &&
+        !deposit.isBusiness &&
+        !hasOtherSenderOrPocket(deposit, salary)
+    );
 }
 
 /** The instants at which a deposit can be the salary that is due on `paydayDate`. */

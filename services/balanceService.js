@@ -11,6 +11,8 @@ import { MINUTE_MS } from '../rules/dates';
 import { getRecord } from '../rules/lookups';
 import { sumSatang } from '../rules/money';
 import { getBalanceTimestamp, subtractPlanPrincipal } from '../rules/pockets';
+import { insertTransaction } from './ledgerWrites';
+import { findUpcomingSalary } from './paydayService';
 
 export async function loadPocketBalance(sql, pocketId) {
     return getRecord(await selectPocketBalances(sql), pocketId);
@@ -57,7 +59,7 @@ export async function writePocketBalance(services, sql, answers) {
     }
 }
 
-/** The pocket, and what the balance form must ask about: pending payments, an unconfirmed salary and plans. */
+/** The pocket, and what the balance form must ask about: pending payments, salaries and plans. */
 export function getBalanceQuestions(services, pocketId) {
     return services.database.read(async (sql) => {
         const { pendingPayments, paydayCards } = await loadPendingByKind(sql, pocketId);
@@ -65,17 +67,33 @@ export function getBalanceQuestions(services, pocketId) {
             pocket: await loadPocketBalance(sql, pocketId),
             pendingCount: pendingPayments.length,
             hasPendingSalary: paydayCards.length > 0,
+            upcomingSalary: paydayCards.length > 0 ? null : await findUpcomingSalary(services, sql, pocketId),
             planPrincipalSatang: await loadPlanPrincipalSatang(sql, pocketId),
         };
     });
 }
 
+/** Records the salary that a typed balance already includes, so that its payday creates no card. */
+async function insertEarlySalary(services, sql, pocketId) {
+    const salary = await findUpcomingSalary(services, sql, pocketId);
+    if (salary === null) return;
+
+    await insertTransaction(services, sql, {
+        direction: 'in',
+        categoryId: 'income',
+        amountSatang: salary.expectedSatang,
+        pocketId,
+        counterparty: salary.name,
+    });
+}
+
 /**
- * "Set balance to match my bank". Debt is a negative `balanceSatang`. The optional `includesPending`, `includesSalary`
- * and `includesPlans` answer getBalanceQuestions.
+ * "Set balance to match my bank". Debt is a negative `balanceSatang`. The optional `includesPending`, `includesSalary`,
+ * `includesEarlySalary` and `includesPlans` answer getBalanceQuestions.
  */
 export function setPocketBalance(services, { pocketId, balanceSatang, includesPlans = false, ...answers }) {
     return services.database.write(async (sql) => {
+        if (answers.includesEarlySalary) await insertEarlySalary(services, sql, pocketId);
         const netBalanceSatang = includesPlans
             ? -subtractPlanPrincipal(-balanceSatang, await loadPlanPrincipalSatang(sql, pocketId))
             : balanceSatang;

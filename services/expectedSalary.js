@@ -1,44 +1,83 @@
+/** Keeps a salary from counting twice: once as a payday card and once as a real deposit. */
 import { selectSalaries } from '../database/cycleQueries';
-import { selectPaydayCards, selectUnlinkedDeposit } from '../database/incomeQueries';
+import { selectPaydayCards, selectUnlinkedDeposit, selectUnlinkedDeposits } from '../database/incomeQueries';
 import { insertQuestion } from '../database/reviewQueries';
 import { expectedSalariesTable, transactionsTable } from '../database/tables';
 import { toBangkokDate } from '../rules/dates';
-import { getSalaryArrivalRange, isPaymentOfSource } from '../rules/income';
+import { getSalaryArrivalRange, isPaymentOfSource, isPossibleSalary } from '../rules/income';
+import { findMinBy, getRecord } from '../rules/lookups';
 
-function isDepositForCard(deposit, card, salary) {
-    const { startAt, endAt } = getSalaryArrivalRange(toBangkokDate(card.occurredAt));
-    // The user may have corrected the card's amount or pocket.
-    const correctedSalary = { ...salary, expectedSatang: card.amountSatang, pocketId: card.pocketId };
-    return deposit.occurredAt >= startAt && deposit.occurredAt <= endAt && isPaymentOfSource(deposit, correctedSalary);
+/** Each card has its `paydayDate` and its `salary`, with the amount and pocket that the user may have corrected. */
+async function loadPaydayCards(sql) {
+    const salaries = await selectSalaries(sql);
+    return (await selectPaydayCards(sql)).map((card) => ({
+        ...card,
+        paydayDate: toBangkokDate(card.occurredAt),
+        salary: {
+            ...getRecord(salaries, card.incomeSourceId),
+            expectedSatang: card.amountSatang,
+            pocketId: card.pocketId,
+        },
+    }));
 }
 
-async function findCardForDeposit(sql, deposit) {
-    const salariesById = new Map((await selectSalaries(sql)).map((salary) => [salary.id, salary]));
+function isDepositForCard(deposit, card) {
+    const { startAt, endAt } = getSalaryArrivalRange(card.paydayDate);
+    return deposit.occurredAt >= startAt && deposit.occurredAt <= endAt && isPaymentOfSource(deposit, card.salary);
+}
+
+function isPossibleDepositForCard(deposit, card) {
+    return isDepositForCard(deposit, card) || isPossibleSalary(deposit, card.salary, card.paydayDate);
+}
+
+function findNearestCard(deposit, cards) {
     const getAmountDistance = (card) => Math.abs(card.amountSatang - deposit.amountSatang);
     const getTimeDistance = (card) => Math.abs(card.occurredAt - deposit.occurredAt);
-    const [nearestCard] = (await selectPaydayCards(sql))
-        .filter((card) => isDepositForCard(deposit, card, salariesById.get(card.incomeSourceId)))
-        .sort(
-            (first, second) =>
-                getTimeDistance(first) - getTimeDistance(second) ||
-                getAmountDistance(first) - getAmountDistance(second),
-        );
+    const [nearestCard] = [...cards].sort(
+        (first, second) =>
+            getTimeDistance(first) - getTimeDistance(second) || getAmountDistance(first) - getAmountDistance(second),
+    );
     return nearestCard;
 }
 
+/** Only a pending transaction can hold a question. The deposit holds it when both are pending. */
+async function insertSalaryQuestion(sql, deposit, card) {
+    const reason = 'expectedSalary';
+    if (deposit.status === 'pending') {
+        await insertQuestion(sql, { transactionId: deposit.id, otherTransactionId: card.transactionId, reason });
+    } else if (card.status === 'pending') {
+        await insertQuestion(sql, { transactionId: card.transactionId, otherTransactionId: deposit.id, reason });
+    }
+}
+
 /**
- * Keeps a salary from counting twice. When the new deposit `transactionId` is the salary of a payday card, it replaces
- * a pending card, and is offered for merging with a confirmed one.
+ * The new deposit `transactionId` replaces a pending payday card that it matches. It asks "Same payment?" about a
+ * confirmed card, and about a card that it only resembles.
  */
 export async function replaceExpectedSalary(sql, transactionId) {
     const deposit = await selectUnlinkedDeposit(sql, transactionId);
-    const card = deposit && (await findCardForDeposit(sql, deposit));
+    if (!deposit) return;
+
+    const possibleCards = (await loadPaydayCards(sql)).filter((card) => isPossibleDepositForCard(deposit, card));
+    const matchingCards = possibleCards.filter((card) => isDepositForCard(deposit, card));
+    const matchingCard = findNearestCard(deposit, matchingCards);
+    if (matchingCard?.status === 'pending') {
+        await expectedSalariesTable.update(sql, matchingCard.id, { transactionId });
+        await transactionsTable.remove(sql, matchingCard.transactionId);
+    } else if (possibleCards.length > 0) {
+        await insertSalaryQuestion(sql, deposit, matchingCard ?? findNearestCard(deposit, possibleCards));
+    }
+}
+
+/** Asks "Same payment?" when a stored deposit may be the salary of the new, edited or restored card `transactionId`. */
+export async function checkPaydayCard(sql, transactionId) {
+    const card = (await loadPaydayCards(sql)).find((candidate) => candidate.transactionId === transactionId);
     if (!card) return;
 
-    if (card.status === 'pending') {
-        await expectedSalariesTable.update(sql, card.id, { transactionId });
-        await transactionsTable.remove(sql, card.transactionId);
-    } else if (deposit.status === 'pending') {
-        await insertQuestion(sql, { transactionId, otherTransactionId: card.transactionId, reason: 'expectedSalary' });
-    }
+    const deposits = await selectUnlinkedDeposits(sql, getSalaryArrivalRange(card.paydayDate));
+    const nearestDeposit = findMinBy(
+        deposits.filter((deposit) => isPossibleDepositForCard(deposit, card)),
+        (deposit) => Math.abs(deposit.occurredAt - card.occurredAt),
+    );
+    if (nearestDeposit) await insertSalaryQuestion(sql, nearestDeposit, card);
 }

@@ -2,6 +2,7 @@
 import { selectTickCharges } from '../database/commitmentQueries';
 import { createDeletedRowLink, selectLinks } from '../database/foreignKeys';
 import { loadPayment, moveEvidenceToTombstone } from '../database/paymentQueries';
+import { reopenPocketsWithBalance } from '../database/pocketQueries';
 import { hasOpenQuestion } from '../database/reviewQueries';
 import { deletedPaymentsTable, transactionsTable } from '../database/tables';
 import { assertConfirmable, assertValidFields } from '../rules/transactionChecks';
@@ -51,4 +52,5 @@ export async function removeTransaction(services, sql, transactionId, { isRestor
     for (const charge of charges) {
         await transactionsTable.remove(sql, charge.id);
     }
+    await reopenPocketsWithBalance(sql, transaction);
 }

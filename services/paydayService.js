@@ -3,9 +3,10 @@ import { expectedSalariesTable, transactionsTable } from '../database/tables';
 import { getCycleForDate, listPaydays } from '../rules/cycles';
 import { addDays, getDayStart, toBangkokDate } from '../rules/dates';
 import { groupByKey } from '../rules/grouping';
-import { findNearestPayday, getSalaryArrivalRange, isPaymentOfSource } from '../rules/income';
+import { EARLY_SALARY_MAX_DAYS, findNearestPayday, getSalaryArrivalRange, isPaymentOfSource } from '../rules/income';
 import { getPeriodAround } from '../rules/periods';
 import { getToday, loadPaySchedule, movePayday } from './cycleService';
+import { checkPaydayCard } from './expectedSalary';
 import { insertTransaction } from './ledgerWrites';
 
 function getSalary(schedule, incomeSourceId) {
@@ -71,12 +72,14 @@ function insertPaydayCard(services, sql, payday, salary) {
 async function handlePayday(services, sql, payday, schedule) {
     const deposit = await findDepositForPayday(sql, payday, schedule);
     const salary = getSalary(schedule, payday.incomeSourceId);
+    const transactionId = deposit?.id ?? (await insertPaydayCard(services, sql, payday, salary));
     await expectedSalariesTable.insert(sql, {
         id: services.crypto.createId(),
         incomeSourceId: salary.id,
         scheduledDate: payday.scheduledDate,
-        transactionId: deposit?.id ?? (await insertPaydayCard(services, sql, payday, salary)),
+        transactionId,
     });
+    if (!deposit) await checkPaydayCard(sql, transactionId);
 }
 
 /**
@@ -118,6 +121,19 @@ async function findEarlySalary(sql, schedule, today) {
         if (deposit && actualDate > cycle.startDate && actualDate <= today) {
             return { scheduledDate: payday.scheduledDate, actualDate };
         }
+    }
+    return null;
+}
+
+/** The salary of a known amount into `pocketId` whose payday is near and has no deposit yet, or null. */
+export async function findUpcomingSalary(services, sql, pocketId) {
+    const today = getToday(services);
+    const schedule = await loadPaySchedule(sql);
+    const period = { startDate: addDays(today, 1), endDate: addDays(today, EARLY_SALARY_MAX_DAYS) };
+    for (const payday of listPaydays(period, schedule)) {
+        const salary = getSalary(schedule, payday.incomeSourceId);
+        if (salary.pocketId !== pocketId || salary.expectedSatang === null) continue;
+        if (!(await findDepositForPayday(sql, payday, schedule))) return salary;
     }
     return null;
 }

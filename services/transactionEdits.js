@@ -1,4 +1,5 @@
 import { loadPayment } from '../database/paymentQueries';
+import { reopenPocketsWithBalance } from '../database/pocketQueries';
 import { transactionsTable } from '../database/tables';
 import { addLockedFields, getChangedFields, isReviewed, ROUTE_FIELDS } from '../rules/paymentFields';
 import { assertConfirmable, assertValidFields } from '../rules/transactionChecks';
@@ -6,6 +7,7 @@ import { reassignPendingTransactions } from './accountService';
 import { learnCategory } from './categoryService';
 import { refreshTransaction } from './derivedFields';
 import { checkTypedEntry } from './evidenceWrites';
+import { checkPaydayCard } from './expectedSalary';
 import { assignAlerts, matchDeposit } from './paymentMatching';
 import { applyPocketChanges } from './pocketChanges';
 
@@ -26,7 +28,9 @@ async function rematchPending(services, sql, previous, editedFields) {
     await refreshTransaction(services, sql, previous.id);
     await assignAlerts(services, sql, previous.id);
     const hasNewFigures = editedFields.includes('amountSatang') || editedFields.includes('occurredAt');
-    if (hasNewFigures && previous.source !== 'payday') {
+    if (hasNewFigures && previous.source === 'payday') {
+        await checkPaydayCard(sql, previous.id);
+    } else if (hasNewFigures) {
         await checkTypedEntry(services, sql, previous.id);
     } else if (editedFields.includes('direction')) {
         await matchDeposit(services, sql, previous.id);
@@ -53,6 +57,7 @@ export async function editTransaction(services, sql, transactionId, values) {
         Object.assign(transaction, routeFields);
     }
     await transactionsTable.update(sql, transactionId, getChangedFields(previous, transaction));
+    await reopenPocketsWithBalance(sql, previous);
 
     if (movesReviewedPayment) await reassignPendingTransactions(services, sql);
     if (editedFields.includes('categoryId')) await learnCategory(sql, transaction);

@@ -10,6 +10,7 @@ import { reassignPendingTransactions } from './accountService';
 import { getSuggestedCategoryId, learnCategory } from './categoryService';
 import { refreshTransaction } from './derivedFields';
 import { checkTypedEntry } from './evidenceWrites';
+import { checkPaydayCard } from './expectedSalary';
 import { confirmPending, insertTransaction, removeTransaction } from './ledgerWrites';
 import { assignAlerts, matchDeposit } from './paymentMatching';
 import { loadCards, summarizePayment } from './paymentViews';
@@ -135,6 +136,7 @@ export function restoreDeletedTransaction(services, transactionId) {
         await refreshTransaction(services, sql, transactionId, { keepsDirection: true });
         await assignAlerts(services, sql, transactionId);
         await matchDeposit(services, sql, transactionId);
+        await checkPaydayCard(sql, transactionId);
     });
 }
 

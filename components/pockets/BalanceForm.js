@@ -1,7 +1,9 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import { getResultOrNull } from '../../rules/getResultOrNull';
+import { isSalarySized } from '../../rules/income';
 import { isCreditKind, parsePocketBalance } from '../../rules/pockets';
 import { setPocketBalance } from '../../services/balanceService';
 import { InclusionField } from '../budget';
@@ -9,7 +11,7 @@ import { Card, DetailRow, Divider } from '../cards';
 import { Amount, FormPage } from '../common';
 import { BalanceField } from './BalanceField';
 
-export const BalanceForm = ({ title, pocket, pendingCount, hasPendingSalary, planPrincipalSatang }) => {
+export const BalanceForm = ({ title, pocket, pendingCount, hasPendingSalary, upcomingSalary, planPrincipalSatang }) => {
     const { t } = useTranslation();
     const services = useServices();
     const { formatAmount } = useFormatters();
@@ -17,6 +19,12 @@ export const BalanceForm = ({ title, pocket, pendingCount, hasPendingSalary, pla
         defaultValues: { balance: '', includesPending: null, includesSalary: null, includesPlans: null },
     });
     const { control } = form;
+    const balanceText = useWatch({ control, name: 'balance' });
+    const typedSatang = getResultOrNull(() => parsePocketBalance(balanceText, pocket.kind));
+    const hasSalarySizedIncrease =
+        upcomingSalary !== null &&
+        typedSatang !== null &&
+        isSalarySized(typedSatang - pocket.balanceSatang, upcomingSalary);
 
     function submitBalance({ balance, includesPending, includesSalary, includesPlans }) {
         return setPocketBalance(services, {
@@ -24,6 +32,7 @@ export const BalanceForm = ({ title, pocket, pendingCount, hasPendingSalary, pla
             balanceSatang: parsePocketBalance(balance, pocket.kind),
             includesPending: includesPending ?? true,
             includesSalary: includesSalary ?? true,
+            includesEarlySalary: hasSalarySizedIncrease && includesSalary,
             includesPlans: includesPlans ?? false,
         });
     }
@@ -46,6 +55,9 @@ export const BalanceForm = ({ title, pocket, pendingCount, hasPendingSalary, pla
                 )}
                 {hasPendingSalary && (
                     <InclusionField control={control} name="includesSalary" label={t('balance.includesSalary')} />
+                )}
+                {hasSalarySizedIncrease && (
+                    <InclusionField control={control} name="includesSalary" label={t('balance.includesEarlySalary')} />
                 )}
                 {isCreditKind(pocket.kind) && planPrincipalSatang > 0 && (
                     <InclusionField

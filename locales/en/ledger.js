@@ -22,7 +22,7 @@ export default {
             otherEnd: 'These may be the two ends of one transfer.',
             repeatedAlert: 'The same message arrived before, and it shows no time.',
             typedEntry: 'There is already a payment of this amount on that day.',
-            expectedSalary: 'This looks like the salary that you already confirmed.',
+            expectedSalary: 'These two may be the same salary payment.',
         },
         errors: {
             samePocket: 'Choose two different pockets for a transfer.',

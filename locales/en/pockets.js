@@ -61,6 +61,7 @@ export default {
         includesPending_other: 'Does this balance include the {{count}} slips waiting in Review?',
         includesPendingHint: 'If you just read it in your bank’s app, it does.',
         includesSalary: 'Does this include the salary that you have not confirmed yet?',
+        includesEarlySalary: 'Does it include your next salary, paid early?',
         includesPlans: 'Does this include the {{amount}} of instalments still to come?',
         included: 'Yes, included',
         notIncluded: 'Not included',

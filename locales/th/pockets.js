@@ -55,6 +55,7 @@ export default {
         includesPending: 'ยอดนี้รวมสลิปที่รอตรวจ {{count}} ใบแล้วหรือยัง?',
         includesPendingHint: 'ถ้าเพิ่งดูยอดจากแอปธนาคาร แปลว่ารวมแล้ว',
         includesSalary: 'ยอดนี้รวมเงินเดือนที่ยังไม่ได้ยืนยันแล้วหรือยัง?',
+        includesEarlySalary: 'ยอดนี้รวมเงินเดือนที่ออกก่อนกำหนดด้วยหรือเปล่า?',
         includesPlans: 'ยอดนี้รวมค่างวดที่เหลือ {{amount}} แล้วหรือยัง?',
         included: 'รวมแล้ว',
         notIncluded: 'ไม่ได้รวม',

@@ -1,3 +1,4 @@
+import { getBalanceQuestions, setPocketBalance } from '../../services/balanceService';
 import { saveBill } from '../../services/billService';
 import { getBudgetSummary } from '../../services/budgetService';
 import { movePayday } from '../../services/cycleService';
@@ -5,7 +6,12 @@ import { answerSamePayment } from '../../services/duplicateService';
 import { canBalanceIncludeSalary, deleteIncomeSource, saveIncomeSource } from '../../services/incomeService';
 import { getPaydayStatus, overridePayday, syncPaydayCards } from '../../services/paydayService';
 import { confirmFullyReadCards } from '../../services/reviewService';
-import { confirmTransaction, deleteTransaction, saveTransaction } from '../../services/transactionService';
+import {
+    confirmTransaction,
+    deleteTransaction,
+    restoreDeletedTransaction,
+    saveTransaction,
+} from '../../services/transactionService';
 import {
     createLedgerServices,
     createReading,
@@ -141,6 +147,16 @@ describe('the payday card', () => {
         expect(await listPaydayCards()).toMatchObject([{ status: 'confirmed' }]);
     });
 
+    test('is not created again when the salary is deleted and added again after it was confirmed', async () => {
+        await openAppAt('2027-02-26 09:00');
+        await confirmPaydayCard();
+
+        await deleteIncomeSource(services, salary.id);
+        await saveIncomeSource(services, { ...salary, id: undefined });
+
+        expect(await listPaydayCards()).toMatchObject([{ status: 'confirmed' }]);
+    });
+
     test('is not created for recurring income', async () => {
         await saveIncomeSource(services, { ...salary, kind: 'recurring' });
 
@@ -245,7 +261,90 @@ describe('a real deposit', () => {
     });
 });
 
+describe('a deposit that only resembles the salary', () => {
+    test('merges with the pending card when it includes a bonus', async () => {
+        const { transactionId } = await receiveDepositAlert('2027-02-26 08:00', 95000);
+
+        await answerSamePayment(services, transactionId, true);
+
+        expect(await listTransactions(services)).toMatchObject([{ source: 'sms', amountSatang: toSatang(95000) }]);
+    });
+
+    test('asks about a confirmed card', async () => {
+        await openAppAt('2027-02-26 07:00');
+        await confirmPaydayCard();
+
+        expect(await receiveDepositAlert('2027-02-26 08:00', 95000)).toMatchObject({ hasQuestion: true });
+    });
+
+    test('asks when the salary has no expected amount', async () => {
+        await saveIncomeSource(services, { ...salary, expectedSatang: null });
+
+        expect(await receiveDepositAlert('2027-02-26 08:00')).toMatchObject({ hasQuestion: true });
+    });
+
+    test('does not ask two weeks after payday', async () => {
+        expect(await receiveDepositAlert('2027-03-12 08:00', 95000)).toMatchObject({ hasQuestion: false });
+    });
+
+    test('blocks the card of a payday that comes after it was confirmed', async () => {
+        const { transactionId } = await receiveDepositAlert('2027-02-24 08:00', 95000);
+        await confirmTransaction(services, transactionId);
+
+        await openAppAt('2027-02-26 09:00');
+
+        await expect(confirmPaydayCard()).rejects.toMatchObject({ code: 'ledger.blockers.questionOpen' });
+    });
+
+    test('asks once the card is edited to its amount', async () => {
+        const { transactionId } = await receiveDepositAlert('2027-02-26 08:00', 15000);
+        await confirmTransaction(services, transactionId);
+        const [card] = await listPaydayCards();
+
+        const result = await saveTransaction(services, { id: card.id, amountSatang: toSatang(15000) });
+
+        expect(result).toMatchObject({ status: 'pending', hasQuestion: true });
+    });
+
+    test('blocks a card that is restored after it was confirmed', async () => {
+        await openAppAt('2027-02-26 07:00');
+        const [card] = await listPaydayCards();
+        await deleteTransaction(services, card.id);
+        const { transactionId } = await receiveDepositAlert('2027-02-26 08:00', 95000);
+        await confirmTransaction(services, transactionId);
+
+        await restoreDeletedTransaction(services, card.id);
+
+        await expect(confirmPaydayCard()).rejects.toMatchObject({ code: 'ledger.blockers.questionOpen' });
+    });
+});
+
 describe('an early salary', () => {
+    test.each([
+        ['2027-02-18 18:00', false],
+        ['2027-02-24 18:00', true],
+    ])('is a question of the balance form at %s: %s', async (time, isAsked) => {
+        await openAppAt(time);
+
+        const { upcomingSalary } = await getBalanceQuestions(services, salary.pocketId);
+
+        expect(upcomingSalary !== null).toBe(isAsked);
+    });
+
+    test('gets no card when a typed balance includes it', async () => {
+        await openAppAt('2027-02-24 18:00');
+        await setPocketBalance(services, {
+            pocketId: salary.pocketId,
+            balanceSatang: toSatang(42000),
+            includesEarlySalary: true,
+        });
+
+        await openAppAt('2027-02-26 09:00');
+
+        expect(await listPaydayCards()).toEqual([]);
+        expect(await getLeftBaht()).toBe(34000);
+    });
+
     test('offers to start the cycle on the day it arrived', async () => {
         await receiveDepositAlert('2027-02-24 08:00');
         const { earlySalary } = await getPaydayStatus(services);

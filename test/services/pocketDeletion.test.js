@@ -3,6 +3,7 @@ import { pocketsTable } from '../../database/tables';
 import { saveAllocation } from '../../services/allocationService';
 import { getBudgetSummary } from '../../services/budgetService';
 import { deletePocket } from '../../services/pocketDeletion';
+import { deleteTransaction, saveTransaction } from '../../services/transactionService';
 import { addBill, addPlan, addPocket, addSalary, addTransaction, getLeftBaht } from '../support/budgetFixtures';
 import { getBalanceBaht, listTransactions } from '../support/ledgerFixtures';
 import { createTestServices, toSatang } from '../support/testServices';
@@ -102,5 +103,32 @@ test('deletion is refused while slips of the pocket are pending', async () => {
 
     await expect(deletePocket(services, { pocketId: walletId, isWrittenOff: true })).rejects.toMatchObject({
         code: 'pockets.errors.hasPending',
+    });
+});
+
+describe('an archived pocket', () => {
+    let topUp;
+
+    beforeEach(async () => {
+        [topUp] = await listTransactions(services);
+        await deletePocket(services, { pocketId: walletId, balancePocketId: bankId });
+    });
+
+    test('counts again when one of its transactions is deleted', async () => {
+        await deleteTransaction(services, topUp.id);
+
+        expect(await getLeftBaht(services)).toBe(5000);
+    });
+
+    test('counts again when one of its amounts is edited', async () => {
+        await saveTransaction(services, { id: topUp.id, amountSatang: toSatang(900) });
+
+        expect(await getLeftBaht(services)).toBe(5000);
+    });
+
+    test('stays archived after an edit that leaves its balance at zero', async () => {
+        await saveTransaction(services, { id: topUp.id, note: 'Lunch money' });
+
+        expect(await findPocket(walletId)).toMatchObject({ isArchived: true });
     });
 });
