@@ -26,7 +26,7 @@ export const VoiceInput = ({ onTranscript }) => {
             <ErrorNotice
                 error={error}
                 actionLabel={t('add.openSettings')}
-                onAction={error.code === 'add.errors.microphoneDenied' ? settingsAction.run : undefined}
+                onAction={error?.code === 'add.errors.microphoneDenied' ? settingsAction.run : undefined}
             />
         </>
     );
