@@ -14,7 +14,10 @@ const DUE_DAY_RANGE = { name: 'dueDay', min: 1, max: LAST_DAY_OF_MONTH };
 
 /** Removes the words that people type around a day or a count: "วันที่ ๒๕", "25th", "10 งวด". */
 function toIntegerText(value) {
-    return normalizeText(String(value)).replace(/^วันที่ ?| ?(st|nd|rd|th|งวด|เดือน)$/gi, '');
+    return normalizeText(String(value)).replace(
+        /^(?:ทุก)?วันที่ ?| ?(?:st|nd|rd|th|months?|install?ments?|งวด|(?:ของ(?:ทุก)?)?เดือน)$/gi,
+        '',
+    );
 }
 
 function isIntegerInRange(text, { min, max }) {

@@ -1,19 +1,19 @@
 import { AppError } from './AppError';
-import { normalizeText } from './text';
+import { normalizeDashes, normalizeText } from './text';
 
 export const SATANG_PER_BAHT = 100;
 export const MAX_AMOUNT_SATANG = 10_000_000 * SATANG_PER_BAHT;
 const MAX_BALANCE_SATANG = 1_000_000_000 * SATANG_PER_BAHT;
 
-const CURRENCY_PATTERN = /฿|บาท|บ\.?|baht|thb|\.-$/gi;
+const CURRENCY_PATTERN = /฿|บาท(?:ถ้วน)?|บ\.?|bahts?|bath|thb|bt\.?|b$|\.-(?=\D*$)/gi;
 const DECIMAL_PATTERN = /^(\d*|[1-9]\d{0,2}(?:(?:, ?| )\d{3})+)(?:\.(\d*))?$/;
 
 function parseSignedSatang(text) {
-    const numberText = normalizeText(text).replace(CURRENCY_PATTERN, ' ').trim();
+    const numberText = normalizeDashes(normalizeText(text)).replace(CURRENCY_PATTERN, ' ').trim();
     if (numberText === '') {
         throw new AppError('errors.amountMissing', 'text contains no number');
     }
-    const unsignedText = numberText.replace(/^[-−+] */, '');
+    const unsignedText = numberText.replace(/^[-+] */, '');
     const match = DECIMAL_PATTERN.exec(unsignedText);
     if (!match || !/\d/.test(unsignedText)) {
         const hasMisplacedComma = unsignedText.includes(',') && /^[\d.,]+$/.test(unsignedText);
@@ -27,7 +27,7 @@ function parseSignedSatang(text) {
         throw new AppError('errors.amountDecimals', `text has ${fractionText.length} decimal places; the maximum is 2`);
     }
     const satang = Number(integerText.replace(/\D/g, '') + fractionText.padEnd(2, '0'));
-    return /^[-−]/.test(numberText) && satang > 0 ? -satang : satang;
+    return numberText.startsWith('-') && satang > 0 ? -satang : satang;
 }
 
 export function isValidAmount(amountSatang) {

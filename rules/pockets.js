@@ -1,8 +1,9 @@
+import { getLastVisibleDigits, parseMask } from './accounts';
 import { AppError } from './AppError';
 import { BANKS, WALLETS } from './banks';
 import { MINUTE_MS } from './dates';
 import { parseBalance, sumSatang } from './money';
-import { normalizeText } from './text';
+import { normalizeDashes, normalizeText } from './text';
 
 const MIN_SUFFIX_LENGTH = 3;
 const MAX_SUFFIX_LENGTH = 4;
@@ -48,8 +49,9 @@ export function parseAccountSuffix(text) {
     const normalizedText = normalizeText(text ?? '');
     if (normalizedText === '') return null;
 
-    const digits = normalizedText.replace(/[-–x*•. ]/gi, '');
-    if (!/^\d+$/.test(digits) || digits.length < MIN_SUFFIX_LENGTH) {
+    const mask = /^[-\dx*•×. ]+$/i.test(normalizeDashes(normalizedText)) ? parseMask(normalizedText) : null;
+    const digits = mask ? getLastVisibleDigits(mask) : '';
+    if (digits.length < MIN_SUFFIX_LENGTH) {
         throw new AppError('pockets.errors.suffix', `accountSuffix must have at least ${MIN_SUFFIX_LENGTH} digits`);
     }
     return digits.slice(-MAX_SUFFIX_LENGTH);

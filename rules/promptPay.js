@@ -1,7 +1,7 @@
 import { AppError } from './AppError';
 import { appendCrcField, encodeField } from './emv';
 import { assertValidAmount, toDecimalString } from './money';
-import { normalizeText } from './text';
+import { normalizeDashes, normalizeText } from './text';
 
 const PROMPTPAY_APPLICATION_ID = 'A000000677010111';
 const BAHT_CURRENCY_CODE = '764';
@@ -11,8 +11,8 @@ const INTERNATIONAL_PHONE_PATTERN = /^(?:\+|00)?660?(\d{9})$/;
 const MOBILE_PREFIX_PATTERN = /^0[689]/;
 
 function classifyId(text) {
-    const digits = normalizeText(text)
-        .replace(/[ ().\-\u2010-\u2015]/g, '')
+    const digits = normalizeDashes(normalizeText(text))
+        .replace(/[ ().-]/g, '')
         .replace(INTERNATIONAL_PHONE_PATTERN, '0$1');
     const kind = KIND_BY_DIGIT_COUNT[digits.length];
     if (!kind || /\D/.test(digits)) {

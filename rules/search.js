@@ -18,7 +18,10 @@ function listSpellings(word) {
     const withThaiDigits = word.replace(/\d/g, (digit) => THAI_DIGITS[digit]);
     const withSplitSaraAm = word.replace(/([\u0e48-\u0e4b]?)\u0e33/g, '\u0e4d$1\u0e32');
     const withSplitSaraAe = word.replace(/\u0e41/g, '\u0e40\u0e40');
-    return [...new Set([word, withThaiDigits, withSplitSaraAm, withSplitSaraAe])];
+    const withToneAfterSaraAm = word.replace(/([\u0e48-\u0e4b])\u0e33/g, '\u0e33$1');
+    // The iOS keyboard types a curly apostrophe, and banks print a straight one.
+    const withEachApostrophe = ["'", '’'].map((apostrophe) => word.replace(/['’]/g, apostrophe));
+    return [...new Set([...withEachApostrophe, withThaiDigits, withSplitSaraAm, withSplitSaraAe, withToneAfterSaraAm])];
 }
 
 /** Returns `[{ spellings, amountSatang }]`. A transaction must match each term, by any spelling or by amount. */

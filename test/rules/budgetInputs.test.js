@@ -7,7 +7,7 @@ import { removeNumbers } from '../../rules/reminders';
 
 const errorWithCode = (code) => expect.objectContaining({ code });
 
-test.each([25, '25', ' ๒๕ ', '25th', 'วันที่ 25', '025'])('the due day %j is 25', (value) => {
+test.each([25, '25', ' ๒๕ ', '25th', 'วันที่ 25', 'ทุกวันที่ 25 ของเดือน', '025'])('the due day %j is 25', (value) => {
     expect(parseDueDay(value)).toBe(25);
 });
 
@@ -23,6 +23,7 @@ test.each([
     ['123', '123'],
     ['๑๒๓', '123'],
     ['xxx-x-x0123-x', '0123'],
+    ['123-4-xxx859', '859'],
     ['••1234', '1234'],
     ['123-4-56789-0', '7890'],
     [' ', null],

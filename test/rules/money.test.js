@@ -8,6 +8,9 @@ describe('parseAmount', () => {
         ['฿65', 6500],
         [' 1 200.5 บาท ', 120050],
         ['65.-', 6500],
+        ['1,200.- บาท', 120000],
+        ['65 bath', 6500],
+        ['Bt.65', 6500],
         ['THB 19.99', 1999],
         ['.50', 50],
         ['10,000,000', MAX_AMOUNT_SATANG],
@@ -40,6 +43,7 @@ describe('parseBalance', () => {
     test.each([
         ['0', 0],
         ['-6,000', -600000],
+        ['–500', -50000],
         ['−฿6,000', -600000],
     ])('parses %j as %i satang', (text, expectedSatang) => {
         expect(parseBalance(text)).toBe(expectedSatang);

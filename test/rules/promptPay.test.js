@@ -16,6 +16,10 @@ describe('parsePromptPayId', () => {
         },
     );
 
+    test('ignores the direction marks around a number copied from Contacts', () => {
+        expect(parsePromptPayId('\u202d095-765-4321\u202c')).toBe('0957654321');
+    });
+
     test('reads a national ID with a valid check digit', () => {
         expect(parsePromptPayId('1-2345-67890-12-1')).toBe('1234567890121');
     });

@@ -63,6 +63,8 @@ test.each([
     ['r_d', []],
     ['r%d', []],
     ["lay's", ['snack']],
+    ['lay’s', ['snack']],
+    ['ค่าน\u0e33\u0e49', ['water']],
     ['no such shop', []],
 ])('the text %j finds %j', async (text, expectedIds) => {
     expect(await searchIds({ text })).toEqual(expectedIds);
