@@ -7,6 +7,15 @@ test.each([
     ['การไฟฟ้านครหลวง', 'bills'],
     ['มูลนิธิโรงพยาบาลเด็ก', 'giving'],
     ['สหกรณ์จังหวัดน่าน', 'other'],
+    ['บมจ. ซีพี ออลล์', 'food'],
+    ['แกร็บฟู้ด', 'food'],
+    ['ค่าน้ำแข็ง', 'food'],
+    ['PTTST.D BANGNA', 'transport'],
+    ['ค่าเช่ารถ', 'transport'],
+    ['แอดวานซ์ ไวร์เลส เน็ทเวอร์ค', 'bills'],
+    ['ค่าไฟคอนโด', 'bills'],
+    ['กองทุนเงินให้กู้ยืมเพื่อการศึกษา', 'education'],
+    ['น.ส. ข้าวฟ่าง สุขใจ', 'other'],
     ['Trent Bushell', 'other'],
 ])('the recipient %s suggests %s', (counterparty, expectedCategoryId) => {
     expect(suggestCategory({ direction: 'out', counterparty })).toBe(expectedCategoryId);
