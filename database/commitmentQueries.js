@@ -21,10 +21,18 @@ function selectAllocations(sql) {
     );
 }
 
+function selectActivePlans(sql) {
+    return sql.getAll(
+        `SELECT plans.*, pockets.name AS payLaterPocketName
+         FROM plans LEFT JOIN pockets ON pockets.id = pocketId AND kind = 'paylater'
+         WHERE proposedByTransactionId IS NULL ORDER BY plans.createdAt, plans.rowid`,
+    );
+}
+
 /** Every bill, active plan and allocation, each with its `ticks`. */
 export async function selectCommitments(sql) {
     const bills = await billsTable.select(sql, 'ORDER BY createdAt, rowid');
-    const plans = await plansTable.select(sql, 'WHERE proposedByTransactionId IS NULL ORDER BY createdAt, rowid');
+    const plans = await selectActivePlans(sql);
     const allocations = await selectAllocations(sql);
     const ticks = await selectTicks(sql);
     const attachTicks = (records, foreignKey) =>

@@ -1,6 +1,7 @@
 /** A payment candidate is an expense or transfer, pending or counted, that no tick uses yet. */
 const CANDIDATES = `
     SELECT id, direction, amountSatang, occurredAt, counterparty, pocketId, toPocketId, status,
+           (SELECT json_extract(parsed, '$.senderName') FROM slips WHERE slips.id = slipId) AS senderName,
            EXISTS (SELECT 1 FROM rejectedMatches WHERE transactionId = transactions.id) AS isRejected
     FROM transactions
     WHERE direction != 'in' AND purpose = 'general' AND isUnreviewed = 0

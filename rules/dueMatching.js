@@ -49,9 +49,16 @@ function containsName(counterparty, name) {
     return fragment !== '' && ` ${text} `.includes(` ${fragment} `);
 }
 
-function hasMatchingCounterparty({ direction, counterparty }, due) {
+/** An allocation is paid to the slip's own sender, and a pay-later instalment to the provider. */
+function listExpectedRecipients({ senderName }, due) {
+    const impliedName = due.kind === 'allocation' ? senderName : due.payLaterPocketName;
+    return [due.counterparty, due.name, impliedName].filter(Boolean);
+}
+
+function hasMatchingCounterparty(transaction, due) {
+    const { direction, counterparty } = transaction;
     const isMatchingName = (name) => doNamesMatch(counterparty, name) || containsName(counterparty, name);
-    return direction === 'transfer' || [due.counterparty, due.name].some(isMatchingName);
+    return direction === 'transfer' || listExpectedRecipients(transaction, due).some(isMatchingName);
 }
 
 /** A recorded payment has no printed name, so the exact amount within a week also identifies its slip. */
@@ -62,15 +69,35 @@ function isSlipOfPlaceholder(transaction, due) {
     return isExactAndRecent || hasMatchingCounterparty(transaction, due);
 }
 
-export function isSuggestedPayment(transaction, due, cycle) {
-    if (transaction.isRejected || !isAwaitingPayment(due) || !canPayDue(transaction, due)) return false;
+function isEligiblePayment(transaction, due, cycle) {
+    return (
+        !transaction.isRejected &&
+        isAwaitingPayment(due) &&
+        canPayDue(transaction, due) &&
+        transaction.occurredAt >= getMatchBounds(due, cycle).startAt
+    );
+}
 
-    const { minSatang, maxSatang, startAt } = getMatchBounds(due, cycle);
-    if (transaction.occurredAt < startAt) return false;
+function hasMatchingAmount({ amountSatang }, due, cycle) {
+    const { minSatang, maxSatang } = getMatchBounds(due, cycle);
+    return amountSatang >= minSatang && amountSatang <= maxSatang;
+}
+
+export function isSuggestedPayment(transaction, due, cycle) {
+    if (!isEligiblePayment(transaction, due, cycle)) return false;
     // A statement's amount changes every month, so any transfer to its card matches.
     if (isStatement(due) && !due.tick && transaction.direction === 'transfer') return true;
-    if (transaction.amountSatang < minSatang || transaction.amountSatang > maxSatang) return false;
+    if (!hasMatchingAmount(transaction, due, cycle)) return false;
     return due.tick ? isSlipOfPlaceholder(transaction, due) : hasMatchingCounterparty(transaction, due);
+}
+
+/** Whether to list the transaction above "Record payment". Until a due has a recipient, the amount is enough. */
+export function isOfferedOnTick(transaction, due, cycle) {
+    const matchesByAmount =
+        due.counterparty === '' &&
+        isEligiblePayment(transaction, due, cycle) &&
+        hasMatchingAmount(transaction, due, cycle);
+    return matchesByAmount || isSuggestedPayment(transaction, due, cycle);
 }
 
 /** The matching due that is nearest in time, or null. */

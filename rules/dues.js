@@ -95,6 +95,7 @@ function listPlanOccurrences(plan, months) {
             planPocketId: plan.pocketId,
             // Only a pay-later plan is paid from a pocket other than its own.
             payLaterPocketId: plan.pocketId === plan.payingPocketId ? null : plan.pocketId,
+            payLaterPocketName: plan.payLaterPocketName,
             instalmentNumber,
             totalCount: plan.totalCount,
         });

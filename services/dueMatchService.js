@@ -11,6 +11,7 @@ import {
     findMatchingDue,
     getMatchBounds,
     isAwaitingPayment,
+    isOfferedOnTick,
     isSuggestedPayment,
 } from '../rules/dueMatching';
 import { getToday } from './cycleService';
@@ -19,10 +20,10 @@ import { getDue, loadDueState } from './dueService';
 const MAX_CANDIDATE_COUNT = 20;
 const CANDIDATE_MAX_AGE_MS = 45 * DAY_MS;
 
-async function loadSuggestedPayments(sql, due, cycle) {
+async function loadMatchingPayments(sql, { due, cycle, isMatch }) {
     const bounds = { ...getMatchBounds(due, cycle), toPocketId: due.toPocketId };
     const candidates = await selectCandidatesWithinBounds(sql, bounds);
-    return candidates.filter((candidate) => isSuggestedPayment(candidate, due, cycle));
+    return candidates.filter((candidate) => isMatch(candidate, due, cycle));
 }
 
 /** The dues that are deducted twice: a counted transaction matches each, but is not linked to it. */
@@ -30,7 +31,7 @@ export async function loadDoubleCountedDues(sql, { dues, cycle, date }) {
     const canHaveMatch = (due) => isAwaitingPayment(due) && getMatchBounds(due, cycle).startAt <= getDayEnd(date);
     const matchedDues = new Set();
     for (const due of dues.filter(canHaveMatch)) {
-        const payments = await loadSuggestedPayments(sql, due, cycle);
+        const payments = await loadMatchingPayments(sql, { due, cycle, isMatch: isSuggestedPayment });
         payments
             .filter((payment) => payment.status !== 'pending')
             .forEach((payment) => matchedDues.add(findMatchingDue(payment, dues, cycle)));
@@ -63,7 +64,7 @@ export function getTickOptions(services, dueKey) {
         return {
             due,
             payingPocket: await pocketsTable.findById(sql, due.payingPocketId),
-            suggestions: await loadSuggestedPayments(sql, due, cycle),
+            suggestions: await loadMatchingPayments(sql, { due, cycle, isMatch: isOfferedOnTick }),
             candidates: nearestCandidates.filter((candidate) => canPayDue(candidate, due)),
         };
     });

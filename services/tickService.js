@@ -34,7 +34,7 @@ function getTransferFields({ toPocketId }, lockedFields = []) {
 function writeDue(services, dueKey, task) {
     return services.database.write(async (sql) => {
         const { dues } = await loadDueState(sql, getToday(services));
-        await task(sql, getDue(dues, dueKey), dues);
+        return task(sql, getDue(dues, dueKey), dues);
     });
 }
 
@@ -93,6 +93,7 @@ async function removeTick(services, sql, tick) {
 /**
  * Ticks the due with an existing transaction, which it confirms if pending. It replaces a payment that an earlier
  * tick recorded. An expense that pays a statement or an allocation becomes a transfer to that pocket.
+ * Resolves to the `pocketChanges` that undoConfirmation takes.
  */
 export function linkPayment(services, dueKey, transactionId) {
     return writeDue(services, dueKey, async (sql, due, dues) => {
@@ -102,7 +103,7 @@ export function linkPayment(services, dueKey, transactionId) {
             throw new AppError('ticks.errors.notLinkable', `Transaction ${transactionId} cannot pay the ${due.kind}`);
         }
         if (due.tick) await removeTick(services, sql, due.tick);
-        if (candidate.status === 'pending') await confirmPending(services, sql, transactionId);
+        const pocketChanges = (await confirmPending(services, sql, transactionId)) ?? [];
 
         const payment = await transactionsTable.findById(sql, transactionId);
         const { direction, categoryId, counterparty } = payment;
@@ -116,6 +117,7 @@ export function linkPayment(services, dueKey, transactionId) {
         }
         const expenseCategoryId = needsConversion ? categoryId : null;
         await insertPaidTick(services, sql, { due, dues, method: 'linked', transactionId, expenseCategoryId });
+        return pocketChanges;
     });
 }
 

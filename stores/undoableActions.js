@@ -1,6 +1,8 @@
 /** Ledger actions that end with an Undo toast. The toast outlives the card or form that started the action. */
 import { i18n } from '../locales/i18n';
+import { getDueKey } from '../rules/dues';
 import { confirmFullyReadCards } from '../services/reviewService';
+import { linkPayment, untickDue } from '../services/tickService';
 import {
     confirmTransaction,
     deleteTransaction,
@@ -26,6 +28,20 @@ export async function confirmWithUndo(services, transactionId) {
 
 export async function confirmFullyReadWithUndo(services) {
     showConfirmation(services, await confirmFullyReadCards(services));
+}
+
+/** Offers no Undo when the transaction replaces a recorded payment, because that payment is deleted. */
+export async function confirmAndTickWithUndo(services, due, transactionId) {
+    const pocketChanges = await linkPayment(services, getDueKey(due), transactionId);
+    const message = i18n.t('ticks.confirmedAndTicked', { name: due.name });
+    if (due.tick) {
+        showToast({ message });
+        return;
+    }
+    showUndoToast(message, async () => {
+        await untickDue(services, getDueKey(due));
+        await undoConfirmation(services, { transactionIds: [transactionId], pocketChanges });
+    });
 }
 
 export async function deleteWithUndo(services, transactionId) {

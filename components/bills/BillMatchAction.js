@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQuery } from '../../hooks/useQuery';
-import { getDueKey } from '../../rules/dues';
 import { findDueForTransaction } from '../../services/dueMatchService';
-import { linkPayment } from '../../services/tickService';
-import { showToast } from '../../stores/toastStore';
+import { confirmAndTickWithUndo } from '../../stores/undoableActions';
 import { ErrorNotice, Notice } from '../common';
 
 /** "Confirm and tick" on the review card of a transaction that looks like the payment of a due. */
@@ -15,9 +13,7 @@ export const BillMatchAction = ({ transaction }) => {
     const { data: match, error } = useQuery(findDueForTransaction, transaction.id);
     // A recycled list cell keeps the previous card's result until its own query resolves.
     const due = match?.transactionId === transaction.id ? match.due : null;
-    const linkAction = useAction(linkPayment, {
-        onSuccess: () => showToast({ message: t('ticks.confirmedAndTicked', { name: due.name }) }),
-    });
+    const linkAction = useAction(confirmAndTickWithUndo);
 
     if (error) return <ErrorNotice error={error} />;
     if (!due) return null;
@@ -30,7 +26,7 @@ export const BillMatchAction = ({ transaction }) => {
                 date: formatShortDate(due.dueDate),
             })}
             actionLabel={t(due.tick ? 'ticks.confirmAndReplace' : 'ticks.confirmAndTick')}
-            onAction={() => linkAction.run(getDueKey(due), transaction.id)}
+            onAction={() => linkAction.run(due, transaction.id)}
         />
     );
 };

@@ -6,8 +6,8 @@ export default {
         later: 'After this cycle',
         statement: 'Card statement',
         status: {
-            paid: 'Paid · {{date}}',
-            skipped: 'Skipped · {{date}}',
+            paid: 'Paid for {{date}}',
+            skipped: 'Skipped for {{date}}',
             overdue: 'Was due {{date}}',
             today: 'Due today',
             tomorrow: 'Due tomorrow',

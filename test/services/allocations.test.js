@@ -1,6 +1,6 @@
 import { deleteAllocation, getSalarySplit, saveAllocation } from '../../services/allocationService';
 import { movePayday } from '../../services/cycleService';
-import { getTickOptions } from '../../services/dueMatchService';
+import { findDueForTransaction, getTickOptions } from '../../services/dueMatchService';
 import { linkPayment, recordPayment } from '../../services/tickService';
 import {
     addPocket,
@@ -10,7 +10,7 @@ import {
     getOpenDue,
     listReservedDates,
 } from '../support/budgetFixtures';
-import { listTransactions } from '../support/ledgerFixtures';
+import { createReading, importSlip, listTransactions, SCB_ACCOUNT } from '../support/ledgerFixtures';
 import { createTestServices, toSatang } from '../support/testServices';
 
 let services;
@@ -107,4 +107,13 @@ test('a deleted line reserves nothing', async () => {
 
 test('a line needs two different pockets', async () => {
     await expect(addAllocation({ toPocketId: bankId })).rejects.toMatchObject({ code: 'pockets.errors.samePocket' });
+});
+
+test('a slip to an unknown account in the sender’s own name is suggested', async () => {
+    const allocationId = await addAllocation();
+    const reading = createReading({ baht: 5000, time: '2027-02-16 11:00', to: SCB_ACCOUNT });
+
+    const { transactionId } = await importSlip(services, reading);
+
+    expect(await findDueForTransaction(services, transactionId)).toMatchObject({ due: { commitmentId: allocationId } });
 });

@@ -173,6 +173,19 @@ describe('suggestions', () => {
         });
     });
 
+    test('on the tick sheet need only the amount while the bill has no recipient', async () => {
+        const internetDue = await getOpenDue(services, await addBill(services, 600, { name: 'Internet' }));
+        const slipId = await addSlip(599, { counterparty: 'AIS Fibre', status: 'confirmed' });
+
+        expect((await getTickOptions(services, internetDue)).suggestions).toMatchObject([{ id: slipId }]);
+    });
+
+    test('on the tick sheet exclude another recipient than the bill’s', async () => {
+        await addSlip(3000, { counterparty: 'ร้านป้าแดง' });
+
+        expect((await getTickOptions(services, due)).suggestions).toEqual([]);
+    });
+
     test('never tick by themselves, so Home flags a confirmed match', async () => {
         await addSlip(3000, { status: 'confirmed' });
 

@@ -1,8 +1,9 @@
 import { getHomeOverview } from '../../services/homeService';
 import { linkPayment, recordPayment, untickDue } from '../../services/tickService';
+import { saveTransaction } from '../../services/transactionService';
 import { addBill, addPlan, addPocket, addTransaction, getLeftBaht, getOpenDue } from '../support/budgetFixtures';
 import { getBalanceBaht, listTransactions } from '../support/ledgerFixtures';
-import { createTestServices } from '../support/testServices';
+import { createTestServices, toSatang } from '../support/testServices';
 
 let services;
 let bankId;
@@ -105,4 +106,17 @@ test('Home flags an unticked statement after a transfer of any amount to its car
     await addTransaction(services, 5500, { direction: 'transfer', pocketId: bankId, toPocketId: cardId });
 
     expect((await getHomeOverview(services)).doubleCountedDues).toMatchObject([{ name: 'KTC' }]);
+});
+
+test.each([
+    [5000, 14_000],
+    [6500, 13_500],
+    [9000, 11_000],
+])('correcting a recorded payment of 8,000 to %d leaves %d', async (paidBaht, expectedLeftBaht) => {
+    await recordPayment(services, await addStatement(8000));
+    const payment = (await listTransactions(services)).find(({ direction }) => direction === 'transfer');
+
+    await saveTransaction(services, { id: payment.id, amountSatang: toSatang(paidBaht) });
+
+    expect(await getLeftBaht(services)).toBe(expectedLeftBaht);
 });

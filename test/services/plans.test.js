@@ -1,5 +1,6 @@
 import { setPocketBalance } from '../../services/balanceService';
 import { getBillsOverview } from '../../services/billService';
+import { findDueForTransaction } from '../../services/dueMatchService';
 import { deletePlan, proposePlan } from '../../services/planService';
 import { linkPayment, recordPayment, tickWithoutPayment } from '../../services/tickService';
 import {
@@ -41,6 +42,12 @@ describe('a pay-later plan of 10 × 800 with four paid', () => {
 
     test('reserves only the instalment that is due', async () => {
         expect(await getLeftBaht(services)).toBe(9200);
+    });
+
+    test('is suggested for a slip to the pay-later provider', async () => {
+        const slipId = await addTransaction(services, 800, { pocketId: bankId, counterparty: 'SPAYLATER (SeaMoney)' });
+
+        expect(await findDueForTransaction(services, slipId)).toMatchObject({ due: { commitmentId: planId } });
     });
 
     test('has five remaining after a tick, with left to spend unchanged', async () => {

@@ -119,6 +119,15 @@ BEGIN
     DELETE FROM ticks WHERE transactionId = NEW.id;
 END;
 
+-- A tick's charge is the part of its payment above the recorded debt, so it changes with the payment's amount.
+CREATE TRIGGER adjust_charge_on_changed_payment AFTER UPDATE OF amountSatang ON transactions
+BEGIN
+    DELETE FROM transactions WHERE id IN (SELECT chargeTransactionId FROM ticks WHERE transactionId = NEW.id)
+        AND source = 'manual' AND amountSatang <= OLD.amountSatang - NEW.amountSatang;
+    UPDATE transactions SET amountSatang = amountSatang + NEW.amountSatang - OLD.amountSatang
+        WHERE id IN (SELECT chargeTransactionId FROM ticks WHERE transactionId = NEW.id) AND source = 'manual';
+END;
+
 -- Transactions that the user rejected as a suggested payment.
 CREATE TABLE rejectedMatches (
     transactionId TEXT NOT NULL REFERENCES transactions (id) ON DELETE CASCADE
