@@ -38,6 +38,7 @@ export const FAILED_READING = {
 };
 
 const CARD_BILLER_PATTERN = /บัตรเครดิต|บัตรกรุงไทย|เคทีซี|credit ?card|\bktc\b|\bcard ?x\b/i;
+const WALLET_NAME_PATTERN = /(?:wallet|วอลเล็[ตท]|money|มันนี่)$/i;
 const ACCOUNT_TYPE_BY_POCKET_KIND = { bank: 'account', card: 'card', ewallet: 'wallet' };
 
 /** Folds case and the characters that OCR confuses, so that a printed reference can be looked up. */
@@ -60,9 +61,16 @@ function createSlipPayer(reading) {
     return payer.type === 'proxy' ? { ...payer, type: payer.bankCode === null ? 'wallet' : 'account' } : payer;
 }
 
+/** A transfer to a person's wallet prints that person's name. One that prints only the wallet's name is a top-up. */
+function isTopUpSlip({ kind, recipientName }) {
+    const isAddressedToWallet =
+        isWalletCode(findBankCodeInText(recipientName)) && WALLET_NAME_PATTERN.test(recipientName);
+    return kind === 'topUp' || (kind === 'transfer' && isAddressedToWallet);
+}
+
 function createSlipPayee(reading) {
     const namedBankCode = findBankCodeInText(reading.recipientName);
-    const isWalletTopUp = reading.kind === 'topUp' && isWalletCode(namedBankCode);
+    const isWalletTopUp = isTopUpSlip(reading) && isWalletCode(namedBankCode);
     const payee = createParty({
         name: reading.recipientName,
         accountText: reading.recipientAccount,
@@ -82,7 +90,7 @@ export function createSlipDraft(reading, evidence = {}) {
     const isWalletFunding = payee.type === 'wallet' && payer.bankCode !== payee.bankCode;
     // The wallet's own record of a top-up, as opposed to the paying bank's slip.
     const isReceipt = isWalletFunding && reading.bankCode === null;
-    const isTopUp = isWalletFunding && (reading.kind === 'topUp' || (isReceipt && payer.name === null));
+    const isTopUp = isWalletFunding && (isTopUpSlip(reading) || (isReceipt && payer.name === null));
     return {
         ...evidence,
         kind: 'slip',

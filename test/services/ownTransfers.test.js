@@ -139,6 +139,19 @@ test.each(toCases(['topUp'], ['receipt'], ['topUp', 'receipt']))('%j tops the wa
     ]);
 });
 
+test.each([
+    ['TrueMoney Wallet', 'transfer'],
+    ['ทรูมันนี่ วอลเล็ท', 'transfer'],
+    ['TrueMoney Shop ร้านป้าน้อย', 'out'],
+    ['น.ส. มาลี วงศ์ไทย', 'out'],
+])('a transfer slip to the wallet account of "%s" has the direction %s', async (name, direction) => {
+    await insertTestPocket(services, { name: 'TrueMoney', kind: 'ewallet' });
+
+    await importSlip(services, createReading({ to: { name, account: 'xxx-xxx-4321', bankCode: 'truemoney' } }));
+
+    expect(await listTransactions(services)).toMatchObject([{ direction }]);
+});
+
 describe('paying a card after a purchase of 1,000', () => {
     let card;
 
