@@ -15,12 +15,12 @@ export default {
     },
     home: {
         headline: 'เหลือใช้รอบนี้ · {{startDate}} – {{endDate}}',
-        afterReserved: 'หลังกันไว้แล้ว {{amount}}',
+        afterReserved: 'หักที่กันไว้ {{amount}} แล้ว',
         seeBreakdown: 'ยอดนี้คิดยังไง',
         perDay: 'ใช้ได้ต่อวัน',
         toPayday: 'ถึงวันเงินออก',
         toMonthEnd: 'ถึงสิ้นเดือน',
-        slipCount: '{{count}} สลิป',
+        slipCount: '{{count}} รายการ',
         toReview: 'รอตรวจ',
         amountToReview: 'รอตรวจ {{amount}}',
         shortcuts: {
