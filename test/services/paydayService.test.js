@@ -12,6 +12,7 @@ import {
     restoreDeletedTransaction,
     saveTransaction,
 } from '../../services/transactionService';
+import { getLeftBaht } from '../support/budgetFixtures';
 import {
     createLedgerServices,
     createReading,
@@ -40,10 +41,6 @@ async function listPaydayCards() {
 async function confirmPaydayCard() {
     const [card] = await listPaydayCards();
     await confirmTransaction(services, card.id);
-}
-
-async function getLeftBaht() {
-    return (await getBudgetSummary(services)).leftSatang / 100;
 }
 
 async function receiveDepositAlert(time, baht = 40000) {
@@ -170,7 +167,7 @@ describe('the payday card', () => {
 
         await confirmFullyReadCards(services);
 
-        expect(await getLeftBaht()).toBe(-6000);
+        expect(await getLeftBaht(services)).toBe(-6000);
     });
 
     test('may be in a balance that was typed on payday, before the salary was added', async () => {
@@ -210,7 +207,7 @@ describe('a real deposit', () => {
         await confirmTransaction(services, transactionId);
 
         expect(await listPaydayCards()).toEqual([]);
-        expect(await getLeftBaht()).toBe(32500);
+        expect(await getLeftBaht(services)).toBe(32500);
     });
 
     test('replaces the pending card when it is typed by hand', async () => {
@@ -249,7 +246,7 @@ describe('a real deposit', () => {
         await answerSamePayment(services, transactionId, true);
 
         expect(await listTransactions(services)).toMatchObject([{ source: 'sms', status: 'confirmed' }]);
-        expect(await getLeftBaht()).toBe(34000);
+        expect(await getLeftBaht(services)).toBe(34000);
     });
 
     test('cannot be confirmed beside the confirmed card without an answer', async () => {
@@ -342,7 +339,7 @@ describe('an early salary', () => {
         await openAppAt('2027-02-26 09:00');
 
         expect(await listPaydayCards()).toEqual([]);
-        expect(await getLeftBaht()).toBe(34000);
+        expect(await getLeftBaht(services)).toBe(34000);
     });
 
     test('offers to start the cycle on the day it arrived', async () => {
