@@ -5,14 +5,14 @@ import { parseDisplayName } from '../../rules/displayName';
 import { parseAccountSuffix, parsePocketBalance } from '../../rules/pockets';
 import { removeNumbers } from '../../rules/reminders';
 
-const errorWithCode = (code) => expect.objectContaining({ code });
+const createErrorMatcher = (code) => expect.objectContaining({ code });
 
 test.each([25, '25', ' ๒๕ ', '25th', 'วันที่ 25', 'ทุกวันที่ 25 ของเดือน', '025'])('the due day %j is 25', (value) => {
     expect(parseDueDay(value)).toBe(25);
 });
 
 test.each(['0', '32', '-1', '1.5', '1 5', 'soon', ''])('the due day %j is refused', (value) => {
-    expect(() => parseDueDay(value)).toThrow(errorWithCode('budget.errors.integerRange'));
+    expect(() => parseDueDay(value)).toThrow(createErrorMatcher('budget.errors.integerRange'));
 });
 
 test('an instalment count may carry its Thai unit', () => {
@@ -32,7 +32,7 @@ test.each([
 });
 
 test.each(['12', 'abc', '12a3'])('the account suffix %j is refused', (text) => {
-    expect(() => parseAccountSuffix(text)).toThrow(errorWithCode('pockets.errors.suffix'));
+    expect(() => parseAccountSuffix(text)).toThrow(createErrorMatcher('pockets.errors.suffix'));
 });
 
 test.each([
@@ -44,11 +44,11 @@ test.each([
 });
 
 test('a negative amount owed is refused, not read as a credit', () => {
-    expect(() => parsePocketBalance('-6000', 'card')).toThrow(errorWithCode('pockets.errors.owedNegative'));
+    expect(() => parsePocketBalance('-6000', 'card')).toThrow(createErrorMatcher('pockets.errors.owedNegative'));
 });
 
 test('a name past the length limit is refused', () => {
-    expect(() => parseDisplayName('x'.repeat(61))).toThrow(errorWithCode('budget.errors.nameTooLong'));
+    expect(() => parseDisplayName('x'.repeat(61))).toThrow(createErrorMatcher('budget.errors.nameTooLong'));
 });
 
 test.each([
