@@ -51,6 +51,8 @@ test('scrolling loads rows past the first page', async ({ app, page }) => {
     await app.getByText('Shop 0').hover();
 
     await expect(async () => {
+        // At the end of a page, the wheel scrolls the surrounding dev page away from the list.
+        await app.root.hover();
         await page.mouse.wheel(0, 3000);
         await expect(app.getByText('Shop 49')).toBeVisible({ timeout: 500 });
     }).toPass();
