@@ -10,7 +10,7 @@ export function parseDisplayName(text) {
         throw new AppError('errors.required', 'name is blank');
     }
     if (name.length > MAX_NAME_LENGTH) {
-        throw new AppError('budget.errors.nameTooLong', `name exceeds ${MAX_NAME_LENGTH} characters`, {
+        throw new AppError('errors.textTooLong', `name exceeds ${MAX_NAME_LENGTH} characters`, {
             params: { maxLength: MAX_NAME_LENGTH },
         });
     }

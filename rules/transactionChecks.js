@@ -34,7 +34,7 @@ export function assertConfirmable(transaction, context) {
 
 function assertTextLength(field, text, maxLength) {
     if ((text ?? '').length > maxLength) {
-        throw new AppError('ledger.errors.textTooLong', `${field} has ${text.length} characters; max ${maxLength}`, {
+        throw new AppError('errors.textTooLong', `${field} has ${text.length} characters; max ${maxLength}`, {
             params: { maxLength },
         });
     }

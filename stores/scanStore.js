@@ -84,7 +84,7 @@ export function requestScan(services) {
 function showAccessDeniedToast(services) {
     showToast({
         message: i18n.t('scan.accessNeeded'),
-        actionLabel: i18n.t('scan.openSettings'),
+        actionLabel: i18n.t('common.openSettings'),
         onAction: () => openSystemSettings(services).catch(showError),
     });
 }

@@ -25,7 +25,7 @@ export const VoiceInput = ({ onTranscript }) => {
             <MicrophoneButton isListening={status === 'listening'} disabled={status === 'loading'} onPress={toggle} />
             <ErrorNotice
                 error={error}
-                actionLabel={t('add.openSettings')}
+                actionLabel={t('common.openSettings')}
                 onAction={error?.code === 'add.errors.microphoneDenied' ? settingsAction.run : undefined}
             />
         </>

@@ -17,7 +17,7 @@ export const PhotoAccessNotice = () => {
                 tone="warning"
                 icon="images-outline"
                 message={t('scan.denied')}
-                actionLabel={t('scan.openSettings')}
+                actionLabel={t('common.openSettings')}
                 onAction={openSettingsAction.run}
             />
         );

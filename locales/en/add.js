@@ -10,7 +10,6 @@ export default {
         listening: { label: 'Listening…', detail: 'Tap when you have finished' },
         speechUnavailable:
             'This phone cannot recognise your speech offline, and Slipjai never uploads it. Please type instead.',
-        openSettings: 'Open settings',
         severalAmounts: 'More than one number could be the price. Check it, and add one payment at a time.',
         pocketRoles: { out: 'Paid from this pocket', in: 'Received into this pocket' },
         pocketAssumed: 'Assumed. Name a pocket to change it.',

@@ -9,7 +9,6 @@ export default {
         noTransactions: 'Nothing yet. Slips that you confirm and entries that you add will show here.',
         errors: {
             notFound: 'This has been changed or deleted since you opened it. Go back and try again.',
-            nameTooLong: 'Use at most {{maxLength}} characters.',
             integerRange: 'Enter a whole number from {{min}} to {{max}}.',
             paydayTooFar: 'A payday can move by at most {{maxDays}} days.',
         },

@@ -26,7 +26,6 @@ export default {
         },
         errors: {
             samePocket: 'Choose two different pockets for a transfer.',
-            textTooLong: 'Use at most {{maxLength}} characters.',
             transactionMissing: 'This payment has been merged with another or deleted.',
         },
     },

@@ -11,7 +11,6 @@ export default {
         resume: 'Resume scanning',
         denied: 'Photo access is off, so Slipjai cannot find slips for you. You can still pick, share or type them.',
         accessNeeded: 'Scanning needs access to your photos.',
-        openSettings: 'Open settings',
         limited: 'Only the photos that you allowed are scanned.',
         allowMore: 'Allow more photos',
         pick: 'Pick slips from photos',

@@ -26,7 +26,6 @@ export default {
         },
         errors: {
             samePocket: 'การโอนต้องเลือกกระเป๋าต้นทางและปลายทางคนละใบ',
-            textTooLong: 'พิมพ์ได้ไม่เกิน {{maxLength}} ตัวอักษร',
             transactionMissing: 'รายการนี้ถูกรวมกับรายการอื่นหรือถูกลบไปแล้ว',
         },
     },

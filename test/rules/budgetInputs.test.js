@@ -48,7 +48,7 @@ test('a negative amount owed is refused, not read as a credit', () => {
 });
 
 test('a name past the length limit is refused', () => {
-    expect(() => parseDisplayName('x'.repeat(61))).toThrow(createErrorMatcher('budget.errors.nameTooLong'));
+    expect(() => parseDisplayName('x'.repeat(61))).toThrow(createErrorMatcher('errors.textTooLong'));
 });
 
 test.each([

@@ -153,8 +153,8 @@ describe('typed entries', () => {
         ['errors.amountTooLarge', { amountSatang: 1_000_000_001 }],
         ['ledger.blockers.dateFuture', { occurredAt: parseTestTime('2027-02-11 12:00') }],
         ['ledger.blockers.pocketMissing', { direction: 'transfer' }],
-        ['ledger.errors.textTooLong', { note: 'x'.repeat(MAX_NOTE_LENGTH + 1) }],
-        ['ledger.errors.textTooLong', { counterparty: 'x'.repeat(MAX_COUNTERPARTY_LENGTH + 1) }],
+        ['errors.textTooLong', { note: 'x'.repeat(MAX_NOTE_LENGTH + 1) }],
+        ['errors.textTooLong', { counterparty: 'x'.repeat(MAX_COUNTERPARTY_LENGTH + 1) }],
     ])('are refused with %s', async (code, fields) => {
         await expect(saveManualEntry(fields)).rejects.toMatchObject({ code });
         expect(await listTransactions(services)).toEqual([]);
