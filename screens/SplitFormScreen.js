@@ -14,7 +14,7 @@ function validateOwnShare(ownShare, { total, friends }) {
     divideBill({ ...parseSplitAmounts({ total, ownShare }), friendCount: friends.length });
 }
 
-const SplitForm = ({ pocketId, paidAt, recentFriendNames }) => {
+const SplitForm = ({ pocketId, hasPockets, paidAt, recentFriendNames }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const services = useServices();
@@ -55,7 +55,7 @@ const SplitForm = ({ pocketId, paidAt, recentFriendNames }) => {
                     placeholder={t('splits.form.titlePlaceholder')}
                     maxLength={MAX_SPLIT_TEXT_LENGTH}
                 />
-                <ExpenseFields form={form} />
+                <ExpenseFields form={form} hasPockets={hasPockets} />
             </Card>
             <Card>
                 <FriendFields control={control} recentNames={recentFriendNames} />

@@ -51,6 +51,7 @@ export function getSplitFormDefaults(services) {
         const pockets = await selectActivePockets(sql);
         return {
             pocketId: pockets.find((pocket) => !pocket.isBusiness && !pocket.isSavings)?.id ?? null,
+            hasPockets: pockets.length > 0,
             paidAt: services.clock.now(),
             recentFriendNames: await selectRecentFriendNames(sql, RECENT_FRIEND_COUNT),
         };
@@ -96,6 +97,7 @@ async function recordExpense(services, sql, { title, totalSatang, pocketId, paid
         occurredAt: paidAt,
         counterparty: title,
         pocketId,
+        proposedPocket: pocketId ? null : { name: getTranslator(services)('pocketKinds.bank'), kind: 'bank' },
     });
     // Confirming applies the ledger's checks, which reject a future date.
     await confirmPending(services, sql, expenseId);
@@ -130,7 +132,8 @@ async function applyEarlierRepayments(services, sql, splitId) {
 
 /**
  * Resolves to the new split's id. It links and confirms the recorded payment `expenseId`, by default the suggested one.
- * A null `expenseId` records a payment from `pocketId` at `paidAt`. A null `ownSatang` splits equally.
+ * A null `expenseId` records a payment at `paidAt` from `pocketId`, or from a new bank pocket when that is null too.
+ * A null `ownSatang` splits equally.
  */
 export async function createSplit(services, values) {
     const { totalSatang, ownSatang } = values;

@@ -13,7 +13,7 @@ import { DateTimeField, PocketField, SelectField } from '../inputs';
 export const UNRESOLVED_EXPENSE_ID = '';
 
 /** Chooses the split's one expense: a recorded payment of the same total when there is one, or else a pocket. */
-export const ExpenseFields = ({ form: { control, setValue } }) => {
+export const ExpenseFields = ({ form: { control, setValue }, hasPockets }) => {
     const { t } = useTranslation();
     const { formatShortDate } = useFormatters();
     const [total, expenseId] = useWatch({ control, name: ['total', 'expenseId'] });
@@ -32,6 +32,7 @@ export const ExpenseFields = ({ form: { control, setValue } }) => {
         label: `${formatShortDate(toBangkokDate(expense.occurredAt))} · ${expense.counterparty || t(expense.categoryName)}`,
         detail: expense.pocketName,
     }));
+    const newPocketOption = { value: null, label: t('transactionForm.newPocket', { name: t('pocketKinds.bank') }) };
 
     return (
         <>
@@ -46,7 +47,13 @@ export const ExpenseFields = ({ form: { control, setValue } }) => {
             )}
             {!expenseId && (
                 <>
-                    <PocketField required control={control} name="pocketId" label={t('splits.form.pocket')} />
+                    <PocketField
+                        required={hasPockets}
+                        extraOptions={hasPockets ? [] : [newPocketOption]}
+                        control={control}
+                        name="pocketId"
+                        label={t('splits.form.pocket')}
+                    />
                     <DateTimeField dateOnly control={control} name="paidAt" label={t('common.date')} />
                 </>
             )}

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getResultOrNull } from '../../rules/getResultOrNull';
 import { divideBill, parseSplitAmounts } from '../../rules/splits';
-import { Row } from '../common';
+import { AppText, Column, Row } from '../common';
 import { HeaderFigure } from './HeaderFigure';
 
 /** The shares that the split form's current values give, for the page header. */
@@ -14,9 +14,14 @@ export const SharePreview = ({ control }) => {
     );
 
     return (
-        <Row testID="share-preview">
-            <HeaderFigure label={t('splits.eachFriend')} satang={shares?.shareSatang ?? 0} />
-            <HeaderFigure label={t('splits.ownShare')} satang={shares?.ownSatang ?? 0} />
-        </Row>
+        <Column gap="sm">
+            <AppText variant="label" color="onGradient">
+                {t('splits.personCount', { personCount: values.friends.length + 1 })}
+            </AppText>
+            <Row testID="share-preview">
+                <HeaderFigure label={t('splits.eachFriend')} satang={shares?.shareSatang ?? 0} />
+                <HeaderFigure label={t('splits.ownShare')} satang={shares?.ownSatang ?? 0} />
+            </Row>
+        </Column>
     );
 };

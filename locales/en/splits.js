@@ -24,6 +24,7 @@ export default {
         total: 'Total',
         ownShare: 'Your share',
         eachFriend: 'Each friend pays',
+        personCount: 'Among {{personCount}} people, including you',
         friends: 'Friends',
         openExpense: 'Open the payment',
         allSettled: 'Everyone has settled up.',

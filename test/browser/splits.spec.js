@@ -60,3 +60,15 @@ test('a new split links the recorded payment of the same total', async ({ app })
     await expect(app.getByTestId('split-share')).toContainText('฿450.00');
     expect(await app.callHook('selectRows', 'SELECT id FROM transactions')).toEqual([{ id: 'payment' }]);
 });
+
+test('a pocket created from the PromptPay form becomes its choice', async ({ app }) => {
+    await app.launch();
+    await app.navigate('PromptPay');
+    await app.pressButton(/^Money arrives in: /);
+    await app.pressButton('New pocket');
+    await app.fillField('Name', 'K PLUS');
+
+    await app.pressButton('Save');
+
+    await expect(app.getByRole('button', 'Money arrives in: K PLUS')).toBeVisible();
+});

@@ -5,7 +5,14 @@ import { getShareMatch, linkRepayment } from '../../services/shareMatchService';
 import { deleteSplit, getSplitDetail, listExpenseCandidates } from '../../services/splitService';
 import { getMonthTotals } from '../../services/statsService';
 import { confirmTransaction, deleteTransaction, restoreDeletedTransaction } from '../../services/transactionService';
-import { createReading, importSlip, insertScbPocket, listPockets, SCB_ACCOUNT } from '../support/ledgerFixtures';
+import {
+    createLedgerServices,
+    createReading,
+    importSlip,
+    insertScbPocket,
+    listPockets,
+    SCB_ACCOUNT,
+} from '../support/ledgerFixtures';
 import {
     createOrganiserServices,
     getOrganiserFigures,
@@ -74,6 +81,14 @@ describe('the expense', () => {
         const candidates = await listExpenseCandidates(services, toSatang(900));
 
         expect(candidates).toMatchObject({ expenses: [{ id: transactionId }], suggestedId: null });
+    });
+
+    test('is paid from a new bank pocket when there is none yet', async () => {
+        services = await createLedgerServices();
+
+        await splitDinner(services, { pocketId: null });
+
+        expect(await listPockets(services)).toMatchObject([{ kind: 'bank' }]);
     });
 
     test('cannot belong to two splits', async () => {

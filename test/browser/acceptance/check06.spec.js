@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 test('acceptance check 6: a split of 900 among three encodes 300, and a friend’s slip settles their share', async ({
     app,
 }) => {
-    await app.launch({ rows: { pockets: [{ id: 'bank', name: 'Main', kind: 'bank', createdAt: 0 }] } });
+    await app.launch();
     await app.pressTab('More');
     await app.pressButton(/^Split a bill/);
     await app.pressButton('New split');
