@@ -3,7 +3,7 @@
  * A suggestion is `{ id, defaults, depositCount, slipId }`; `defaults` holds the values of an income source.
  */
 import { isWeekend, LAST_DAY_OF_MONTH, listPaydays } from './cycles';
-import { countDaysBetween, DAY_MS, getDayOfMonth, getMonth, toBangkokDate } from './dates';
+import { addDays, countDaysBetween, DAY_MS, getDayOfMonth, getMonth, toBangkokDate } from './dates';
 import { groupByKey } from './grouping';
 import { isNearAmount, isPaymentOfSource, MAX_PAY_DAY_COUNT } from './income';
 import { SATANG_PER_BAHT, sumSatang } from './money';
@@ -36,9 +36,12 @@ function createSuggestion(deposits, defaults) {
     };
 }
 
+/** `dates` are newest first. The paydays are listed once for all of them, because that is the costly step. */
 function filterDatesNearPayday(dates, { payDay, usesPreviousWorkingDay }, toleranceDays) {
     const schedule = { salaries: [{ payDays: [payDay], usesPreviousWorkingDay }], overrides: {} };
-    return dates.filter((date) => listPaydays(getPeriodAround(date, toleranceDays), schedule).length > 0);
+    const span = { startDate: addDays(dates.at(-1), -toleranceDays), endDate: addDays(dates[0], toleranceDays) };
+    const nearPeriods = listPaydays(span, schedule).map(({ actualDate }) => getPeriodAround(actualDate, toleranceDays));
+    return dates.filter((date) => nearPeriods.some(({ startDate, endDate }) => date >= startDate && date <= endDate));
 }
 
 /** Of the pay days that produce `dates[0]`, the one that produces the most other dates exactly. */

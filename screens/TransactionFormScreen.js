@@ -9,11 +9,11 @@ import { listActivePockets } from '../services/pocketService';
 import { getTransactionDetail } from '../services/transactionService';
 import { createBlankTransaction } from '../utils/transactionForm';
 
-async function loadFormData(services, { transactionId, openedAt }) {
+async function loadFormData(services, { transactionId, defaults, openedAt }) {
     const pockets = await listActivePockets(services);
     const transaction = transactionId
         ? await getTransactionDetail(services, transactionId)
-        : createBlankTransaction({ now: openedAt, pockets });
+        : { ...createBlankTransaction({ now: openedAt, pockets }), ...defaults };
     return { transaction, pockets, categories: await listCategories(services) };
 }
 
@@ -21,8 +21,8 @@ export default function TransactionFormScreen({ route }) {
     const { t } = useTranslation();
     const { clock } = useServices();
     const [openedAt] = useState(() => clock.now());
-    const transactionId = route.params?.transactionId;
-    const query = useQuery(loadFormData, { transactionId, openedAt });
+    const { transactionId, defaults } = route.params ?? {};
+    const query = useQuery(loadFormData, { transactionId, defaults, openedAt });
     const title = t(transactionId ? 'transactionForm.editTitle' : 'transactionForm.addTitle');
 
     return (

@@ -40,7 +40,8 @@ export default {
                 'Your lowest income of the last 3 full months. It is a guide and is never added to what is left to spend.',
             fewMonths_one: 'Based on only {{count}} month of data so far.',
             fewMonths_other: 'Based on only {{count}} months of data so far.',
-            noData: 'Your baseline appears after the first full month of income. You can also add income from earlier months.',
+            noData: 'Your baseline appears after the first full month of income.',
+            addPastIncome: 'Record past income',
         },
         form: {
             editTitle: 'Edit income',
