@@ -5,7 +5,7 @@ const MAX_SAMPLE_AGE_MS = 8 * HOUR_MS;
 
 /** Newest first. */
 const SAMPLE_PAYMENTS = [
-    { amountSatang: 6500, recipientName: 'ร้านกาแฟบ้านสวน', recipientAccount: 'xxx-xxx-5678' },
+    { amountSatang: 6500, recipientName: 'ร้านกาแฟบ้านสวน', recipientAccount: 'xxx-xxx-9021' },
     { amountSatang: 12000, recipientName: 'ร้านข้าวมันไก่ป้านิด', recipientAccount: 'xxx-xxx-2046' },
     {
         amountSatang: 48500,
