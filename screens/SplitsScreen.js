@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, HideAmountsButton } from '../components/buttons';
 import { Page, QueryPage, Row } from '../components/common';
-import { HeaderFigure, SplitList } from '../components/splits';
+import { HeaderTile, SplitList } from '../components/splits';
 import { useQuery } from '../hooks/useQuery';
 import { listSplits } from '../services/splitService';
 
@@ -20,7 +20,7 @@ export default function SplitsScreen({ navigation }) {
                     headerContent={
                         splits.length > 0 && (
                             <Row>
-                                <HeaderFigure label={t('splits.owedToYou')} satang={owedSatang} />
+                                <HeaderTile label={t('splits.owedToYou')} satang={owedSatang} />
                             </Row>
                         )
                     }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getResultOrNull } from '../../rules/getResultOrNull';
 import { divideBill, parseSplitAmounts } from '../../rules/splits';
 import { AppText, Column, Row } from '../common';
-import { HeaderFigure } from './HeaderFigure';
+import { HeaderTile } from './HeaderTile';
 
 /** The shares that the split form's current values give, for the page header. */
 export const SharePreview = ({ control }) => {
@@ -19,8 +19,8 @@ export const SharePreview = ({ control }) => {
                 {t('splits.personCount', { personCount: values.friends.length + 1 })}
             </AppText>
             <Row testID="share-preview">
-                <HeaderFigure label={t('splits.eachFriend')} satang={shares?.shareSatang ?? 0} />
-                <HeaderFigure label={t('splits.ownShare')} satang={shares?.ownSatang ?? 0} />
+                <HeaderTile label={t('splits.eachFriend')} satang={shares?.shareSatang ?? 0} />
+                <HeaderTile label={t('splits.ownShare')} satang={shares?.ownSatang ?? 0} />
             </Row>
         </Column>
     );

@@ -2,7 +2,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { Amount, AppText, Column } from '../common';
 
 /** A labelled amount on the header gradient. Siblings in a Row share its width. */
-export const HeaderFigure = ({ label, satang }) => {
+export const HeaderTile = ({ label, satang }) => {
     const styles = useStyles();
 
     return (
