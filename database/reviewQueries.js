@@ -85,7 +85,7 @@ export async function deleteQuestionsInvolving(sql, transactionId) {
     ]);
 }
 
-/** Deletes a transaction's questions that different QR references on its two sides have since answered. */
+/** Deletes the questions involving `transactionId` whose two transactions have different QR references. */
 export async function deleteDisprovedQuestions(sql, transactionId) {
     const selectQrRef = (column) =>
         `(SELECT qrRef FROM transactions JOIN slips ON slips.id = slipId WHERE transactions.id = ${column})`;

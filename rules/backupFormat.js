@@ -14,7 +14,7 @@ export const MAX_BACKUP_BYTE_COUNT = 256 * 2 ** 20;
 
 const MAGIC = utf8ToBytes('SLIPJAIB');
 const FORMAT_VERSION = 1;
-// 64 MiB, which a low-end phone can spare. The format version fixes the cost, so a file cannot ask for more.
+// Uses 64 MiB, which a low-end phone can allocate. The format version fixes these costs, so a file cannot raise them.
 const SCRYPT_OPTIONS = { N: 2 ** 16, r: 8, p: 1, dkLen: 32, asyncTick: 40 };
 const UINT32_BYTE_COUNT = 4;
 const KEY_CHECK_BYTE_COUNT = 16;
@@ -54,7 +54,7 @@ function computeKeyCheck(key) {
     return deriveSubkey(key, 'key check').subarray(0, KEY_CHECK_BYTE_COUNT);
 }
 
-/** Tells a damaged header from a wrong passphrase. Tampering is caught by the frames, which authenticate the header. */
+/** Distinguishes a corrupt header from a wrong passphrase. The frames authenticate the header against tampering. */
 function computeChecksum(headerFields) {
     return sha256(headerFields).subarray(0, CHECKSUM_BYTE_COUNT);
 }

@@ -28,13 +28,13 @@ function findCategoryByKeyword(text) {
     return bestMatch?.categoryId ?? null;
 }
 
-/** The key under which a corrected category is remembered, or null when there is no counterparty to teach. */
+/** The key under which a corrected category is stored, or null for a transfer or an empty `counterparty`. */
 export function getCounterpartyKey({ direction, counterparty }) {
     const name = normalizeName(counterparty).replaceAll(' ', '');
     return direction === 'transfer' || name === '' ? null : `${direction}:${name}`;
 }
 
-/** The payer's own note says more than the recipient's name, which is often a person or a payment processor. */
+/** Keywords in `note` take precedence, because `counterparty` is often a person or a payment processor. */
 export function suggestCategory({ direction, purpose = 'general', counterparty = '', note = '' }, slipKind = null) {
     if (direction === 'transfer') return 'transfer';
     if (direction === 'in' && purpose === 'general') return 'income';

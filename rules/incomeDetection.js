@@ -96,7 +96,7 @@ function isSalary(deposit, paymentsPerMonth) {
     return isPayroll || deposit.amountSatang * paymentsPerMonth >= MIN_MONTHLY_SALARY_SATANG;
 }
 
-/** A quick test that spares most series the inference of a schedule. */
+/** A cheap filter that runs before inferSchedule. */
 function canBeMonthly(series, now) {
     if (now - series[0].occurredAt > MAX_LATEST_PAYMENT_AGE_MS) return false;
     const spansOneMonth = series[0].occurredAt - series.at(-1).occurredAt >= MIN_REPEAT_INTERVAL_MS;
@@ -109,7 +109,7 @@ function canBeMonthly(series, now) {
 function findMonthlySeries(deposits, { hasSalary, now }) {
     const candidates = splitIntoSeries(deposits.filter((deposit) => !deposit.isBusiness))
         .filter((series) => canBeMonthly(series, now))
-        .sort((a, b) => b[0].amountSatang - a[0].amountSatang)
+        .sort((first, second) => second[0].amountSatang - first[0].amountSatang)
         .slice(0, MAX_CANDIDATE_COUNT)
         .map((series) => ({ series, ...inferSchedule(listDepositDates(series)) }))
         .filter(({ payDays }) => payDays.length <= MAX_PAY_DAY_COUNT);
@@ -124,7 +124,7 @@ function suggestMonthlyIncome({ series, payDays, usesPreviousWorkingDay }) {
         kind: isSalary(latest, payDays.length) ? 'salary' : 'recurring',
         counterparty: latest.counterparty,
         expectedSatang: latest.amountSatang,
-        payDays: [...payDays].sort((a, b) => a - b),
+        payDays: [...payDays].sort((first, second) => first - second),
         usesPreviousWorkingDay,
     });
 }

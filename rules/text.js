@@ -1,7 +1,7 @@
 const THAI_ZERO_CODE_POINT = 0x0e50;
 
 /**
- * Gives one spelling to text that looks the same: ASCII digits, composed sara am and sara ae, single spaces and no
+ * Normalizes visually identical text: ASCII digits, composed sara am and sara ae, single spaces and no
  * invisible characters. NFKC splits sara am, and no Unicode normal form joins it again.
  */
 export function normalizeText(text) {

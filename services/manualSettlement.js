@@ -57,7 +57,7 @@ export function closeShare(services, shareId) {
     return services.database.write((sql) => splitSharesTable.update(sql, shareId, { isClosed: true }));
 }
 
-/** Undoes every settlement of the share, and forgets the bank names that those settlements taught. */
+/** Undoes every settlement of the share, and deletes the friend aliases that they created. */
 export function reopenShare(services, shareId) {
     return services.database.write(async (sql) => {
         const { friendName } = await splitSharesTable.findById(sql, shareId);

@@ -20,8 +20,8 @@ async function findReassignment(sql, transactionId) {
 }
 
 /**
- * Gives a payment the stored alerts that fit it best. A payment that loses an alert looks for another, or is merged
- * into this one if it has nothing else. Resolves to the payment's id, which changes only under `keepsCountedIds`: then
+ * Assigns the lowest-cost stored alerts to a payment. An alert's previous payment is matched again, or merged into
+ * this one if it has no other evidence. Resolves to the payment's id, which changes only under `keepsCountedIds`: then
  * a counted transaction keeps its id in such a merge, because the caller may be holding it.
  */
 export async function assignAlerts(services, sql, transactionId, { keepsCountedIds = false } = {}) {

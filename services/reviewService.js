@@ -90,7 +90,7 @@ export function choosePocket(services, transactionId, pocketId) {
     });
 }
 
-/** Also teaches the category for the card's counterparty. */
+/** Also stores the category for the card's counterparty. */
 export function setCategory(services, transactionId, categoryId) {
     return services.database.write((sql) => editTransaction(services, sql, transactionId, { categoryId }));
 }

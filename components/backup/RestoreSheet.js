@@ -40,7 +40,7 @@ export const RestoreSheet = ({ title, bytes, isFromStore, onClose }) => {
             requestScan(services);
         }
         navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
-        // The restored settings can change the language, which `t` predates.
+        // The restored settings can change the language, and `t` is bound to the previous one.
         showToast({ message: getTranslator(services)('backup.restored') });
     }
 

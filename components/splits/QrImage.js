@@ -13,7 +13,7 @@ const AMOUNT = { baseline: 300, fontSize: 24 };
 const ACCOUNT = { baseline: 324, fontSize: 14 };
 const TEXT_PROPS = { x: IMAGE.width / 2, textAnchor: 'middle', fontFamily: 'sans-serif' };
 
-/** The PromptPay request as one SVG, whose `ref` can export it. While amounts are hidden, only the QR holds one. */
+/** The PromptPay request as one SVG, whose `ref` can export it. Hiding amounts omits the amount's text. */
 export const QrImage = ({ ref, promptPayId, amountSatang }) => {
     const { colors } = useTheme();
     const { formatAmount } = useFormatters();
