@@ -39,6 +39,12 @@ async function readPaymentTime(reread, { lines, isCertain }, context) {
     return { value, isConfirmed: isConfirmed && isPlausible };
 }
 
+/** With only one party in view, a crop may have removed the sender, and the account may be the recipient's. */
+async function readSenderAccount(reread, { sender, recipient }) {
+    const { value, isConfirmed } = await readAccount(reread, sender.accountLine);
+    return { value, isConfirmed: isConfirmed && recipient.nameLines.length > 0 };
+}
+
 function getReadState({ amountSatang, occurredAt }) {
     if (amountSatang.value === null) {
         return 'failed';
@@ -69,7 +75,7 @@ export async function readFields(reread, layout, { slipQr, isSlip, now }) {
             layout.amount ? readPaidAmount(reread, layout.amount, isSlip) : MISSING_FIELD,
             layout.feeLine ? readFee(reread, layout.feeLine) : UNPRINTED_FIELD,
             readPaymentTime(reread, layout.time, { slipQr, printedRef, now }),
-            sender.accountLine ? readAccount(reread, sender.accountLine) : MISSING_FIELD,
+            sender.accountLine ? readSenderAccount(reread, layout) : MISSING_FIELD,
             recipient.accountLine ? readAccount(reread, recipient.accountLine) : UNPRINTED_FIELD,
             readName(reread, recipient.nameLines),
             readName(reread, layout.memoLine ? [layout.memoLine] : []),

@@ -20,6 +20,7 @@ export async function retryLine(reread, line) {
     if (isUnderstood(line)) {
         return line;
     }
-    const results = await reread(line, [THAI_SETTINGS, LATIN_SETTINGS]);
-    return results.map((result) => labelLine({ ...line, ...result, cut: null })).findLast(isUnderstood) ?? line;
+    const [result] = await reread(line, [/[ก-๎]{2}/.test(line.text) ? THAI_SETTINGS : LATIN_SETTINGS]);
+    const newLine = labelLine({ ...line, ...result, cut: null });
+    return isUnderstood(newLine) ? newLine : line;
 }

@@ -24,7 +24,8 @@ function isPhrase(cluster) {
 /** Textures also chain into long clusters, but few of their components stand on one baseline. */
 function isTidy({ glyphs, baseline, glyphHeight }) {
     return (
-        glyphs.filter((glyph) => Math.abs(glyph.bottom - baseline) <= glyphHeight * 0.1).length >= glyphs.length * 0.7
+        glyphs.filter((glyph) => Math.abs(glyph.bottom - baseline) <= Math.max(1, glyphHeight * 0.1)).length >=
+        glyphs.length * 0.7
     );
 }
 
@@ -76,7 +77,7 @@ export function createWordFilter(clusters, { image, background, cellSize }) {
         const isBlurredWord = cluster.glyphs.length === 1;
         const hasTextStyle = isBlurredWord
             ? relativeContrast >= 0.55 && relativeHeight <= 1.8
-            : relativeContrast >= (isTidy(cluster) ? 0.42 : 0.7);
+            : relativeContrast >= (isTidy(cluster) ? 0.34 : 0.7);
         const backgroundRange = getQuantile(levels, 0.95) - getQuantile(levels, 0.05);
         return hasTextStyle && relativeHeight >= 0.55 && backgroundRange <= MAX_BACKGROUND_RANGE;
     };

@@ -1,6 +1,6 @@
 const { max, min } = Math;
 
-const MIN_CONTRAST = 36;
+const MIN_CONTRAST = 32;
 /** A pixel is foreground below this fraction of the local contrast, so watermarks vanish beside darker text. */
 const THRESHOLD_RATIO = 0.5;
 

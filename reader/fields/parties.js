@@ -11,8 +11,9 @@ const FIELD_ROLES = ['paidAmount', 'amount', 'total', 'fee', 'otherMoney', 'date
 const MIN_NAME_CONFIDENCE = 45;
 const MAX_WORD_LENGTH = 8;
 const MAX_BLOCK_LINE_COUNT = 4;
-/** In glyph heights: the largest distance between the baselines of one party's lines. */
+/** In glyph heights: the largest distances from a party's line to its next one, and from its first to its last. */
 const MAX_LINE_PITCH = 4.5;
+const MAX_BLOCK_HEIGHT = 9;
 /** In glyph heights: a shorter line had room for more, so the next line is not its continuation. */
 const MIN_WRAPPED_LINE_WIDTH = 18;
 /** As a fraction of the page's width: lines wrap near the right margin. */
@@ -62,6 +63,11 @@ function getColumn(lines, anchorLine) {
     );
 }
 
+/** A misread abbreviation such as "ttb" is still known by its position and its type, which is paler than a name's. */
+function isBankAbbreviation(line, { accountLine, nameLines }) {
+    return accountLine !== undefined && line.skeleton.length <= 3 && line.contrast < nameLines[0].contrast * 0.8;
+}
+
 /** Collects the party whose name starts at `nameLine`: its wrapped name, then its bank and account in either order. */
 function collectParty(lines, nameLine) {
     const party = { nameLines: [nameLine], accountLine: undefined, bankLine: undefined, lastLine: nameLine };
@@ -73,7 +79,7 @@ function collectParty(lines, nameLine) {
         const followsName = party.nameLines.includes(party.lastLine);
         if (!party.accountLine && (isAccountLine(line) || isUnmaskedAccount(line.value))) {
             party.accountLine = line;
-        } else if (!party.bankLine && isInstitutionLine(line)) {
+        } else if (!party.bankLine && (isInstitutionLine(line) || isBankAbbreviation(line, party))) {
             party.bankLine = line;
         } else if (followsName && continuesName(line, party.lastLine)) {
             party.nameLines.push(line);
@@ -120,7 +126,12 @@ function findSender(lines) {
         (labelLine && findNameAfterLabel(lines, labelLine)) ??
         (accountLine && findNameAboveAccount(lines, accountLine));
     const party = nameLine ? collectParty(lines, nameLine) : { nameLines: [] };
-    return party.accountLine || !accountLine ? party : { ...party, accountLine, lastLine: accountLine };
+    if (party.accountLine || !accountLine) {
+        return party;
+    }
+    // When the sender's account is unreadable, the first account on the slip is the recipient's.
+    const isNearName = !nameLine || accountLine.baseline - nameLine.baseline <= nameLine.glyphHeight * MAX_BLOCK_HEIGHT;
+    return isNearName ? { ...party, accountLine, lastLine: accountLine } : party;
 }
 
 function findNameBelowSender(allLines, lines, sender) {

@@ -50,5 +50,11 @@ export const ACCOUNT_TEMPLATES = [
     '**** ******* ####',
 ];
 
-/** Masks that only one issuer prints for the sender. The last resort when a crop has removed the QR and the logo. */
-export const ISSUER_CODE_BY_SENDER_TEMPLATE = { 'xxx-x-x####-x': '004', '###-#-xxx###': '002', '####xxxx####': '030' };
+/** Masks that only one known app prints for the sender. The last resort without a QR or a readable logo. */
+export const ISSUER_CODE_BY_SENDER_TEMPLATE = {
+    'xxx-x-x####-x': '004',
+    '###-#-xxx###': '002',
+    '####xxxx####': '030',
+    'xxx-xxx###-#': '014',
+    '#### ##xx xxxx ####': '014',
+};

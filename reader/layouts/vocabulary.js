@@ -73,7 +73,7 @@ export const HEADING_VERBS = [
     { kind: 'topUp', words: [TOP_UP_WORD, 'top up'] },
     { kind: 'bill', words: ['จ่ายบิล', 'ชำระบิล', 'bill'] },
     { kind: 'payment', words: ['ชำระ', 'จ่ายเงิน', 'payment', 'to pay'] },
-    { kind: 'transfer', words: ['โอน', 'รายการ', 'transfer', 'transaction'] },
+    { kind: 'transfer', words: ['โอน', 'เงิน', 'รายการ', 'transfer', 'transaction'] },
 ];
 export const SUCCESS_WORDS = ['สำเร็จ', 'successful', 'completed'];
 
