@@ -1,3 +1,4 @@
+import { getRecord } from '../rules/lookups';
 import { pocketsTable } from './tables';
 
 // Must equal the condition of the two balance indexes, or SQLite will not use them.
@@ -95,4 +96,8 @@ export async function reassignPocketCommitments(sql, pocketId, replacementPocket
         await sql.run(`UPDATE ${tableName} SET ${column} = ? WHERE ${column} = ?`, [replacementPocketId, pocketId]);
     }
     await sql.run('DELETE FROM allocations WHERE toPocketId IN (?, fromPocketId)', [pocketId]);
+}
+
+export async function loadPocketBalance(sql, pocketId) {
+    return getRecord(await selectPocketBalances(sql), pocketId);
 }

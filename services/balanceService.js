@@ -1,22 +1,17 @@
 import { selectCommitments } from '../database/commitmentQueries';
 import {
+    loadPocketBalance,
     selectLastTransactionAt,
     selectNetChangeSatang,
     selectPendingOfPocket,
-    selectPocketBalances,
 } from '../database/pocketQueries';
 import { pocketsTable, transactionsTable } from '../database/tables';
 import { getPlanProgress } from '../rules/commitments';
 import { MINUTE_MS } from '../rules/dates';
-import { getRecord } from '../rules/lookups';
 import { sumSatang } from '../rules/money';
 import { getBalanceTimestamp, subtractPlanPrincipal } from '../rules/pockets';
 import { insertTransaction } from './ledgerWrites';
 import { findUpcomingSalary } from './paydayService';
-
-export async function loadPocketBalance(sql, pocketId) {
-    return getRecord(await selectPocketBalances(sql), pocketId);
-}
 
 async function loadPlanPrincipalSatang(sql, pocketId) {
     const { plans } = await selectCommitments(sql);

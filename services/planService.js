@@ -1,4 +1,5 @@
 import { selectCommitments, selectProposedPlan } from '../database/commitmentQueries';
+import { loadPocketBalance } from '../database/pocketQueries';
 import { plansTable, pocketsTable, ticksTable, transactionsTable } from '../database/tables';
 import {
     assertPaidWithinTotal,
@@ -13,7 +14,6 @@ import { getDayOfMonth, getMonth, toBangkokDate } from '../rules/dates';
 import { getRecord } from '../rules/lookups';
 import { assertValidAmount } from '../rules/money';
 import { subtractPlanPrincipal } from '../rules/pockets';
-import { loadPocketBalance } from './balanceService';
 import { getToday } from './cycleService';
 
 /** An instalment is charged to the plan's own pocket, except that a pay-later account is paid from another. */

@@ -1,5 +1,6 @@
 import {
     hasTransactions,
+    loadPocketBalance,
     reassignPocketCommitments,
     selectPendingOfPocket,
     selectPocketCommitmentNames,
@@ -9,7 +10,6 @@ import { getTranslator } from '../locales/i18n';
 import { AppError } from '../rules/AppError';
 import { MAX_AMOUNT_SATANG } from '../rules/money';
 import { assertDifferentPockets } from '../rules/pockets';
-import { loadPocketBalance } from './balanceService';
 import { insertTransaction } from './ledgerWrites';
 
 async function loadDeletionImpact(sql, pocketId) {

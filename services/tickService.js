@@ -1,5 +1,6 @@
 /** Ticking a due links or creates exactly one payment. Each function takes the due's key (rules/dues.js). */
 import { selectCandidate } from '../database/paymentCandidateQueries';
+import { loadPocketBalance } from '../database/pocketQueries';
 import { allocationsTable, billsTable, plansTable, ticksTable, transactionsTable } from '../database/tables';
 import { AppError } from '../rules/AppError';
 import { canPayDue } from '../rules/dueMatching';
@@ -8,7 +9,6 @@ import { sumOpenCardCharges } from '../rules/leftToSpend';
 import { assertValidAmount } from '../rules/money';
 import { addLockedFields } from '../rules/paymentFields';
 import { assertDifferentPockets } from '../rules/pockets';
-import { loadPocketBalance } from './balanceService';
 import { getToday } from './cycleService';
 import { getDue, loadDueState } from './dueService';
 import { confirmPending, insertTransaction, removeTransaction } from './ledgerWrites';
