@@ -1,11 +1,5 @@
-export { ExpenseFields, UNRESOLVED_EXPENSE_ID } from './ExpenseFields';
-export { FriendFields } from './FriendFields';
 export { HeaderTile } from './HeaderTile';
-export { QrCard } from './QrCard';
 export { ShareMatchAction } from './ShareMatchAction';
-export { SharePreview } from './SharePreview';
-export { ShareRow } from './ShareRow';
-export { SplitActions } from './SplitActions';
 export { SplitDetailPage } from './SplitDetailPage';
 export { SplitForm } from './SplitForm';
 export { SplitList } from './SplitList';
