@@ -76,7 +76,9 @@ export function createDatabase(driver) {
             return result;
         },
 
-        /** Like `write`, but with foreign keys unenforced, for a task that replaces tables and checks the keys itself. */
+        /**
+         * Like `write`, but with foreign keys unenforced, for a task that replaces tables and checks the keys itself.
+         */
         async rebuild(task) {
             await runExclusively(async () => {
                 // SQLite ignores the foreign_keys pragma inside a transaction.

@@ -1,4 +1,6 @@
-/** A payment is `{ id, isDeleted, transaction, drafts }`: a transaction or its tombstone, with its evidence as drafts. */
+/**
+ * A payment is `{ id, isDeleted, transaction, drafts }`: a transaction or its tombstone, with its evidence as drafts.
+ */
 import { AppError } from '../rules/AppError';
 import { createAlertDraft, createSlipDraft } from '../rules/drafts';
 import { LATE_RECORD_WINDOW_MS, MERGE_WINDOW_MS } from '../rules/duplicates/comparisons';

@@ -31,7 +31,9 @@ export async function selectPocketBalances(sql) {
     return rows.map(pocketsTable.decodeRow);
 }
 
-/** No total includes an archived pocket, so one that a changed transaction leaves with a balance becomes active again. */
+/**
+ * No total includes an archived pocket, so one that a changed transaction leaves with a balance becomes active again.
+ */
 export async function reopenPocketsWithBalance(sql, { pocketId, toPocketId }) {
     await sql.run(
         `UPDATE pockets SET isArchived = 0 WHERE id IN (?, ?) AND isArchived = 1 AND ${BALANCE_EXPRESSION} != 0`,

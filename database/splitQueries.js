@@ -66,7 +66,9 @@ export async function selectRecentFriendNames(sql, limit) {
     return rows.map((row) => row.friendName);
 }
 
-/** The newest transactions since `sinceAt` that belong to no split. A null `direction` or `amountSatang` matches any. */
+/**
+ * The newest transactions since `sinceAt` that belong to no split. A null `direction` or `amountSatang` matches any.
+ */
 export function selectUnlinkedTransactions(sql, { sinceAt, direction = null, amountSatang = null, limit }) {
     return selectListedTransactions(
         sql,

@@ -53,7 +53,9 @@ export function compareDates(firstDate, secondDate) {
     return Number(firstDate > secondDate) - Number(firstDate < secondDate);
 }
 
-/** Each salary payment whose actual date is in the range, as `{ incomeSourceId, payDay, scheduledDate, actualDate }`. */
+/**
+ * Each salary payment whose actual date is in the range, as `{ incomeSourceId, payDay, scheduledDate, actualDate }`.
+ */
 export function listPaydays({ startDate, endDate }, schedule) {
     return listPaydaysAround({ startDate, endDate }, schedule).filter(
         ({ actualDate }) => actualDate >= startDate && actualDate <= endDate,

@@ -28,7 +28,10 @@ function describePayday(payDay, { schedule, cycle, allocations, dues, pockets })
     };
 }
 
-/** The current `cycle`, and the `paydays` of a month with their lines, the current one first. Only its lines have a `due`. */
+/**
+ * The current `cycle`, and the `paydays` of a month with their lines, the current one first. Only its lines have a
+ * `due`.
+ */
 export function getSalarySplit(services) {
     return services.database.read(async (sql) => {
         const summary = await loadBudgetSummary(sql, getToday(services));

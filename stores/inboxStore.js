@@ -41,7 +41,9 @@ export function processInbox(services) {
     return enqueueRun(() => importQueuedItems(services));
 }
 
-/** Resolves as soon as the share is safely queued; the import follows. `share` is `{ uris }` or `{ text, receivedAt? }`. */
+/**
+ * Resolves as soon as the share is safely queued; the import follows. `share` is `{ uris }` or `{ text, receivedAt? }`.
+ */
 export async function receiveShare(services, { uris, text, receivedAt }) {
     if (uris) {
         await queueImages(services, uris);

@@ -1,6 +1,6 @@
 /**
- * Pairs slips, wallet receipts and alerts one to one. An alert is reassigned when a lower-cost partner appears, so the pairs
- * do not depend on the order of arrival.
+ * Pairs slips, wallet receipts and alerts one to one. An alert is reassigned when a lower-cost partner appears, so the
+ * pairs do not depend on the order of arrival.
  */
 import { compareAccounts } from '../accounts';
 import { OPPOSITE_SIDE } from '../drafts';

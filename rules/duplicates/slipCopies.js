@@ -98,7 +98,9 @@ function compareSlips(slip, original) {
     return canBeMisread ? 'unclearRead' : 'different';
 }
 
-/** Excludes copies that only findSimilarSlips matched; otherwise 12:00, 12:02 and 12:04 would chain into one payment. */
+/**
+ * Excludes copies that only findSimilarSlips matched; otherwise 12:00, 12:02 and 12:04 would chain into one payment.
+ */
 function getOriginalReads(payment) {
     const originals = getSlips(payment).filter((slip) => !slip.duplicateReason);
     return getSlips(payment).filter((slip) =>
