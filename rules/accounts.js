@@ -1,7 +1,7 @@
 /**
  * Account identifiers as slips and alerts print them. A party is one side of a payment:
  * `{ name, bankCode, mask, type }`, where `mask` holds digits and an "x" for each hidden one, and `type` is
- * 'account', 'card', 'wallet', 'proxy' (a PromptPay or biller ID) or null when nothing identifies it.
+ * 'account', 'card', 'wallet', 'cash', 'proxy' (a PromptPay or biller ID) or null when nothing identifies it.
  */
 import { BANKS, isWalletCode, WALLETS } from './banks';
 import { normalizeText } from './text';

@@ -111,6 +111,11 @@ export function createSlipDraft(reading, evidence = {}) {
 /** `evidence` is `{ alertText }` for a new alert, plus its stored columns for one in the ledger. */
 export function createAlertDraft(alert, evidence) {
     const ownSide = alert.direction === 'out' ? 'payer' : 'payee';
+    const otherParty = createParty({
+        name: alert.counterparty || null,
+        accountText: alert.counterpartyAccount,
+        bankCode: alert.counterpartyBankCode,
+    });
     return {
         ...evidence,
         kind: 'alert',
@@ -123,11 +128,7 @@ export function createAlertDraft(alert, evidence) {
             type: ACCOUNT_TYPE_BY_POCKET_KIND[alert.pocketKind],
             issuerName: alert.issuerName ?? null,
         },
-        [OPPOSITE_SIDE[ownSide]]: createParty({
-            name: alert.counterparty || null,
-            accountText: alert.counterpartyAccount,
-            bankCode: alert.counterpartyBankCode,
-        }),
+        [OPPOSITE_SIDE[ownSide]]: alert.isCashWithdrawal ? { ...otherParty, type: 'cash' } : otherParty,
         ownSide,
         isSelfTransfer: Boolean(alert.isCardPayment),
     };

@@ -35,3 +35,12 @@ export const MONTH_NAMES = {
         ],
     },
 };
+
+/** Twelve names for each language and length, long ones first. */
+export const ALL_MONTH_NAMES = [
+    MONTH_NAMES.th.long,
+    MONTH_NAMES.en.long,
+    MONTH_NAMES.th.short,
+    MONTH_NAMES.en.short,
+].flat();
+export const MONTH_NAME_SOURCE = ALL_MONTH_NAMES.join('|').replaceAll('.', '\\.');

@@ -11,7 +11,13 @@ import {
 /** From weakest to strongest. Only `digits` and `alias` show by themselves that an account is the user's. */
 export const MATCH_STRENGTH = { none: 0, kind: 1, bank: 2, partialDigits: 3, digits: 4, alias: 5 };
 
-export const POCKET_KIND_BY_ACCOUNT_TYPE = { account: 'bank', proxy: 'bank', card: 'card', wallet: 'ewallet' };
+export const POCKET_KIND_BY_ACCOUNT_TYPE = {
+    account: 'bank',
+    proxy: 'bank',
+    card: 'card',
+    wallet: 'ewallet',
+    cash: 'cash',
+};
 
 const KBANK_CODE = '004';
 
@@ -53,7 +59,7 @@ function getStrengthWithoutDigits(party, pocket, aliases) {
     if (pocket.kind !== POCKET_KIND_BY_ACCOUNT_TYPE[party.type ?? 'account'] || doBanksConflict(party, namedPocket)) {
         return MATCH_STRENGTH.none;
     }
-    if (party.type === null || party.type === 'proxy') return MATCH_STRENGTH.kind;
+    if ([null, 'proxy', 'cash'].includes(party.type)) return MATCH_STRENGTH.kind;
     const hasOtherDigits = party.mask !== null && (Boolean(pocket.accountSuffix) || aliases.length > 0);
     // Card issuers such as KTC have no bank code.
     const isSameIssuer = haveSameBank(party, namedPocket) || party.type === 'card';

@@ -60,6 +60,9 @@ function describeSide(drafts, side, pockets, fixedPocketId) {
 }
 
 function inferDirection(drafts, { payer, payee }) {
+    // For a user without a cash pocket, a withdrawal is spending.
+    if (payee.party.type === 'cash' && payee.pocketIds.length > 0) return 'transfer';
+
     const isSelfTransfer = drafts.some((draft) => draft.isSelfTransfer);
     const canBeOnePerson = !drafts.some((draft) => doNamesConflict(draft.payer.name, draft.payee.name));
     const isOwn = (side, minStrength) => side.isCertain || side.strength >= minStrength;

@@ -22,16 +22,18 @@ function describeAccount(mask, precedingText) {
     const roleMatch = [...label.matchAll(ROLE_PATTERN)].pop();
     const roleIfLabelled = roleMatch?.groups.source ? 'source' : 'destination';
     const nearestLabel = label.slice(roleMatch?.index ?? 0);
+    const bankCode = findNamedBankCode(nearestLabel + mask);
     return {
         mask,
         suffix: mask.replaceAll('-', '').match(/\d+/g).pop(),
         role: roleMatch ? roleIfLabelled : 'subject',
         isCard: CARD_LABEL_PATTERN.test(nearestLabel + mask),
-        bankCode: findNamedBankCode(nearestLabel + mask),
+        bankCode,
+        hasBankLabel: bankCode !== null || /[A-Z]{3}[ /]$/.test(nearestLabel),
     };
 }
 
-/** Lists each distinct account or card as `{ mask, suffix, role: source|destination|subject, isCard, bankCode }`. */
+/** Lists each distinct account or card. Its `role` is source, destination or subject. */
 export function extractAccounts(text) {
     const accounts = [...text.matchAll(MASK_PATTERN)]
         .map((match) => describeAccount(match[0], text.slice(0, match.index)))

@@ -1,5 +1,5 @@
 const NAME_END_SOURCE =
-    /(?= ?(?:[§¶¤¦(;]|$|ยอด|(?:คง)?เหลือ|วงเงิน|วันที่|เวลา|เมื่อ|ผ่าน|จำนวน|ใช้ได้|เข้า ?(?:บ|¶)|หาก|(?:ไม่)?สำเร็จ|ไม่|ถูก|ด้วยบัตร)| (?:บัตร|บัญชี|บ\/?ช|รหัส|OTP)| (?:on [§¶]|(?:amt|amount|from|via|with|using|if|was|is|has|declined|failed|ref|avail\w*|outstanding|bal)\b|to (?:your|card|a\/c|¶)|(?:for |balance:? )?(?:thb|bt|฿)? ?[¤¦]))/
+    /(?= ?(?:[§¶¤¦(;]|$|(?<![ก-๙])ยอด|ยอด(?= ?¤)|(?:คง)?เหลือ(?!ง)|วงเงิน|วันที่|เวลา|เมื่อ|ผ่าน|จำนวน|ใช้ได้|เข้า ?(?:บ|¶)|หาก|(?:ไม่)?สำเร็จ|ด้วยบัตร)| (?:ไม่|ถูก|ถึง|วันนี้|บัตร|บัญชี|บ\/?ช|รหัส|OTP)| (?:on [§¶]|(?:amt|amount|from|via|with|using|if|was|is|has|declined|failed|ref|avail\w*|outstanding|bal)\b|to (?:your|card|a\/c|¶)|(?:for |balance:? )?(?:thb|bt|฿)? ?[¤¦]))/
         .source;
 const NAME_START_SOURCES = [
     /@ ?/,
@@ -9,7 +9,7 @@ const NAME_START_SOURCES = [
     /\b(?:to|from) (?!your |a\/c|acc|card )/,
 ].map((pattern) => pattern.source);
 const NAME_PATTERNS = NAME_START_SOURCES.map(
-    (startSource) => new RegExp(`${startSource}([^ §¶¤¦][^§¶¤¦]{0,59}?)${NAME_END_SOURCE}(?! ?¶)`, 'i'),
+    (startSource) => new RegExp(`${startSource}(?!https?:)([^ §¶¤¦][^§¶¤¦]{0,59}?)${NAME_END_SOURCE}(?! ?¶)`, 'i'),
 );
 
 /** The shop or person that `markedText` names, or ''. Words that lead up to an account are its label, not a name. */

@@ -1,19 +1,26 @@
 import { MARKERS } from './markers';
 
-const NUMBER_PATTERN = /(?<!\d[.,-]?)(\d{1,3}(?:,\d{3})+|\d{1,9})(?:\.(\d\d?))?(?![.,]?\d|-\w| ?(?:%|คะแนน|points))/g;
+const NUMBER_PATTERN =
+    /(?<!\d[.,-]?)(\d{1,3}(?:,\d{3})+|\d{1,9}|(?<= )(?=\.\d))(?:\.(\d\d?))?(?![.,]?\d|-\w| ?(?:%|คะแนน|points))/g;
 const BAHT_BEFORE_PATTERN = /(?:thb|\bbt\.?|฿) ?[+-]?$/i;
 const BAHT_AFTER_PATTERN = /^ ?(?:บาท|บ(?![ก-๙/])|thb|baht|bt\b|฿)/i;
 const FOREIGN_CURRENCY_SOURCE =
     '(?<![A-Za-z])(?:USD|EUR|GBP|JPY|CNY|RMB|HKD|SGD|MYR|KRW|TWD|AUD|NZD|CAD|CHF|VND|LAK|KHR|MMK|IDR|INR|PHP|AED|SAR|' +
     'QAR|SEK|NOK|DKK|CZK|HUF|PLN|TRY|RUB|MOP|BRL|MXN|ZAR)(?![A-Za-z])|[$€£¥₩]|ดอลลาร์|ยูโร|เยน|หยวน';
-const FOREIGN_BEFORE_PATTERN = new RegExp(`(?:${FOREIGN_CURRENCY_SOURCE}) ?$`);
-const FOREIGN_AFTER_PATTERN = new RegExp(
-    `^ ?(?:${FOREIGN_CURRENCY_SOURCE}|(?!ATM|CDM|BAL|VIA|REF|FOR|FEE)[A-Z]{3}(?![A-Za-z/]))`,
-);
+const FOREIGN_BEFORE_PATTERN = new RegExp(`(?:${FOREIGN_CURRENCY_SOURCE}) ?$`, 'i');
+const FOREIGN_AFTER_PATTERN = new RegExp(`^ ?(?:${FOREIGN_CURRENCY_SOURCE})`, 'i');
 const AMOUNT_LABEL_PATTERN = /(?:ยอด|จำนวน|เงิน|เข้า|ออก|ถอน|ฝาก|โอน|ชำระ|amt|amount|withdrawa?l?|deposit)[ :.+-]*$/i;
-const BALANCE_LABEL_PATTERN = /เหลือ|ใช้ได้|\bavail|\bavl\b|balance|\bbal\b/i;
+const BALANCE_LABEL_PATTERN = /(?<!ช่วย)เหลือ(?!ง)|ใช้ได้|\bavail|\bavl\b|balance|\bbal\b/i;
 const CREDIT_LABEL_PATTERN = /วงเงิน|avail\w*\.? credit|credit (?:line|avail)|\blimit/i;
 const FEE_LABEL_PATTERN = /(?:ธรรมเนียม|\bfee)[ :]*(?:thb|bt\.?|฿)? ?$/i;
+
+function isForeignCurrency(precedingText, followingText) {
+    if (FOREIGN_BEFORE_PATTERN.test(precedingText) || FOREIGN_AFTER_PATTERN.test(followingText)) return true;
+    // Only a card is charged in rarer currencies. In an account's alert, three capitals are a channel or a biller.
+    const hasCode =
+        /(?:ยอด|spent|amount) [A-Z]{3} ?$/.test(precedingText) || /^ ?(?!ATM|POS|REF)[A-Z]{3}\b/.test(followingText);
+    return hasCode && /บัตร|card|be1st/i.test(precedingText + followingText);
+}
 
 function describeFigure(match, text) {
     const [numberText, integerText, fractionText = ''] = match;
@@ -21,13 +28,14 @@ function describeFigure(match, text) {
     const precedingText = text.slice(0, match.index);
     const followingText = text.slice(endIndex);
     const isBaht = BAHT_BEFORE_PATTERN.test(precedingText) || BAHT_AFTER_PATTERN.test(followingText);
-    const isForeign =
-        !isBaht && (FOREIGN_BEFORE_PATTERN.test(precedingText) || FOREIGN_AFTER_PATTERN.test(followingText));
+    const isForeign = !isBaht && isForeignCurrency(precedingText, followingText);
     const evidence = [
         { weight: 3, isPresent: isBaht || isForeign },
         { weight: 2, isPresent: AMOUNT_LABEL_PATTERN.test(precedingText) },
         { weight: 2, isPresent: fractionText.length === 2 || integerText.includes(',') },
         { weight: 1, isPresent: /(?:[§¶]|เหลือ|ใช้ได้|balance)[ :]*$/i.test(precedingText) },
+        // In "@DAISO 60 BAHT 180 THB" the first figure ends the shop's name.
+        { weight: -1, isPresent: /^ ?(?:บาท|baht) [\d,.]+ THB/i.test(followingText) },
     ];
     return {
         satang: Number(integerText.replaceAll(',', '') + fractionText.padEnd(2, '0')),
@@ -53,7 +61,12 @@ function listFigures(text) {
     return figures.map((figure, index) => {
         const label = text.slice(figures[index - 1]?.endIndex ?? 0, figure.startIndex);
         // Before the first figure, "@NEW BALANCE" is a shop.
-        return { ...figure, role: classifyLabel(index === 0 ? label.replace(/(?:@|\bat |ที่ ).*/, '') : label) };
+        return {
+            ...figure,
+            role: classifyLabel(
+                index === 0 ? label.replace(/(?:@|\bat |ที่ ).*?(?=วงเงิน|คงเหลือ|Available|$)/, '') : label,
+            ),
+        };
     });
 }
 

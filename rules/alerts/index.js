@@ -1,8 +1,8 @@
 import { isValidAmount } from '../money';
-import { normalizeText } from '../text';
+import { normalizeDashes, normalizeText } from '../text';
 import { extractAccounts, selectParties } from './accountMasks';
 import { findCounterparty } from './counterparty';
-import { classifyMovement } from './direction';
+import { classifyMovement, isCashWithdrawal } from './direction';
 import { extractFigures } from './figures';
 import { identifyIssuer } from './issuer';
 import { isNotice } from './notices';
@@ -13,7 +13,7 @@ export const MAX_ALERT_LENGTH = 1000;
 
 /** Each step replaces what it found with a marker, so that no later step reads a date or an account as an amount. */
 function parseMessage(text, receivedAt) {
-    const alertText = normalizeText(text);
+    const alertText = normalizeDashes(normalizeText(text));
     const { occurredAt, hasPrintedTime, markedText: textWithoutTimes } = extractTimestamp(alertText, receivedAt);
     const { accounts, markedText: textWithoutAccounts } = extractAccounts(textWithoutTimes);
     const { amount, balanceSatang, markedText } = extractFigures(textWithoutAccounts);
@@ -23,7 +23,7 @@ function parseMessage(text, receivedAt) {
     const counterparty = findCounterparty(markedText);
     // A shop may be called anything, "DUTY FREE" and "KTB CANTEEN" included, so its name is no evidence.
     const wording = markedText.replaceAll(counterparty, '');
-    if (isNotice(wording, { hasBalance })) return null;
+    if (isNotice(wording, { hasBalance, hasCounterparty: counterparty !== '' })) return null;
 
     const movement = classifyMovement(wording, accounts);
     if (!movement) return null;
@@ -36,6 +36,7 @@ function parseMessage(text, receivedAt) {
     return {
         ...movement,
         ...issuer,
+        isCashWithdrawal: movement.direction === 'out' && isCashWithdrawal(wording, accounts),
         amountSatang: amount.satang,
         accountMask: ownAccount?.mask ?? null,
         accountSuffix: ownAccount?.suffix ?? null,

@@ -24,7 +24,7 @@ const DEBIT_CARD_PATTERN =
 
 /** Krungsri's code BAY counts only in capitals, since it is also a word. */
 export function findNamedBankCode(text) {
-    return findBankCodeInText(text.replace(/\bBAY\b/, 'Krungsri'));
+    return findBankCodeInText(text.replace(/\bBAYA?\b/, 'Krungsri'));
 }
 
 function identifyBankCode({ alertText, wording, ownAccount }) {

@@ -1,9 +1,7 @@
 import { BUDDHIST_ERA_OFFSET_YEARS, DAY_MS, fromBangkokParts, HOUR_MS, toBangkokDate, toBangkokParts } from '../dates';
-import { MONTH_NAMES } from '../months';
+import { ALL_MONTH_NAMES, MONTH_NAME_SOURCE } from '../months';
 import { MARKERS } from './markers';
 
-const MONTH_NAME_LISTS = [MONTH_NAMES.th.long, MONTH_NAMES.en.long, MONTH_NAMES.th.short, MONTH_NAMES.en.short];
-const MONTH_NAME_SOURCE = MONTH_NAME_LISTS.flat().join('|').replaceAll('.', '\\.');
 const DATE_PATTERNS = [
     /(?<!\d)(?<year>\d{4})-(?<month>\d\d)-(?<day>\d\d)(?!\d)/g,
     /(?<![\dx-])(?<day>\d\d?)[/.-](?<month>\d\d?)[/.-](?<year>\d{4}|\d\d)(?!\d)/gi,
@@ -12,7 +10,7 @@ const DATE_PATTERNS = [
     /(?<![\d/])(?<day>\d\d?)\/(?<month>[01]\d)(?![\d/])/g,
     new RegExp(
         `(?<![\\d.,x-])(?<day>\\d\\d?)[ -]?(?<month>${MONTH_NAME_SOURCE})(?![a-z])` +
-            '(?:[ -]?(?<year>2[05]\\d\\d|\\d\\d)(?![\\d:]|[.,]\\d))?',
+            '(?:[ -]?(?<year>2[05]\\d\\d|\\d\\d)(?![\\d:]|[.,]\\d| ?(?:บาท|(?:thb|baht)(?! ?\\d))))?',
         'gi',
     ),
 ];
@@ -20,6 +18,8 @@ const TIME_PATTERNS = [
     /(?:@ ?|\bat )?(?<!\d)(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d))?(?!\d)(?: ?(?<meridiem>[ap]m)\b| ?hrs?\b| ?น(?![ก-๙])\.?)?/gi,
     /(?<![\d,])(?<hour>\d\d?)\.(?<minute>\d\d) ?น(?![ก-๙])\.?/g,
 ];
+/** Without น., only its position after a date tells "12.05" from an amount. */
+const DOTTED_TIME_PATTERN = /(?<=[/-]\d\d@[012]\d)\.|(?<=[/-]\d\d [012]\d)\.(?=\d\d (?:บช|บัญชี|A\/C))/;
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 const NOON = { hour: 12 };
 
@@ -28,7 +28,7 @@ function findFirstGroups(text, patterns) {
 }
 
 function parseMonth(monthText) {
-    const nameIndex = MONTH_NAME_LISTS.flat().findIndex((name) => name.toLowerCase() === monthText.toLowerCase());
+    const nameIndex = ALL_MONTH_NAMES.findIndex((name) => name.toLowerCase() === monthText.toLowerCase());
     return nameIndex === -1 ? Number(monthText) : (nameIndex % 12) + 1;
 }
 
@@ -73,7 +73,8 @@ function resolveTimestamp(date, time, receivedAt) {
     return { occurredAt: isEarlierDay ? printedNoon : receivedAt, hasPrintedTime: false };
 }
 
-export function extractTimestamp(text, receivedAt) {
+export function extractTimestamp(alertText, receivedAt) {
+    const text = alertText.replace(DOTTED_TIME_PATTERN, ':');
     const timeGroups = findFirstGroups(text, TIME_PATTERNS);
     return {
         ...resolveTimestamp(findFirstGroups(text, DATE_PATTERNS), timeGroups && parseTime(timeGroups), receivedAt),

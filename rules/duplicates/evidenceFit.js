@@ -54,6 +54,7 @@ export function compareAlerts(first, second) {
     const [debit, credit] = first.ownSide === 'payer' ? [first, second] : [second, first];
     const isTransferExcluded =
         credit.alert.isRefund ||
+        debit.alert.isCashWithdrawal ||
         debit.payer.type === 'card' ||
         compareOwnAccounts(debit.payer, credit.payee) === 'same' ||
         (haveSameBank(debit.payer, credit.payee) && debit.payer.mask === credit.payee.mask) ||

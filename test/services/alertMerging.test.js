@@ -18,6 +18,7 @@ import {
     OWN_PROMPTPAY,
     SHOP,
 } from '../support/ledgerFixtures';
+import { insertTestPocket } from '../support/testServices';
 
 const UNDATED_ALERT = 'ขอบคุณที่ใช้บัตร KTC X-2208 ยอด 149 THB @SAMPLE MUSIC';
 
@@ -175,5 +176,22 @@ describe('an OTP followed by its purchase alert', () => {
 
     test('does not store the OTP', async () => {
         expect(JSON.stringify(await dumpDatabase(services))).not.toContain('OTP');
+    });
+});
+
+describe('an ATM withdrawal', () => {
+    const ATM_ALERT = 'Money Withdrawal from xxx123456x via ATM amount 500.00 Baht balance 900.00 Baht';
+
+    test('is a transfer to the cash pocket', async () => {
+        const cashPocket = await insertTestPocket(services, { kind: 'cash' });
+        await importAlert(services, ATM_ALERT, { receivedAt: services.clock.now() });
+
+        expect(await listTransactions(services)).toMatchObject([{ direction: 'transfer', toPocketId: cashPocket.id }]);
+    });
+
+    test('is spending when there is no cash pocket', async () => {
+        await importAlert(services, ATM_ALERT, { receivedAt: services.clock.now() });
+
+        expect(await listTransactions(services)).toMatchObject([{ direction: 'out', toPocketId: null }]);
     });
 });
