@@ -22,8 +22,13 @@ export function interpretPhrase(services, text, pockets) {
 /** Records a pending transaction. A new pocket or an instalment plan takes effect only when it is confirmed. */
 export async function recordPhrase(services, text) {
     const entry = interpretPhrase(services, text, await listActivePockets(services));
-    const { item, direction, purpose, amountSatang, occurredAt, pocket, plan } = entry;
-    const pocketFields = pocket.id ? { pocketId: pocket.id } : { proposedPocket: pocket };
+    const { item, direction, purpose, amountSatang, occurredAt, pocket, toPocket, plan } = entry;
+    const pocketFields = {
+        ...(pocket.id ? { pocketId: pocket.id } : { proposedPocket: pocket }),
+        toPocketId: toPocket?.id ?? null,
+    };
+    // The item omits every amount. They are kept in the note, which hidden amounts masks.
+    const note = entry.hasSeveralAmounts || entry.isAmountAmbiguous ? text.trim() : '';
 
     async function attachPlan(sql, { transactionId }) {
         const name = item || getTranslator(services)('add.unnamedPlan');
@@ -32,7 +37,7 @@ export async function recordPhrase(services, text) {
 
     return importDraft(
         services,
-        { source: 'voice', counterparty: item, direction, purpose, amountSatang, occurredAt, ...pocketFields },
+        { source: 'voice', counterparty: item, note, direction, purpose, amountSatang, occurredAt, ...pocketFields },
         { beforeCommit: attachPlan },
     );
 }

@@ -9,7 +9,7 @@ import { Amount, AppText, Badge, Column, Notice, PrivateText, Row } from '../com
 export const EntryCard = ({ entry }) => {
     const { t } = useTranslation();
     const { formatAmount, formatDate } = useFormatters();
-    const { item, direction, amountSatang, occurredAt, pocket, plan } = entry;
+    const { item, direction, amountSatang, occurredAt, pocket, toPocket, plan } = entry;
     const isIncome = direction === 'in';
 
     return (
@@ -34,10 +34,19 @@ export const EntryCard = ({ entry }) => {
                 <ListRow
                     icon={POCKET_KIND_ICONS[pocket.kind]}
                     title={pocket.name}
-                    detail={t(entry.isPocketAssumed ? 'add.pocketAssumed' : `add.pocketRoles.${direction}`)}
+                    detail={t(
+                        entry.isPocketAssumed ? 'add.pocketAssumed' : `add.pocketRoles.${isIncome ? 'in' : 'out'}`,
+                    )}
                 >
                     {!pocket.id && <Badge tone="info" icon="add" label={t('add.newPocket')} />}
                 </ListRow>
+                {toPocket && (
+                    <ListRow
+                        icon={POCKET_KIND_ICONS[toPocket.kind]}
+                        title={toPocket.name}
+                        detail={t('add.pocketRoles.in')}
+                    />
+                )}
                 {plan && (
                     <ListRow
                         icon="repeat"

@@ -1,105 +1,78 @@
 import { AppError } from '../AppError';
-import { assertValidAmount, parseAmount, SATANG_PER_BAHT } from '../money';
-import { listNumbers } from './numbers';
+import { assertValidAmount, parseAmount } from '../money';
+import { couldBeThousands, isCountOrModel, isDirectlyBeforePrice, isIdentifier, isNeverPrice } from './itemNumbers';
+import { readMoneyExpression } from './moneyExpression';
+import { COUNTER_SOURCE, listNumbers } from './numbers';
+import { blankSpans } from './spans';
+import { multiplyUnitPrice } from './unitPrice';
 
-const BAHT_AFTER_PATTERN = /^ ?(?:บาท(?:ถ้วน)?|บ\.|บ(?![ก-๙])|฿|\.-|(?:bahts?|bath|bht|thb|bt|b|bucks)(?![a-z]))/i;
 const BAHT_BEFORE_PATTERN = /(?:฿|\bthb) ?$/i;
 const FOREIGN_AFTER_PATTERN =
     /^ ?(?:[$€£¥]|ดอล|เหรียญ|เยน|ยูโร|หยวน|วอน|(?:usd|dollars?|euros?|eur|yen|jpy|won|yuan)\b)/i;
 const FOREIGN_BEFORE_PATTERN = /(?:[$€£¥]|\b(?:usd|eur|jpy)) ?$/i;
-const SATANG_UNIT_PATTERN = /^ ?(?:สตางค์|ตังค์|สต\.?(?![ก-๙])|satangs?\b|(?<quarter>สลึง))/i;
 const PRICE_LABEL_PATTERN =
-    /(?:(?:ราคา|(?<![ก-๙])รวม|ทั้งหมด|เป็นเงิน|จ่าย(?:ไป)?|หมดไป|เหลือ|ยอด|=|\b(?:total|costs?|price|paid|spent|was)) ?)+$/i;
-/** Words after which a number is a model, size, route or address. */
-const IDENTIFIER_LABEL_PATTERN =
-    /(?:เบอร์|ไซ[สซ]์|รุ่น|สาย|ชั้น|ซอย|ที่|ปี|ลงท้าย|\b(?:size|no\.?|number|model|route|bus|floor|soi|ending)|#) ?$/i;
-const PRODUCT_LINE_PATTERN =
-    /(?:ไอโฟน|ไอแพด|โซฮอล์?|วันที่|งวดที่|\b(?:iphone|ipad|galaxy|pixel|ps|gen|series|gasohol|windows)) ?$/i;
-const RATE_BEFORE_PATTERN = /(?:(?:เดือน|งวด)?(?<!ส)ละ|@|(?<=¦ )of) ?$/i;
+    /(?:(?:ราคา|(?<![ก-๙])รวม|(?<=บาท)รวม|ทั้งหมด|เป็น(?:เงิน)?|(?<!ใช้|ราย)จ่าย(?:ไป)?|หมดไป|(?<=(?:ลด|ต่อ).*)เหลือ|(?<!ห)ยอด|=|\b(?:total|costs?(?: me)?|price|paid|spent|was)) ?)+$/i;
+const TOTAL_LABEL_PATTERN = /รวม|ทั้งหมด|=|total/i;
+const SIDE_AMOUNT_LABEL_PATTERN = /(?:ลด|ทอน|เหลือ|ดาวน์|แบง[กค]์|discount|change) ?$/i;
+const RATE_BEFORE_PATTERN = new RegExp(`(?:(?<unit>${COUNTER_SOURCE})? ?(?<!ส)ละ|@|(?<=¦ )of) ?$`, 'i');
 const RATE_AFTER_PATTERN =
-    /^ ?(?:each|apiece|(?:per |a |\/ ?)(?:month|install?ment)|per [a-z]+|monthly|(?:ต่อ|\/)(?:เดือน|งวด))/i;
-const SMALL_COUNTER_PATTERN = /^(?:เดือน|ปี|งวด|ห้อง|ที่|รอบ|month|year)$/i;
-const MULTIPLICATION_SIGN_PATTERN = /^ ?[x×*] ?$/i;
+    /^ ?(?:each|apiece|(?:per |a (?=month|night|day)|\/ ?|ต่อ|(?=monthly))(?<unit>เดือน|งวด|คน|คืน|(?<=per )[a-z]+|month|night|day|install?ment)(?:ly)?)/i;
 
-function readUnitSatang(number, text) {
-    const unitMatch = SATANG_UNIT_PATTERN.exec(text.slice(number.endIndex));
-    if (!unitMatch) return null;
-    return {
-        satang: number.value * (unitMatch.groups.quarter ? 25 : 1),
-        endIndex: number.endIndex + unitMatch[0].length,
-    };
+/** Reads "12 500" as one number. Only round hundreds are joined, since "กาแฟ 2 130" is more often two for 130. */
+function joinSpacedThousands(numbers, text) {
+    const headIndex = numbers.findIndex((number, index) => {
+        const tail = numbers[index + 1];
+        return couldBeThousands(number, text) && isDirectlyBeforePrice(number, tail, text) && tail.value % 100 === 0;
+    });
+    if (headIndex === -1) return numbers;
+
+    const [head, tail, ...laterNumbers] = numbers.slice(headIndex);
+    const joined = { ...tail, value: head.value * 1000 + tail.value, startIndex: head.startIndex };
+    return [...numbers.slice(0, headIndex), joined, ...laterNumbers];
 }
 
-/** The satang said after the baht: "…ห้าสิบสตางค์", "…บาทครึ่ง", or a bare coin value as in "65 บาท 50". */
-function readSatang(text, bahtEndIndex, nextNumber, hasBahtWord) {
-    const halfMatch = hasBahtWord && /^ ?ครึ่ง(?!โล|กิโล)/.exec(text.slice(bahtEndIndex));
-    if (halfMatch) return { satang: 50, endIndex: bahtEndIndex + halfMatch[0].length };
-    if (!nextNumber || !/^ ?(?:and |กับ ?)?$/i.test(text.slice(bahtEndIndex, nextNumber.startIndex))) return null;
-
-    const isCoinValue = hasBahtWord && !nextNumber.counter && [25, 50, 75].includes(nextNumber.value);
-    return readUnitSatang(nextNumber, text) ?? (isCoinValue ? { satang: nextNumber.value, ...nextNumber } : null);
-}
-
-/** Extends `number` over its currency, satang or multiplier. Returns `{ satang, endIndex, hasCurrency }`. */
-function readMoney(number, nextNumber, text) {
-    const satangOnly = readUnitSatang(number, text);
-    if (satangOnly) return { ...satangOnly, hasCurrency: false };
-
-    const wholeSatang = Math.round(number.value * SATANG_PER_BAHT);
-    const bahtWord = BAHT_AFTER_PATTERN.exec(text.slice(number.endIndex))?.[0] ?? '';
-    const endIndex = number.endIndex + bahtWord.length;
-    // Gold is weighed in baht.
-    const isGoldWeight = /ทอง(?:คำ)?(?:แท่ง)? ?$/.test(text.slice(0, number.startIndex)) && number.value <= 10;
-    const hasCurrency = bahtWord !== '' && !isGoldWeight;
-    if (nextNumber && MULTIPLICATION_SIGN_PATTERN.test(text.slice(endIndex, nextNumber.startIndex))) {
-        const factor = readMoney(nextNumber, null, text);
-        return { ...factor, satang: Math.round(wholeSatang * nextNumber.value) };
-    }
-    const fraction = readSatang(text, endIndex, nextNumber, hasCurrency);
-    return { satang: wholeSatang + (fraction?.satang ?? 0), endIndex: fraction?.endIndex ?? endIndex, hasCurrency };
-}
-
-function isNeverPrice(number, precedingText, text) {
-    // In "ค่าเช่า 4500 เดือน 12" the counter introduces the next number.
-    if (number.value >= 100 && SMALL_COUNTER_PATTERN.test(number.counter?.word ?? '')) return false;
-    if (number.counter) return number.value < 20 || !/^[ก-๙]/.test(text.slice(number.counter.endIndex));
-    const isDigitWordMidPhrase = number.isSingleWord && number.value < 10 && number.endIndex < text.length;
-    return isDigitWordMidPhrase || (number.value < 100 && PRODUCT_LINE_PATTERN.test(precedingText));
-}
-
-function describeCandidate(number, nextNumber, text) {
-    const money = readMoney(number, nextNumber, text);
-    const bahtSign = BAHT_BEFORE_PATTERN.exec(text.slice(0, number.startIndex));
+/** Describes the first of `numbers` as a possible price, or returns null. */
+function describeCandidate(numbers, text, previousCandidates) {
+    const [number, nextNumber] = numbers;
+    const money = readMoneyExpression(numbers, text);
+    const bahtSign = BAHT_BEFORE_PATTERN.exec(blankSpans(text, previousCandidates).slice(0, number.startIndex));
     const precedingText = text.slice(0, bahtSign?.index ?? number.startIndex);
     const followingText = text.slice(money.endIndex);
-    const isBareNumber = !bahtSign && money.endIndex === number.endIndex;
-    if (isBareNumber && isNeverPrice(number, precedingText, text)) return null;
-
     const priceLabel = PRICE_LABEL_PATTERN.exec(precedingText);
     const rateLabel = RATE_BEFORE_PATTERN.exec(precedingText);
-    const rateSuffix = RATE_AFTER_PATTERN.exec(followingText)?.[0] ?? '';
+    const rateSuffix = RATE_AFTER_PATTERN.exec(followingText);
+    const rate = rateLabel ?? rateSuffix;
+    const isBareNumber = !bahtSign && !rate && money.endIndex === number.endIndex;
+    if (isBareNumber && isNeverPrice(number, nextNumber, text)) return null;
+
     const isForeign = FOREIGN_BEFORE_PATTERN.test(precedingText) || FOREIGN_AFTER_PATTERN.test(followingText);
-    const isBeforePrice =
-        nextNumber?.startIndex === money.endIndex + 1 && nextNumber.value >= 10 && !nextNumber.counter;
+    // Gold is weighed in baht.
+    const isGoldWeight = /ทอง(?:คำ)?(?:แท่ง)? ?$/.test(precedingText) && number.value <= 10;
+    const hasCurrency = (money.hasCurrency && !isGoldWeight) || Boolean(bahtSign) || isForeign;
+    const isItemNumber =
+        isGoldWeight ||
+        (!hasCurrency && !rate && isIdentifier(number, text)) ||
+        (isBareNumber && isCountOrModel(number, nextNumber, text));
     const evidence = [
-        { weight: 4, isPresent: money.hasCurrency || Boolean(bahtSign) || isForeign },
-        { weight: 5, isPresent: Boolean(priceLabel) },
-        { weight: -5, isPresent: /(?:ลด|ทอน|discount|change) ?$/i.test(precedingText) },
-        { weight: -2, isPresent: /[a-z]$/i.test(precedingText) || /^[a-z]/i.test(followingText) },
-        { weight: -1, isPresent: IDENTIFIER_LABEL_PATTERN.test(precedingText) },
-        { weight: -2, isPresent: isBeforePrice },
+        { weight: 4, isPresent: hasCurrency },
+        { weight: 5, isPresent: Boolean(priceLabel) && !/ทอน|change/i.test(followingText) },
+        { weight: -5, isPresent: !priceLabel && SIDE_AMOUNT_LABEL_PATTERN.test(precedingText) },
+        { weight: -6, isPresent: isItemNumber },
+        { weight: -2, isPresent: isBareNumber && isDirectlyBeforePrice(number, nextNumber, text) },
         { weight: -1, isPresent: number.value < 10 || number.isSingleWord },
     ];
     return {
         satang: money.satang,
         numeralText: number.isNumeral ? text.slice(number.startIndex, number.endIndex) : null,
-        isRate: Boolean(rateLabel || rateSuffix),
+        rateUnit: rate ? (rate.groups.unit ?? '') : null,
+        isTotal: TOTAL_LABEL_PATTERN.test(priceLabel?.[0] ?? ''),
+        couldBeThousands: couldBeThousands(number, text),
         isForeign,
-        // "12 500" is 12,500, or model 12 at 500.
-        couldBeThousands: /^\d\d \d{3}(?![\d,])/.test(text.slice(number.startIndex)),
+        isItemNumber,
         score: evidence.reduce((score, { weight, isPresent }) => score + (isPresent ? weight : 0), 0),
+        figureSpan: { startIndex: precedingText.length, endIndex: money.endIndex },
         startIndex: (rateLabel ?? priceLabel)?.index ?? precedingText.length,
-        endIndex: money.endIndex + rateSuffix.length,
+        endIndex: money.endIndex + (rateSuffix?.[0].length ?? 0),
     };
 }
 
@@ -107,7 +80,7 @@ function listCandidates(numbers, text) {
     const candidates = [];
     numbers.forEach((number, index) => {
         const isPartOfPrevious = number.startIndex < (candidates.at(-1)?.endIndex ?? 0);
-        const candidate = isPartOfPrevious ? null : describeCandidate(number, numbers[index + 1], text);
+        const candidate = isPartOfPrevious ? null : describeCandidate(numbers.slice(index), text, candidates);
         if (candidate) candidates.push(candidate);
     });
     return candidates.sort((first, second) => second.score - first.score || second.satang - first.satang);
@@ -126,31 +99,37 @@ function getErrorCode({ isForeign, numeralText }, satang) {
     }
 }
 
+function listQuantities(numbers, amounts, text) {
+    const isAmount = (number) =>
+        amounts.some(({ startIndex, endIndex }) => number.startIndex >= startIndex && number.startIndex < endIndex);
+    return numbers.filter((number) => !isAmount(number) && (number.counter || !isIdentifier(number, text)));
+}
+
 /**
- * Chooses the price among the numbers in `text`. A rate ("จานละ 40", "65 each") is multiplied by the quantity, except
- * in a phrase with instalments, where it is the amount of one instalment.
+ * Chooses the price among the numbers in `text`. `spans` covers it and every other amount of money, so that none stays
+ * in the item's name. A rate ("จานละ 40", "65 each") is multiplied by the quantity, except in a phrase with instalments,
+ * where it is the amount of one instalment.
  */
 export function findAmount(text, { hasInstalments }) {
-    const numbers = listNumbers(text);
-    const [price, ...otherCandidates] = listCandidates(numbers, text);
-    if (!price) return { satang: null, errorCode: 'add.errors.noAmount', span: null };
+    const numbers = joinSpacedThousands(listNumbers(text), text);
+    const candidates = listCandidates(numbers, text);
+    const [price, ...otherCandidates] = candidates;
+    if (!price) return { satang: null, errorCode: 'add.errors.noAmount', spans: [] };
 
-    const otherNumbers = numbers.filter(
-        ({ startIndex }) => startIndex < price.startIndex || startIndex >= price.endIndex,
-    );
-    const quantity = otherNumbers.find((number) => number.counter) ?? otherNumbers.find((number) => number.value < 20);
-    const isUnitPrice = price.isRate && !hasInstalments && quantity !== undefined;
-    const satang = isUnitPrice ? Math.round(price.satang * quantity.value) : price.satang;
-    const errorCode = getErrorCode(price, satang);
-    // The classifier is repeated before ละ, as in "2 จาน จานละ 40".
-    const rateUnit = isUnitPrice ? (quantity.counter?.word ?? '') : '';
-    const isUnitRepeated = text.slice(quantity?.counter?.endIndex, price.startIndex).endsWith(rateUnit);
+    const amounts = [price, ...otherCandidates.filter((candidate) => !candidate.isItemNumber)];
+    const isRate = price.rateUnit !== null;
+    const total =
+        isRate && !hasInstalments ? multiplyUnitPrice(price, listQuantities(numbers, amounts, text), text) : price;
+    const errorCode = getErrorCode(price, total.satang);
+    const hasOtherReading =
+        candidates.some((candidate) => candidate.couldBeThousands) ||
+        (amounts.length > 1 && !price.isTotal) ||
+        (price.isItemNumber && numbers.filter(({ value }) => value >= 10).length > 1);
     return {
-        satang: errorCode ? null : satang,
+        satang: errorCode ? null : total.satang,
         errorCode,
-        span: { startIndex: price.startIndex - (isUnitRepeated ? rateUnit.length : 0), endIndex: price.endIndex },
-        isPerInstalment: price.isRate && hasInstalments,
-        isAmbiguous:
-            !isUnitPrice && otherCandidates.some((other) => other.couldBeThousands || other.score === price.score),
+        spans: amounts,
+        isPerInstalment: isRate && hasInstalments,
+        isAmbiguous: hasOtherReading || Boolean(total.isAmbiguous),
     };
 }

@@ -35,17 +35,18 @@ function readScaledNumber(tokens, [scale, ...smallerScales]) {
     if (isBareNumeral && tail.value < 10 && tokens[tailIndex].startIndex === scaleToken.endIndex) {
         return { value: scaled.value + (tail.value * scale) / 10, tokenCount: tailIndex + 1 };
     }
-    if (tail.tokenCount === 0 || tail.value >= scale || (isBareNumeral && /^k$/i.test(scaleToken.text))) return scaled;
+    const isSeparateNumber = /^k$/i.test(scaleToken.text) || (isBareNumeral && tail.value < 10);
+    if (tail.tokenCount === 0 || tail.value >= scale || isSeparateNumber) return scaled;
     return { value: scaled.value + tail.value, tokenCount: tailIndex + tail.tokenCount };
 }
 
 /** Reads one English number or numeral from the start of `tokens`. Returns `{ value, tokenCount }`. */
 export function readEnglishNumber(tokens) {
-    // Prices drop the word "hundred": "one fifty" is 150 and "twelve ninety" is 1,290.
+    // Prices drop the word "hundred": "one fifty" is 150, "one oh five" is 105 and "twelve ninety" is 1,290.
     const lastTwoDigits = readBelowHundred(tokens.slice(1));
     const isShortForm =
         isEnglishToken(tokens[0], 'digit') &&
-        lastTwoDigits.value >= 10 &&
+        (lastTwoDigits.value >= 10 || lastTwoDigits.tokenCount === 2) &&
         tokens[1 + lastTwoDigits.tokenCount]?.type !== 'scale';
     if (isShortForm) {
         return { value: tokens[0].value * 100 + lastTwoDigits.value, tokenCount: 1 + lastTwoDigits.tokenCount };

@@ -8,14 +8,17 @@ const PLAN_WORD_PATTERN = new RegExp(
     joinAsWords(PLAN_VERB_SOURCE, INTEREST_FREE_SOURCE, /(?:(?:in|on|by) )?install?ments?(?: plan)?/),
     'gi',
 );
-const CREDIT_PATTERN = /บัตร|card|credit|ktc|later|เลเทอร์|เลเตอร์|atome/i;
-const LEAD_IN_PATTERN = /(?:\b(?:split )?(?:in|into|over|for|across) |เป็น ?|แบ่ง ?|นาน ?|ทั้งหมด ?|(?<![a-z])x ?)$/i;
+const CREDIT_PATTERN = /บัตร|card|credit|ktc|later|เลเทอร์|เลเตอร์|atome|month for/i;
+const LEAD_IN_PATTERN =
+    /(?:\b(?:split |pay |paid )?(?:in|into|over|for|across) |เป็น ?|แบ่ง ?|นาน ?|ทั้งหมด ?|(?<![a-z])x ?)$/i;
 const INSTALMENT_UNIT_PATTERN = /^[ -]?(?:งวด(?!ละ)|(?:monthly |equal )?(?:install?ments?|payments))/i;
 const MONTHS_BY_PERIOD = [
     { pattern: /^(?:เดือน|ครั้ง|months?|mos?|times|x)$/i, monthCount: 1 },
     { pattern: /^(?:ปี|years?)$/i, monthCount: 12 },
 ];
 const MAX_BARE_COUNT = 60;
+/** The usual interest-free term, for which no rent or subscription is sold. */
+const USUAL_TERM_MONTHS = 10;
 
 function readInstalmentCount(number, text, hasOtherNumber) {
     const precedingText = text.slice(0, number.startIndex);
@@ -27,8 +30,11 @@ function readInstalmentCount(number, text, hasOtherNumber) {
     if (period) {
         // "Gym 3 months 4500" buys three months. A period is a term only where the phrase speaks of credit.
         const followsPrice = listNumbers(precedingText).some(({ value }) => value >= 100);
-        const isTerm = hasPlanWord || /\bover $/i.test(precedingText) || (followsPrice && CREDIT_PATTERN.test(text));
-        return isTerm ? { count: number.value * period.monthCount, endIndex: number.counter.endIndex } : null;
+        const count = number.value * period.monthCount;
+        const impliesCredit =
+            CREDIT_PATTERN.test(text) || (count === USUAL_TERM_MONTHS && /^(?:เดือน|mo)/i.test(number.counter.word));
+        const isTerm = hasPlanWord || /\bover $/i.test(precedingText) || (followsPrice && impliesCredit);
+        return isTerm ? { count, endIndex: number.counter.endIndex } : null;
     }
 
     const followsPlanWord = /(?:(?:ผ่อน|install?ments) ?(?:0 ?% ?)?|(?:บัตร|card|later|(?<!\d)0 ?%) ?x ?)$/i.test(

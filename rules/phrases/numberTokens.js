@@ -20,6 +20,8 @@ const NUMBER_WORDS = new Map([
     ...ENGLISH_UNITS.map((word, index) => [word, { type: 'digit', value: index }]),
     ...ENGLISH_TENS.map((word, index) => [word, { type: 'tens', value: 20 + index * 10 }]),
     ...Object.entries(ENGLISH_SCALES).map(([word, value]) => [word, { type: 'scale', value }]),
+    ['fourty', { type: 'tens', value: 40 }],
+    ['oh', { type: 'tens', value: 0 }],
     ['a', { type: 'digit', value: 1 }],
     ['and a half', { type: 'half', value: 0.5 }],
     ['half a', { type: 'half', value: 0.5 }],
@@ -30,21 +32,25 @@ const NUMBER_WORDS = new Map([
 /** Words that count only in a certain context. */
 const CONDITIONS_BY_WORD = {
     ยี่: '(?= ?สิบ)',
-    k: '(?![+-]| ?(?:plus|bank))',
+    oh: `(?= (?:${ENGLISH_UNITS.join('|')}))`,
+    // "18k bank" is 18,000 from a bank, but "189 k bank" is 189 from KBank.
+    k: '(?:(?<=\\dk)(?!-)|(?![+-]| (?:plus|bank)))',
     a: '(?= (?:hundred|thousand|grand|million))',
     'half a': '(?= (?:thousand|grand|million))',
 };
 
 /** Words, names and notations that contain a number and are not one. */
 const NON_NUMBER_PATTERNS = [
-    /(?<![ัิี๊์]|ซอ|[เแโ][ก-ฮ][รล]?)สร้อย|ร้อย(?:ไหม|มาลัย|ปี)|เรียบร้อย|พัน(?:ธ|คอ|แผล|ทิป|ทิพ|สายไฟ)|(?:บาง|เชียง|กำแพง)แสน/,
-    /แสน(?:สิริ|อร่อย|แสบ|สุข|ดี|ซน)|ล้านนา|ห้าง(?!วด)|ห้า(?:ม|ดาว|แยก)|เก้าอี้|โกหก|หกล้ม|แปด(?:ริ้ว|เซียน)/,
+    /(?<![ัิี๊์]|ซอ|[เแโ][ก-ฮ][รล]?)สร้อย|ร้อย(?:ไหม|มาลัย|ปี)|(?<=ไป|กลับ|จังหวัด)ร้อยเอ็ด(?! ?บาท)|เรียบร้อย|พัน(?:ธ|คอ|แผล|ทิป|ทิพ|สายไฟ)|(?:บาง|เชียง|กำแพง)แสน/,
+    /แสน(?:สิริ|อร่อย|แสบ|สุข|ดี|ซน)|ล้านนา|ห้าง(?!วด)|ห้า(?:ม(?![ะ-ู])|ดาว|แยก)|เก้าอี้|โกหก|หกล้ม|แปด(?:ริ้ว|เซียน)/,
     /สาม(?:ชั้น|ย่าน|แม่ครัว|รส|เสน|พราน|กษัตริย์|เกลอ|สหาย)|สี่(?:ฤดู|พระยา|มุมเมือง)|(?:สาม|สี่)(?:แยก|เหลี่ยม)|สองแถว/,
     /(?:สาม|สี่|หก|สิบ)ล้อ|(?<!ถุง|ข้อ|ทา|ล้าง|เครื่อง|คู่|เช็ด)มือ(?:สอง|หนึ่ง)|(?:โล|โหล|ชั่วโมง|วัน|เดือน|ปี|คนละ)ครึ่ง/,
-    /พระราม ?(?:สอง|สาม|สี่|เก้า|\d(?!\d))|seven.?eleven|five (?:guys|star)|forever 21|(?:microsoft|office) 365|100 ?plus|(?<![a-z])(?:m|เอ็ม)[ -]?150/,
+    /พระราม ?(?:สอง|สาม|สี่|เก้า|\d(?!\d))|seven.?eleven|(?:coke|pepsi) zero|five (?:guys|star)|forever 21|(?:microsoft|office) 365|100 ?plus|[1-3]\+1(?![\d,.])|(?<![a-z])(?:m|เอ็ม)[ -]?150/,
     // Dimensions. With a factor below 20, "65x2" is a price and a quantity.
     /(?:\d{3,}|[2-9]\d)[x×](?:\d{3,}|[2-9]\d)/,
-    /เอ็มร้อย(?:ห้าสิบ)?|7[-/ ]?(?:eleven|อีเลฟเว่น)|7[-/]11|7 11(?![\d,])|\d+(?:[-/:]\d+)+|0\d{8,9}|\d+(?:\.\d+)? ?(?:%|percent|เปอร์เซ็นต์)/,
+    /เอ็มร้อย(?:ห้าสิบ)?|7[-/ ]?(?:eleven|อีเลฟเว่น)|7[-/]11|7 11(?![\d,])/,
+    // Dates, times, phone numbers and percentages.
+    /\d+(?:[-/:]\d+)+(?!\d| ?(?:งวด|เดือน))|(?<=เวลา ?|ตอน ?)\d\d?\.\d\d|\d\d?\.\d\d ?น(?![ก-๙])|0\d{8,9}|\d+(?:\.\d+)? ?(?:%|percent|เปอร์เซ็นต์)/,
 ];
 const NUMERAL_SOURCE = /\d+(?:[.,]\d+|,? 0\d\d(?!\d))*/.source;
 const WORD_SOURCE = joinAsWords(

@@ -4,12 +4,13 @@ import { joinAsWords } from './spans';
 import { readThaiDigits, readThaiNumber } from './thaiNumbers';
 
 /** Classifiers and units. A number before one counts something other than money. */
-const COUNTER_SOURCE = joinAsWords(
-    /จาน|ชาม|ถ้วย|แก้ว|ขวด|กระป๋อง|ป๋อง|กล่อง|ถุง|ห่อ|ซอง|แพ็[คก]|แพค|ลัง|โหล|ชิ้น|อัน|ตัว|คู่|ใบ|เล่ม|ลูก|ฟอง|ไม้|แผง|แผ่น|ก้อน/,
+export const COUNTER_SOURCE = joinAsWords(
+    /จาน|ชาม|ถ้วย|แก้ว|ขวด|กระป๋อง|ป๋อง|กล่อง|ถุง|ห่อ|ซอง|แพ็[คก]|แพค|ลัง|โหล|ชิ้น|อัน|ตัว|คู่|ใบ|เล่ม|ลูก(?!อม|ชิ้น|สาว|ชาย|ค้า)|ฟอง|ไม้|แผง|แผ่น|ก้อน/,
     /หลอด|กระปุก|ม้วน|แท่ง|ด้าม|ผืน|เส้น|ดอก|ช่อ|ต้น|หวี|กำ|มัด|เม็ด|ถัง|ถาด|กระสอบ|ชุด|เครื่อง|คัน|คน|ท่าน|ที่นั่ง|ที่(?= ?(?:[\d¦]|$))|มื้อ|อย่าง|รายการ/,
-    /กิโล(?:กรัม)?|โล(?!ตัส)|กก|ขีด|กรัม|ลิตร|มล|ซีซี|วัตต์|บีทียู|เมตร|นิ้ว|หน่วย|ห้อง|รอบ|เที่ยว|ครั้ง|งวด|คืน|วัน(?!ที่)|สัปดาห์|เดือน|ปี|ชั่วโมง|ชม|นาที|โมง|ทุ่ม/,
+    /(?:คำ|หัว|เข่ง|จุด|หน้า|เรื่อง|วง|เรือน|ตะกร้า|ไร่|หลา|มก|กม|อาทิตย์)(?![ก-๙])|พวง|รีม|แถว|ตลับ|ขัน|หม้อ|เหยือก|ช็อต|สกู๊ป|ฝัก|ซี่|เข็ม|บาน|หลัง(?![ก-๙])|ช่อง|ชั้น|แกลลอน|ฟุต|คิว(?!อาร์)|ปอนด์|ออนซ์|กิ๊ก|แอมป์|ซม/,
+    /กิโล(?:กรัม)?|โล(?!ตัส)|กก|ขีด|กรัม|ลิตร|มล|ซีซี|วัตต์|บีทียู|เมตร|นิ้ว|หน่วย|ห้อง|รอบ|เที่ยว|ครั้ง|งวด|คืน|วัน(?!ที่|จันทร์|อังคาร|พุธ|พฤหัส|ศุกร์|เสาร์|อาทิตย์|เกิด)|สัปดาห์|เดือน|ปี|ชั่วโมง|ชม|นาที|โมง|ทุ่ม/,
     /(?:cup|bottle|can|pack|bag|piece|pc|plate|bowl|pair|set|slice|ticket|item|seat|night|day|week|month|mo|year|hour|hr)s?/,
-    /(?:minute|min|kilo|kg|gram|lit(?:re|er)|time|payment|install?ment)s?|boxes|glasses|people|pax|dozen|inch(?:es)?/,
+    /(?:minute|min|kilo|kg|gram|lit(?:re|er)|time|payment|install?ment)s?|boxes|classes|(?:session|lesson|roll|sheet|page|shot|scoop|skewer|stick|load|unit|ride|trip)s?|glasses|people|pax|dozen|inch(?:es)?/,
     /g(?![ -]wallet)|mg|ml|cc|l|[ckm]m|gb|tb|oz|btu|mah|w|hz|mbps|am|pm|st|nd|rd|th|x/,
 );
 const COUNTER_PATTERN = new RegExp(`^[ -]?(${COUNTER_SOURCE})(?!ละ|ใหญ่|เล็ก|เดียว|นึง|นี้|ก่อน)`, 'i');
@@ -18,7 +19,9 @@ const FINAL_COUNTER_PATTERN = new RegExp(
     `^ ?(?:งวด(?!ที่|แรก|นี้|ละ)|(?:${COUNTER_SOURCE})(?=$|[^ก-๙]|บัตร|เงินสด|จ่าย|ผ่อน|โอน|ด้วย|ใช้))`,
     'i',
 );
-const COMMON_TERM_MONTHS = [12, 18, 24, 36, 48];
+const COMMON_TERM_MONTHS = [12, 15, 18, 20, 24, 36, 48];
+const VEHICLE_TERM_MONTHS = [...COMMON_TERM_MONTHS, 60, 72, 84];
+const MIN_VEHICLE_BAHT = 100_000;
 
 function readWholeNumber(tokens, isBahtNext) {
     const thaiNumber = readThaiNumber(tokens, isBahtNext);
@@ -52,12 +55,14 @@ function readNumber(tokens, isBahtNext) {
 /** Speech runs a price into the count after it: หกพันสามงวด is 6,000 in 3 instalments, not 6,300 instalments. */
 function splitTrailingCount(run, text) {
     const isFollowedByCounter = FINAL_COUNTER_PATTERN.test(text.slice(run.at(-1).endIndex));
-    if (!isFollowedByCounter || run.at(-1).value >= 100 || readNumber(run).value < 100) return [run];
+    const lastValue = readRun(run, text).at(-1)?.value ?? 0;
+    if (!isFollowedByCounter || run.at(-1).value >= 100 || lastValue < 100) return [run];
 
+    const termMonths = lastValue >= MIN_VEHICLE_BAHT ? VEHICLE_TERM_MONTHS : COMMON_TERM_MONTHS;
     const countLength =
         [3, 2].find((length) => {
             const { value, tokenCount } = readNumber(run.slice(-length));
-            return tokenCount === length && COMMON_TERM_MONTHS.includes(value);
+            return tokenCount === length && termMonths.includes(value);
         }) ?? 1;
     return [run.slice(0, -countLength), run.slice(-countLength)];
 }

@@ -1,108 +1,29 @@
-import { BANKS, WALLETS } from '../banks';
 import { normalizeText } from '../text';
-import { blankSpans, joinAsWords, toSpan } from './spans';
+import { GENERAL_TERMS, listMentions, toPocketTerm } from './pocketTerms';
 
-/** How people say a bank or wallet, beyond the names that slips print. */
-const SPOKEN_NAMES = {
-    '004': /กสิกรไทย|k[ -]?(?:plus|bank)|เค ?พลัส|เคแบง[คก]์?/,
-    '014': /scb easy|เอสซีบี|ไทยพา[นณ]ิช(?:ย์)?/,
-    '006': /krungthai next/,
-    '002': /แบง[กค]์กรุงเทพ|(?<=บัญชี|บัตร|โอน)กรุงเทพ|บัวหลวง|bualuang/,
-    truemoney: /ทรู ?มันนี่?|ทรู ?(?=วอล)|true ?(?=wallet)|truewallet|tmn/,
-    paotang: /(?<!กระ)เป๋าตัง(?:ค์)?|pao tang/,
-    shopeepay: /ช้?็?อปปี้? ?เพย์/,
-    linepay: /rabbit line pay|ไลน์ เพย์/,
-};
-
-/** `isAmbiguous` words also name things that people buy: a concert ticket is a บัตร, and so is a credit card. */
-const KIND_TERMS = [
-    {
-        kind: 'paylater',
-        brandName: 'SPayLater',
-        pattern: /s ?pay ?later|shopee ?pay ?later|(?:เอส|ช้อปปี้) ?เพย์ ?เล(?:เทอร์|เตอร์)/,
-    },
-    { kind: 'paylater', brandName: 'LazPayLater', pattern: /laz ?pay ?later/ },
-    { kind: 'paylater', brandName: 'Atome', pattern: /atome/ },
-    { kind: 'paylater', pattern: /pay[ -]?(?:later|next)|เพย์ ?เล(?:เทอร์|เตอร์)|จ่ายทีหลัง/ },
-    {
-        kind: 'bank',
-        pattern: /(?:บัตร)?เดบิต|debit(?: card)?|พร้อมเพย์|prompt ?pay|bank (?:transfer|account)|mobile banking|สแกนจ่าย/,
-    },
-    { kind: 'card', brandName: 'KTC', pattern: /ktc|เคทีซี/ },
-    { kind: 'card', brandName: 'AEON', pattern: /aeon|อิออน/ },
-    { kind: 'card', brandName: 'CardX', pattern: /cardx/ },
-    { kind: 'card', brandName: 'First Choice', pattern: /first choice|เฟิร์สช้อยส์/ },
-    { kind: 'card', pattern: /บัตรเครดิต|เครดิตการ์ด|credit ?card|master ?card|amex/ },
-    { kind: 'ewallet', pattern: /e[ -]?wallet|(?:อี[ -]?)?วอ(?:ลเล|เล)็?[ตท]|กระเป๋าเงินอิเล็กทรอนิกส์/ },
-    { kind: 'cash', pattern: /เงินสด|(?<=จ่าย)สด|cash/ },
-    { kind: 'cash', isAmbiguous: true, pattern: /สด(?![ก-๙])/ },
-    { kind: 'ewallet', isAmbiguous: true, pattern: /wallet/ },
-    { kind: 'ewallet', isAmbiguous: true, bankCode: 'truemoney', pattern: /ทรู(?![ก-๙])/ },
-    {
-        kind: 'card',
-        isAmbiguous: true,
-        pattern:
-            /บัตร(?! ?(?:คอน|หนัง|ชม|ดู|เข้า|เติม|รถ|โดยสาร|จอด|ทางด่วน|กำนัล|ของขวัญ|สมาชิก|ประชาชน|bts|mrt))|การ์ด(?![ก-๙])|เครดิต|วีซ่า|รูด|card|credit|visa/,
-    },
-    {
-        kind: 'bank',
-        isAmbiguous: true,
-        pattern:
-            /(?:เงิน)?โอน(?:เงิน|จ่าย|เอา)?|ธนาคาร|บัญชี|แบง[กค]์|สแกน|คิวอาร์|bank|transfer(?:red)?|account|qr(?: code)?|scan/,
-    },
-];
 const PREPOSITION_PATTERN =
-    /(?:(?:(?:จ่าย|ชำระ|ด้วย|โดย|ผ่าน|จาก|ใช้|รูด|ตัด|หัก|เข้า|ใส่|เป็น|(?<![ก-๙])ทาง|กระเป๋า(?! )) ?)+|\b(?:(?:paid|pay) )?(?:by|with|via|using|from|on|in|into|to|paid) (?:my |the )?)$/i;
+    /(?:(?:(?:จ่าย|ชำระ|ด้วย|โดย|ผ่าน|จาก|ใช้|รูด|ตัด|หัก|เข้า|ใส่|เป็น|(?<![ก-๙])ทาง|กระเป๋า(?! )|แอ[ปพ]) ?)+|\b(?:(?:paid|pay) )?(?:by|with|via|using|from|on|in|into|to|paid) (?:my |the )?)$/i;
 /** "ค่าบัตรเครดิต" and "top up TrueMoney" name what was paid for, not what paid. */
-const PAYEE_PREFIX_PATTERN = /(?:ค่า|หนี้|เติม(?:เงิน)?|ถอน|กด|\btop.?up|\bwithdraw)(?:บัตร(?:เครดิต)?)? ?$/i;
-const PAYEE_SUFFIX_PATTERN = /^ (?:bill|fee|top.?up)/i;
-
-/** A pocket called ร้าน is not meant in ร้านป้าน้อย. */
-const NAME_END_SOURCE = '(?=$|[^ก-๙]|ซื้อ|จ่าย|เมื่อ|วันนี้)';
-
-function escapePattern(text) {
-    return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-}
-
-function compileTerm({ pattern, ...term }) {
-    return { ...term, pattern: new RegExp(joinAsWords(pattern), 'gi') };
-}
-
-function toBankTerm({ code, aliases }, kind) {
-    // A กระเป๋าตังค์ is a purse, whatever alias it contains.
-    const aliasSources = aliases.map((alias) => `(?<!กระ)${escapePattern(alias)}`);
-    return { kind, bankCode: code, pattern: [SPOKEN_NAMES[code]?.source ?? [], aliasSources].flat().join('|') };
-}
-
-const GENERAL_TERMS = [
-    ...KIND_TERMS,
-    ...BANKS.map((bank) => toBankTerm(bank, 'bank')),
-    ...WALLETS.map((wallet) => toBankTerm(wallet, 'ewallet')),
-].map(compileTerm);
-
-function toPocketTerm(pocket) {
-    const pattern = `${escapePattern(normalizeText(pocket.name))}(?: pocket)?${NAME_END_SOURCE}`;
-    return compileTerm({ pocket, kind: pocket.kind, isAmbiguous: true, pattern });
-}
-
-/** Lists the mentions in reading order, without those that lie inside a longer one. */
-function listMentions(text, terms) {
-    const mentions = terms.flatMap(({ pattern, ...term }) =>
-        [...text.matchAll(pattern)].map((match) => ({ ...term, ...toSpan(match), length: match[0].length })),
-    );
-    const isInside = (inner, outer) =>
-        outer.length > inner.length && outer.startIndex <= inner.startIndex && outer.endIndex >= inner.endIndex;
-    return mentions
-        .filter((mention) => mention.length > 0 && !mentions.some((other) => isInside(mention, other)))
-        .sort((first, second) => first.startIndex - second.startIndex);
-}
+const PAYEE_PREFIX_PATTERN = /(?:ค่า|หนี้|เติม(?:เงิน)?(?:เข้า)?|ถอน|กด|\btop.?up|\bwithdraw)(?:บัตร(?:เครดิต)?)? ?$/i;
+const PAYEE_SUFFIX_PATTERN = /^ ?(?:(?:bill|fee|top.?up|axa|auto)\b|แอกซ่า|ออโต้|ลีสซิ่ง)/i;
+/** A "sim card" and a กระปุกออมสิน are things that people buy. */
+const COMPOUND_PREFIX_PATTERN =
+    /(?:กระปุก|สลาก|ซิม|\b(?:sim|gift|birthday|greeting|memory|sd|id|graphics?|business|member(?:ship)?|power|airport|leather|new|a|bought|buy)) ?$/i;
+/** The ambiguous words that name a pocket before the price or at the end: "coffee card 65", "65 coffee card". */
+const SEPARATE_METHOD_PATTERN = /^(?:card|wallet|bank|transfer|qr|บัตร|รูด|โอน|สแกน)[ ,]*(?:¦|$)/i;
+const CASH_WITHDRAWAL_PATTERN =
+    /^[¦ ]*(?:(?:ไป)?(?:ถอน|กด) ?(?:เงิน|ตัง|เอทีเอ็ม|atm|¦)|(?:i |cash )?withdr[ae]w|atm(?! fee)\b)/i;
+const TOP_UP_PATTERN = /เติม|top.?up/i;
+const CARD_BILL_PATTERN = /^[¦ ]*(?:(?:จ่าย|ชำระ|โอน)?(?:ค่า|หนี้)? ?|pay |paid )$/i;
+const LETTER_PATTERN = /[a-zก-ฮ]/i;
 
 /** Joins neighbouring words, such as "บัตร" and "กสิกร", into one `{ mentions, startIndex, endIndex }`. */
-function groupMentions(mentions, text) {
+function listMentionGroups(text, pockets) {
+    const mentions = listMentions(text, [...pockets.map(toPocketTerm), ...GENERAL_TERMS]);
     const groups = [];
     for (const mention of mentions) {
         const group = groups.at(-1);
-        if (group && /^ ?(?:จาก|ผ่าน|from )? ?$/i.test(text.slice(group.endIndex, mention.startIndex))) {
+        if (group && /^ ?(?:จาก|ผ่าน|ของ|from )? ?$/i.test(text.slice(group.endIndex, mention.startIndex))) {
             group.mentions.push(mention);
             group.endIndex = Math.max(group.endIndex, mention.endIndex);
         } else {
@@ -112,13 +33,33 @@ function groupMentions(mentions, text) {
     return groups;
 }
 
-function isPaymentMethod(group, text) {
+function isPartOfItem(group, text) {
     const precedingText = text.slice(0, group.startIndex);
-    if (PAYEE_PREFIX_PATTERN.test(precedingText) || PAYEE_SUFFIX_PATTERN.test(text.slice(group.endIndex))) return false;
+    const followingText = text.slice(group.endIndex);
+    // With no other item, "จ่ายบัตรเครดิต 5000" pays the card's bill.
+    const isCardBill =
+        group.mentions[0].kind === 'card' &&
+        /^[¦ ]*(?:จ่าย|ชำระ|pay|paid) ?$/i.test(precedingText) &&
+        !LETTER_PATTERN.test(followingText);
+    const hasItemPrefix = PAYEE_PREFIX_PATTERN.test(precedingText) || COMPOUND_PREFIX_PATTERN.test(precedingText);
+    return isCardBill || hasItemPrefix || PAYEE_SUFFIX_PATTERN.test(followingText);
+}
+
+function isPaymentMethod(group, text) {
+    if (isPartOfItem(group, text)) return false;
+
+    const precedingText = text.slice(0, group.startIndex);
+    const followingText = text.slice(group.endIndex);
     const followsParsedText = /¦[ ,]*$/.test(precedingText);
+    const isSeparateWord =
+        /(?:^| )$/.test(precedingText) &&
+        SEPARATE_METHOD_PATTERN.test(text.slice(group.startIndex)) &&
+        LETTER_PATTERN.test(precedingText + followingText);
     const isLeadingVerb = group.startIndex === 0 && /^(?:โอน|รูด|transfer)/i.test(text);
     const isUnambiguous = group.mentions.some((mention) => !mention.isAmbiguous);
-    return isUnambiguous || followsParsedText || isLeadingVerb || PREPOSITION_PATTERN.test(precedingText);
+    return (
+        isUnambiguous || followsParsedText || isSeparateWord || isLeadingVerb || PREPOSITION_PATTERN.test(precedingText)
+    );
 }
 
 function findMatchingPocket(pockets, { kind, bankCode, brandName }) {
@@ -159,10 +100,8 @@ export function findNumberedPocketNames(text, pockets) {
  * Finds what the payment was made with: `{ kind, bankCode, brandName, pocketId, span }`, or null.
  * `pocketId` is null when none of `pockets` fits. Of several candidates the last wins, since the item comes first.
  */
-export function findPocketMention(phrase, parsedSpans, pockets) {
-    const text = blankSpans(phrase, parsedSpans);
-    const mentions = listMentions(text, [...pockets.map(toPocketTerm), ...GENERAL_TERMS]);
-    const group = groupMentions(mentions, text)
+export function findPocketMention(text, pockets) {
+    const group = listMentionGroups(text, pockets)
         .filter((candidate) => isPaymentMethod(candidate, text))
         .pop();
     if (!group) return null;
@@ -170,4 +109,20 @@ export function findPocketMention(phrase, parsedSpans, pockets) {
     const preposition = PREPOSITION_PATTERN.exec(text.slice(0, group.startIndex));
     const span = { startIndex: preposition?.index ?? group.startIndex, endIndex: group.endIndex };
     return { ...resolvePocket(group.mentions, pockets), span };
+}
+
+/** The id of the pocket that a cash withdrawal, a wallet top-up or a card bill pays into, or null. */
+export function findDestinationPocketId(text, pockets) {
+    if (CASH_WITHDRAWAL_PATTERN.test(text)) return findMatchingPocket(pockets, { kind: 'cash' })?.id ?? null;
+
+    const group = listMentionGroups(text, pockets).find((candidate) => isPartOfItem(candidate, text));
+    if (!group || /ธรรมเนียม|รายปี|\bfee\b/i.test(text)) return null;
+
+    const { kind, pocketId } = resolvePocket(group.mentions, pockets);
+    const isTopUp = kind === 'ewallet' && TOP_UP_PATTERN.test(text);
+    const isCardBill =
+        kind === 'card' &&
+        group.mentions.some((mention) => !mention.isAmbiguous) &&
+        CARD_BILL_PATTERN.test(text.slice(0, group.startIndex));
+    return isTopUp || isCardBill ? pocketId : null;
 }

@@ -4,11 +4,21 @@ function isThaiScale(token) {
     return token?.type === 'scale' && !token.isEnglish;
 }
 
+function isThaiDigit(token) {
+    return token?.type === 'digit' && !token.isEnglish;
+}
+
 function canMultiply(token, scale) {
     if (token.type === 'numeral') return scale > 10 && (token.value < 10 || scale === MILLION);
     if (token.type === 'half') return scale > 10;
     // Twenty is ยี่สิบ, so in หมื่นสองสิบงวด the สอง ends the price and สิบ counts the instalments.
-    return token.type === 'digit' && !token.isEnglish && !(scale === 10 && ['หนึ่ง', 'สอง'].includes(token.text));
+    return isThaiDigit(token) && !(scale === 10 && ['หนึ่ง', 'สอง'].includes(token.text));
+}
+
+/** Short forms drop a scale between two digits: พันสองห้าสิบ is 1,250 and ร้อยเก้าเก้า is 199. */
+function hasImpliedScale([token, nextToken, followingToken], lastScale) {
+    const startsNextNumber = isThaiScale(followingToken) && followingToken.value >= lastScale / 10;
+    return lastScale >= 100 && isThaiDigit(token) && isThaiDigit(nextToken) && !startsNextNumber;
 }
 
 /** The value of the token that ends a number, or null if it is not part of it. `scale` is the last scale before it. */
@@ -54,6 +64,10 @@ export function readThaiNumber(tokens, isBahtNext) {
             total += token.value * nextToken.value;
             scale = nextToken.value;
             tokenCount += 2;
+        } else if (tokenCount > 0 && hasImpliedScale(tokens.slice(tokenCount), scale)) {
+            scale /= 10;
+            total += token.value * scale;
+            tokenCount += 1;
         } else {
             break;
         }
@@ -70,9 +84,11 @@ export function readThaiNumber(tokens, isBahtNext) {
         : { value: total + finalValue, tokenCount: tokenCount + 1 };
 }
 
-/** Reads one digit word, or a price said digit by digit: สามเก้าเก้า is 399. Two digits (สองสาม) mean "a few". */
+/** Reads one digit word, or a price said digit by digit: สามเก้าเก้า is 399. */
 export function readThaiDigits(tokens) {
-    const digitCount = [...tokens, null].findIndex((token) => token?.type !== 'digit' || token.isEnglish);
-    const tokenCount = digitCount >= 3 ? digitCount : Math.min(digitCount, 1);
+    const digitCount = [...tokens, null].findIndex((token) => !isThaiDigit(token));
+    // หกห้า and เก้าเก้า are prices, but สองสาม means "a few" and สี่ห้าร้อย "four or five hundred".
+    const isTwoDigitPrice = digitCount === 2 && tokens.length === 2 && [5, 9].includes(tokens[1].value);
+    const tokenCount = digitCount >= 3 || isTwoDigitPrice ? digitCount : Math.min(digitCount, 1);
     return { value: tokens.slice(0, tokenCount).reduce((value, token) => value * 10 + token.value, 0), tokenCount };
 }

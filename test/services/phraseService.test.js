@@ -41,6 +41,12 @@ test('a phrase that names no pocket assumes cash and says so', async () => {
     });
 });
 
+test('a second amount is stored in the note and not in the counterparty', async () => {
+    await recordPhrase(services, 'กาแฟ 65 ขนม 30');
+
+    expect(await listTransactions(services)).toMatchObject([{ counterparty: 'กาแฟ ขนม', note: 'กาแฟ 65 ขนม 30' }]);
+});
+
 test('a pending instalment plan reserves nothing', async () => {
     await recordPhrase(services, 'phone 12000 card 10 instalments');
 
@@ -68,4 +74,37 @@ test('the last instalment absorbs the rounding', async () => {
 
 test('a phrase without an amount is refused with the reason', async () => {
     await expect(recordPhrase(services, 'coffee')).rejects.toMatchObject({ code: 'add.errors.noAmount' });
+});
+
+describe('own transfers', () => {
+    let pockets;
+
+    beforeEach(async () => {
+        pockets = [
+            await insertTestPocket(services, { id: 'cash', name: 'Purse', kind: 'cash' }),
+            await insertTestPocket(services, { id: 'bank', name: 'Main', kind: 'bank' }),
+            await insertTestPocket(services, { id: 'wallet', name: 'TrueMoney', kind: 'ewallet' }),
+            await insertTestPocket(services, { id: 'card', name: 'KTC', kind: 'card' }),
+        ];
+    });
+
+    test.each([
+        ['เติมทรูมันนี่ 500', 'bank', 'wallet'],
+        ['top up wallet 500 cash', 'cash', 'wallet'],
+        ['กดเงินสด 1000', 'bank', 'cash'],
+        ['withdrew 1000 cash', 'bank', 'cash'],
+        ['จ่ายบัตร KTC 6000', 'bank', 'card'],
+        ['credit card bill 6000', 'bank', 'card'],
+    ])('"%s" moves money from %s to %s', async (text, pocketId, toPocketId) => {
+        await recordPhrase(services, text);
+
+        expect(await listTransactions(services)).toMatchObject([{ direction: 'transfer', pocketId, toPocketId }]);
+    });
+
+    test.each(['เติมเกม 300 ทรูมันนี่', 'ถอนฟัน 800', 'ค่าบัตร 500', 'credit card fee 200', 'เติมช้อปปี้เพย์ 100'])(
+        '"%s" is spending',
+        (text) => {
+            expect(interpretPhrase(services, text, pockets).direction).toBe('out');
+        },
+    );
 });
