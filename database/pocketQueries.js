@@ -32,7 +32,7 @@ export async function selectPocketBalances(sql) {
 }
 
 /**
- * No total includes an archived pocket, so one that a changed transaction leaves with a balance becomes active again.
+ * Unarchives `pocketId` and `toPocketId` if their balance is not zero, because totals exclude archived pockets.
  */
 export async function reopenPocketsWithBalance(sql, { pocketId, toPocketId }) {
     await sql.run(

@@ -29,7 +29,10 @@ export function useSpeechInput(onTranscript) {
     const listenAction = useAction(listen, { onError: setError });
 
     // The microphone closes when the screen is covered, locked or closed.
-    useEffect(() => (isListening ? () => speech.abort() : undefined), [speech, isListening, isFocused, isUnlocked]);
+    useEffect(() => {
+        if (!isListening) return undefined;
+        return () => speech.abort();
+    }, [speech, isListening, isFocused, isUnlocked]);
 
     function getStatus() {
         if (isListening) return 'listening';

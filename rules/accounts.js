@@ -64,7 +64,11 @@ export function compareMasks(firstMask, secondMask) {
     const comparison = { matchCount: 0, conflictCount: 0 };
     for (let offset = 1; offset <= Math.min(first.length, second.length); offset += 1) {
         if (first.at(-offset) !== 'x' && second.at(-offset) !== 'x') {
-            comparison[first.at(-offset) === second.at(-offset) ? 'matchCount' : 'conflictCount'] += 1;
+            if (first.at(-offset) === second.at(-offset)) {
+                comparison.matchCount += 1;
+            } else {
+                comparison.conflictCount += 1;
+            }
         }
     }
     return comparison;

@@ -14,17 +14,14 @@ const CATEGORY_PATTERNS = Object.entries(KEYWORDS_BY_CATEGORY).map(([categoryId,
     pattern: new RegExp(`${joinSources(thai)}|\\b(?:${joinSources(english)})(?![a-z\\d])`, 'i'),
 }));
 
-/** The earliest keyword wins (ค่าไฟคอนโด is a bill), and then the longest (ค่าเช่ารถ is not housing). */
+/** Prefers the earliest keyword (ค่าไฟคอนโด is a bill), and then the longest (ค่าเช่ารถ is not housing). */
 function findCategoryByKeyword(text) {
     const normalizedText = normalizeText(text).replace(TITLED_NAME_PATTERN, '');
-    const [bestMatch] = CATEGORY_PATTERNS.map(({ categoryId, pattern }) => ({
-        categoryId,
-        match: pattern.exec(normalizedText),
-    }))
-        .filter(({ match }) => match !== null)
-        .sort(
-            ({ match: first }, { match: second }) => first.index - second.index || second[0].length - first[0].length,
-        );
+    const matches = CATEGORY_PATTERNS.flatMap(({ categoryId, pattern }) => {
+        const match = pattern.exec(normalizedText);
+        return match ? [{ categoryId, index: match.index, length: match[0].length }] : [];
+    });
+    const [bestMatch] = matches.sort((first, second) => first.index - second.index || second.length - first.length);
     return bestMatch?.categoryId ?? null;
 }
 

@@ -156,6 +156,7 @@ function getReadQuality({ reading }) {
 
 /** One draft from several reads of a slip: the best read, with its missing or doubtful fields taken from the others. */
 function combineSlipDrafts(slipDrafts) {
+    if (slipDrafts.length === 0) return null;
     if (slipDrafts.length === 1) return slipDrafts[0];
     const rankedDrafts = [...slipDrafts].sort((first, second) => getReadQuality(second) - getReadQuality(first));
     const readings = rankedDrafts.map((draft) => draft.reading);
@@ -176,10 +177,9 @@ function combineSlipDrafts(slipDrafts) {
  * receipt and one alert for each side. Discarded copies of a slip still contribute their fields.
  */
 export function groupEvidence(drafts) {
-    const [slip, receipt] = [false, true].map((isReceipt) => {
-        const reads = drafts.filter((draft) => draft.kind === 'slip' && draft.isReceipt === isReceipt);
-        return reads.length > 0 ? combineSlipDrafts(reads) : null;
-    });
+    const slipDrafts = drafts.filter((draft) => draft.kind === 'slip');
+    const slip = combineSlipDrafts(slipDrafts.filter((draft) => !draft.isReceipt));
+    const receipt = combineSlipDrafts(slipDrafts.filter((draft) => draft.isReceipt));
     const alerts = drafts.filter((draft) => draft.kind === 'alert' && !draft.duplicateReason);
     return { slip, receipt, alerts, all: [slip, receipt, ...alerts].filter(Boolean) };
 }

@@ -7,7 +7,7 @@ import { groupEvidence } from './drafts';
 import { doNamesMatch } from './names';
 import { resolveTransactionRoute } from './paymentFields';
 
-// A part payment or a rounded-up one is worth a question; an unrelated deposit is not.
+// The ratios to `owedSatang` that include a partial or rounded-up repayment.
 const MIN_SIMILAR_AMOUNT_RATIO = 0.5;
 const MAX_SIMILAR_AMOUNT_RATIO = 1.1;
 
@@ -33,7 +33,7 @@ export function toRepayment({ transaction, drafts }, pockets) {
     return {
         senderName: printedName ?? (direction === 'in' ? transaction.counterparty : null),
         amountSatang,
-        // The user has just chosen a shared slip, so its date does not rule it out.
+        // The user has just chosen a shared slip, so its date is not checked.
         paidAt: source === 'share' && status === 'pending' ? null : transaction.occurredAt,
         isPersonalDeposit: direction === 'in' && !pocket?.isBusiness,
     };

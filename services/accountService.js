@@ -64,19 +64,21 @@ export function getPromptPayLink(services) {
     return services.database.read(selectPromptPayLink);
 }
 
-async function selectDuplicatePockets(sql) {
+async function loadDuplicatePockets(sql) {
     return findDuplicatePockets(await selectPocketsWithAliases(sql));
 }
 
 /** Merges the pockets that are one account, in one database transaction. */
 export async function mergeDuplicatePockets(services) {
-    if ((await services.database.read(selectDuplicatePockets)) === null) return;
+    if ((await services.database.read(loadDuplicatePockets)) === null) return;
     await services.database.write(async (sql) => {
-        for (let pair = await selectDuplicatePockets(sql); pair !== null; pair = await selectDuplicatePockets(sql)) {
+        let pair = await loadDuplicatePockets(sql);
+        while (pair !== null) {
             const { kept, removed } = pair;
             await pocketsTable.update(sql, kept.id, getMergedPocketFields(kept, removed));
             await repointReferences(sql, 'pockets', { fromId: removed.id, toId: kept.id });
             await pocketsTable.remove(sql, removed.id);
+            pair = await loadDuplicatePockets(sql);
         }
         await reassignPendingTransactions(services, sql);
     });

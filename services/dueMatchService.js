@@ -32,9 +32,9 @@ export async function loadDoubleCountedDues(sql, { dues, cycle, date }) {
     const matchedDues = new Set();
     for (const due of dues.filter(canHaveMatch)) {
         const payments = await loadMatchingPayments(sql, { due, cycle, isMatch: isSuggestedPayment });
-        payments
-            .filter((payment) => payment.status !== 'pending')
-            .forEach((payment) => matchedDues.add(findMatchingDue(payment, dues, cycle)));
+        for (const payment of payments) {
+            if (payment.status !== 'pending') matchedDues.add(findMatchingDue(payment, dues, cycle));
+        }
     }
     return [...matchedDues];
 }
@@ -50,7 +50,7 @@ export function findDueForTransaction(services, transactionId) {
     });
 }
 
-/** The ways to tick a due: `suggestions`, `candidates` to link by hand, and the `payingPocket` or null. */
+/** The ways to tick a due: `suggestions`, `candidates` to link manually, and the `payingPocket` or null. */
 export function getTickOptions(services, dueKey) {
     return services.database.read(async (sql) => {
         const { dues, cycle } = await loadDueState(sql, getToday(services));
@@ -70,7 +70,7 @@ export function getTickOptions(services, dueKey) {
     });
 }
 
-/** Stops suggesting the transactions. They can still be linked by hand. */
+/** Stops suggesting the transactions. They can still be linked manually. */
 export function rejectMatches(services, transactionIds) {
     return services.database.write(async (sql) => {
         for (const transactionId of transactionIds) {

@@ -6,7 +6,7 @@ import { importDraft } from './importService';
 import { proposePlan } from './planService';
 import { listActivePockets } from './pocketService';
 
-function proposePocket(services, { kind, bankCode, brandName }) {
+function createPhrasePocketProposal(services, { kind, bankCode, brandName }) {
     const t = getTranslator(services);
     const bankName = findBank(bankCode)?.[getLanguage(services)];
     const issuerName = bankName && kind === 'card' ? t('add.cardName', { bankName }) : bankName;
@@ -16,7 +16,7 @@ function proposePocket(services, { kind, bankCode, brandName }) {
 /** What recordPhrase would record (see createEntry). Throws an AppError that says why a phrase cannot be recorded. */
 export function interpretPhrase(services, text, pockets) {
     const entry = createEntry(parsePhrase(text, { pockets }), { pockets, now: services.clock.now() });
-    return entry.pocket.id ? entry : { ...entry, pocket: proposePocket(services, entry.pocket) };
+    return entry.pocket.id ? entry : { ...entry, pocket: createPhrasePocketProposal(services, entry.pocket) };
 }
 
 /** Records a pending transaction. A new pocket or an instalment plan takes effect only when it is confirmed. */

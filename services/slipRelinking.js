@@ -3,11 +3,11 @@ import { slipsTable } from '../database/tables';
 import { getCopyProof } from '../rules/duplicates/slipCopies';
 
 /** The stored slips that `draft` is a proven copy of, identical files first. */
-async function selectCopiedSlips(sql, draft) {
+async function loadCopiedSlips(sql, draft) {
     const storedDrafts = (await selectRelatedPayments(sql, draft)).flatMap((payment) => payment.drafts);
-    const selectByProof = (proof) =>
+    const filterByProof = (proof) =>
         storedDrafts.filter((stored) => stored.kind === 'slip' && getCopyProof(draft, stored) === proof);
-    return [...selectByProof('sameImage'), ...selectByProof('sameReference')].map((stored) => stored.slip);
+    return [...filterByProof('sameImage'), ...filterByProof('sameReference')].map((stored) => stored.slip);
 }
 
 /** An edited photo keeps its asset id, so the hash must agree too. */
@@ -17,7 +17,7 @@ function isSameAsset(slip, { assetId, imageHash }) {
 
 /** The stored slip that a scanned photo replaces because the slip's own image is gone, or null. */
 export async function findSlipToRelink(services, draft) {
-    const slips = await services.database.read((sql) => selectCopiedSlips(sql, draft));
+    const slips = await services.database.read((sql) => loadCopiedSlips(sql, draft));
     if (slips.some((slip) => isSameAsset(slip, draft))) return null;
     for (const slip of slips) {
         const { assetId, fileName } = slip;
@@ -28,7 +28,7 @@ export async function findSlipToRelink(services, draft) {
 
 /** Resolves to the id of the stored slip that the scanned photo belongs to, relinking it if needed, or to null. */
 export async function linkKnownPhoto(sql, draft, slipToRelink) {
-    const slips = await selectCopiedSlips(sql, draft);
+    const slips = await loadCopiedSlips(sql, draft);
     const linkedSlip = slips.find((slip) => isSameAsset(slip, draft));
     if (linkedSlip) return linkedSlip.id;
 

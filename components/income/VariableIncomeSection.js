@@ -11,7 +11,7 @@ import { QueryView } from '../common';
 import { SwitchRow } from '../inputs';
 import { BaselineCard } from './BaselineCard';
 
-const Baseline = () => {
+const BaselineView = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const baselineQuery = useQuery(getIncomeBaseline);
@@ -46,7 +46,7 @@ export const VariableIncomeSection = () => {
                     onChange={(variableIncome) => updateAction.run({ variableIncome })}
                 />
             </ListCard>
-            {isEnabled && <Baseline />}
+            {isEnabled && <BaselineView />}
         </>
     );
 };

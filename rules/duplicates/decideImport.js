@@ -9,7 +9,9 @@ import { findTypedMatch } from './typedEntries';
 export function preparePayment(payment, pockets) {
     const addRoute = (draft) => draft && addRouteToDraft(draft, pockets, payment.transaction);
     const group = groupEvidence(payment.drafts);
-    const [slip, receipt, ...alerts] = [group.slip, group.receipt, ...group.alerts].map(addRoute);
+    const slip = addRoute(group.slip);
+    const receipt = addRoute(group.receipt);
+    const alerts = group.alerts.map(addRoute);
     return {
         ...payment,
         drafts: payment.drafts.map(addRoute),
