@@ -15,7 +15,9 @@ const MIN_LIKELY_PRICE_BAHT = 5;
 
 /** A number is an identifier when the text `before` it, its own `digits` and the text `after` it fit one entry. */
 const IDENTIFIER_RULES = [
-    { before: IDENTIFIER_LABEL_PATTERN },
+    // A label can also end an item, so the round number in "hotel room 1200 taxi 200" is a price.
+    { before: IDENTIFIER_LABEL_PATTERN, digits: /^(?![\d,]{2,}0$)/ },
+    { before: IDENTIFIER_LABEL_PATTERN, after: /^(?: \d|$)/ },
     { before: PRODUCT_LINE_PATTERN, digits: /^\d\d?$/ },
     { before: /(?<!เงิน|ราย)(?:เดือน|งวด|เทอม|รอบ|เล่ม|ภาค|แพ็?[คก]|pack of) ?$/, digits: /^\d\d?$/ },
     { before: /(?:น้ำมัน|เติม|เบนซิน|gas|fuel|petrol) ?$/i, digits: /^9[15]$/ },
@@ -73,7 +75,9 @@ function isEnglishQuantity({ startIndex, endIndex }, text) {
 /** True for an unlabelled number without a currency that reads as a count or a model: "กาแฟ 2", "Air Max 90 3500". */
 export function isCountOrModel(number, nextNumber, text) {
     const isCount = Number.isInteger(number.value) && number.value <= MAX_COUNT;
-    const isTooSmallForPrice = number.value < MIN_LIKELY_PRICE_BAHT || number.value * 100 <= nextNumber?.value;
+    const isRoundPrice = number.value >= 10 && number.value % 5 === 0;
+    const isTooSmallForPrice =
+        number.value < MIN_LIKELY_PRICE_BAHT || (!isRoundPrice && number.value * 100 <= nextNumber?.value);
     if (isCount && ((number.isNumeral && isTooSmallForPrice) || isEnglishQuantity(number, text))) return true;
     if (couldBeThousands(number, text) || !isDirectlyBeforePrice(number, nextNumber, text)) return false;
     // Of the numbers in words, only "4K" and "18k" are models. สองสามร้อย is "two or three hundred".
