@@ -1,7 +1,7 @@
 /** Decides a payment's direction and pockets from which of its two parties are the user. */
 import { getLastVisibleDigits } from './accounts';
 import { OPPOSITE_SIDE, SIDES } from './drafts';
-import { doNamesConflict } from './names';
+import { doNamesConflict, doNamesMatch } from './names';
 import { findMatchingPockets, MATCH_STRENGTH, POCKET_KIND_BY_ACCOUNT_TYPE } from './pocketMatching';
 
 export const OWN_SIDES_BY_DIRECTION = { out: ['payer'], in: ['payee'], transfer: ['payer', 'payee'] };
@@ -59,7 +59,14 @@ function describeSide(drafts, side, pockets, fixedPocketId) {
     return { party, isCertain: ownDraft !== undefined, ...match };
 }
 
-function inferDirection(drafts, { payer, payee }) {
+/** Money that a business pocket pays to its own holder is a draw and not a cost, even when the account is unknown. */
+function isDraw(drafts, payer, pockets) {
+    const isPaidByBusiness = pockets.some(({ id, isBusiness }) => isBusiness && payer.pocketIds.includes(id));
+    const isPaidToHolder = (draft) => doNamesMatch(draft.payer.name, draft.payee.name);
+    return payer.strength >= MATCH_STRENGTH.digits && isPaidByBusiness && drafts.some(isPaidToHolder);
+}
+
+function inferDirection(drafts, { payer, payee }, pockets) {
     // For a user without a cash pocket, a withdrawal is spending.
     if (payee.party.type === 'cash' && payee.pocketIds.length > 0) return 'transfer';
 
@@ -69,7 +76,8 @@ function inferDirection(drafts, { payer, payee }) {
 
     // Most slips in a library are the user's own payments, so a weak match is likelier to be true for the payer.
     const minPayerStrength = canBeOnePerson ? MATCH_STRENGTH.partialDigits : MATCH_STRENGTH.digits;
-    const isPayeeOwn = isOwn(payee, isSelfTransfer ? MATCH_STRENGTH.bank : MATCH_STRENGTH.digits);
+    const isPayeeOwn =
+        isOwn(payee, isSelfTransfer ? MATCH_STRENGTH.bank : MATCH_STRENGTH.digits) || isDraw(drafts, payer, pockets);
     const isPayerOwn = isOwn(payer, minPayerStrength) || (isSelfTransfer && isPayeeOwn);
     if (isPayerOwn && isPayeeOwn) {
         const pocketIds = new Set([...payer.pocketIds, ...payee.pocketIds]);
@@ -93,7 +101,7 @@ export function resolveRoute(drafts, pockets, { direction: fixedDirection = null
     const sides = Object.fromEntries(
         SIDES.map((side) => [side, describeSide(drafts, side, pockets, fixedPocketIds[side])]),
     );
-    const direction = fixedDirection ?? inferDirection(drafts, sides);
+    const direction = fixedDirection ?? inferDirection(drafts, sides, pockets);
     const ends = { payer: null, payee: null };
     for (const side of OWN_SIDES_BY_DIRECTION[direction]) {
         const { party, pocketIds, strength } = sides[side];
