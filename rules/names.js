@@ -10,6 +10,7 @@ const THAI_TONE_PATTERN = /[\u0e47-\u0e4e]/g;
 const THAI_LETTER_PATTERN = /[ก-ฮ]/;
 
 const CHARACTERS_PER_TOLERATED_ERROR = 6;
+const MAX_CORRECTED_FRACTION = 0.5;
 const MIN_LENGTH_WITHOUT_MARKS = 4;
 const MIN_TRUNCATED_LENGTH = 10;
 const MIN_WORD_BOUNDARY_SHIFT = 3;
@@ -61,6 +62,12 @@ export function doNamesMatch(firstName, secondName) {
         areSpellingsSimilar(first.fullName, second.fullName) ||
         (canBeTruncated && haveSimilarPrefix(first.fullName, second.fullName))
     );
+}
+
+/** Whether `typedName` keeps most of `readName`, as the correction of a misread does and a label of its own does not. */
+export function isNameCorrection(readName, typedName) {
+    const [read, typed] = [readName, typedName].map(normalizeName);
+    return distance(read, typed) <= Math.max(read.length, typed.length) * MAX_CORRECTED_FRACTION;
 }
 
 /** False when a name is missing, or when one is Thai and the other Latin: those can be one person's two spellings. */

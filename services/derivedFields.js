@@ -4,7 +4,7 @@ import { transactionsTable } from '../database/tables';
 import { getLanguage, getTranslator } from '../locales/i18n';
 import { findBank } from '../rules/banks';
 import { groupEvidence } from '../rules/drafts';
-import { doNamesMatch } from '../rules/names';
+import { doNamesMatch, isNameCorrection } from '../rules/names';
 import {
     deriveDetailFields,
     getChangedFields,
@@ -46,7 +46,8 @@ export function deriveRouteFields(services, { transaction, drafts }, pockets, ro
 async function findConfirmedSpelling(sql, payee) {
     const spellings = payee.mask === null ? [] : await selectConfirmedSpellings(sql, payee.mask);
     const isSameName = ({ confirmedName, readName }) =>
-        doNamesMatch(payee.name, confirmedName) || doNamesMatch(payee.name, readName);
+        doNamesMatch(payee.name, confirmedName) ||
+        (doNamesMatch(payee.name, readName) && isNameCorrection(readName, confirmedName));
     return spellings.find(isSameName)?.confirmedName ?? null;
 }
 

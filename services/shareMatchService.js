@@ -11,14 +11,14 @@ async function loadRepayment(sql, transactionId) {
     return toRepayment(payment, await selectPocketsWithAliases(sql));
 }
 
-/** Returns `{ repaidShare, candidateShares }`: the share that a payment repays, or else the ones that it may repay. */
+/** `{ repaidShare, candidateShares, senderName }`: the share that a payment repays, or else those that it may repay. */
 export function getShareMatch(services, transactionId) {
     return services.database.read(async (sql) => {
         const repayment = await loadRepayment(sql, transactionId);
-        if (repayment === null) return { repaidShare: null, candidateShares: [] };
+        if (repayment === null) return { repaidShare: null, candidateShares: [], senderName: null };
         const repaidShare = await selectShareRepaidBy(sql, transactionId);
         const candidateShares = repaidShare ? [] : listCandidateShares(await selectOpenShares(sql), repayment);
-        return { repaidShare, candidateShares };
+        return { repaidShare, candidateShares, senderName: repayment.senderName };
     });
 }
 

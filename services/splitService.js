@@ -90,14 +90,17 @@ async function claimExpense(services, sql, { expenseId, totalSatang }) {
 }
 
 async function recordExpense(services, sql, { title, totalSatang, pocketId, paidAt = services.clock.now() }) {
+    const t = getTranslator(services);
     const expenseId = await insertTransaction(services, sql, {
         direction: 'out',
         status: 'pending',
         amountSatang: totalSatang,
         occurredAt: paidAt,
+        // Without a title the name stays empty, so that the bill's slip can supply it.
         counterparty: title,
+        note: title ? '' : t('splits.untitled'),
         pocketId,
-        proposedPocket: pocketId ? null : { name: getTranslator(services)('pocketKinds.bank'), kind: 'bank' },
+        proposedPocket: pocketId ? null : { name: t('pocketKinds.bank'), kind: 'bank' },
     });
     // Confirming applies the ledger's checks, which reject a future date.
     await confirmPending(services, sql, expenseId);
@@ -137,13 +140,15 @@ async function applyEarlierRepayments(services, sql, splitId) {
  */
 export async function createSplit(services, values) {
     const { totalSatang, ownSatang } = values;
-    const title = values.title?.trim() || getTranslator(services)('splits.untitled');
+    const typedTitle = values.title?.trim() ?? '';
     const friendNames = parseFriendNames(values.friendNames);
     const { shareSatang } = divideBill({ totalSatang, ownSatang, friendCount: friendNames.length });
 
     return services.database.write(async (sql) => {
+        const expenseId = await resolveExpenseId(services, sql, { ...values, title: typedTitle });
+        const expense = await transactionsTable.findById(sql, expenseId);
+        const title = typedTitle || expense.counterparty || getTranslator(services)('splits.untitled');
         const split = { id: services.crypto.createId(), title, totalSatang, createdAt: services.clock.now() };
-        const expenseId = await resolveExpenseId(services, sql, { ...values, title });
         await splitsTable.insert(sql, { ...split, expenseId });
         for (const friendName of friendNames) {
             const share = { id: services.crypto.createId(), splitId: split.id, friendName, amountSatang: shareSatang };

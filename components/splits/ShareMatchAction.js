@@ -38,9 +38,11 @@ export const ShareMatchAction = ({ transaction }) => {
             />
             {isSheetOpen && (
                 <Sheet title={t('splits.match.title')} onClose={closeSheet}>
-                    <AppText variant="label" color="secondary">
-                        {t('splits.match.hint')}
-                    </AppText>
+                    {Boolean(match.senderName) && (
+                        <AppText variant="label" color="secondary">
+                            {t('splits.match.hint', { name: match.senderName })}
+                        </AppText>
+                    )}
                     <Column>
                         {match.candidateShares.map((share) => (
                             <ListRow

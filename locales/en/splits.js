@@ -69,7 +69,7 @@ export default {
             question: 'Is a friend paying you back?',
             choose: 'Choose whose share',
             title: 'Whose share is this?',
-            hint: 'Slipjai remembers the name on this slip for next time.',
+            hint: 'The sender is “{{name}}”. Slipjai remembers that name for next time.',
             none: 'None of these',
         },
         errors: {

@@ -11,7 +11,9 @@ import {
     importSlip,
     insertScbPocket,
     listPockets,
+    listTransactions,
     SCB_ACCOUNT,
+    SHOP,
 } from '../support/ledgerFixtures';
 import {
     createOrganiserServices,
@@ -44,6 +46,11 @@ beforeEach(async () => {
 });
 
 describe('the expense', () => {
+    async function mergeDinnerSlip() {
+        const { transactionId } = await importSlip(services, createReading({ baht: 900, time: '21:00' }));
+        await answerSamePayment(services, transactionId, true);
+    }
+
     test('is recorded once, and the debts are not spendable', async () => {
         await splitDinner(services);
 
@@ -74,6 +81,23 @@ describe('the expense', () => {
             expect([hasQuestion, await getFigures()]).toEqual([true, { leftBaht: 4100, owedBaht: 600 }]);
         },
     );
+
+    test('of an untitled split takes its name from the slip', async () => {
+        await splitDinner(services);
+
+        await mergeDinnerSlip();
+
+        expect(await listTransactions(services)).toMatchObject([{ counterparty: SHOP.name }]);
+    });
+
+    test('does not lend its title to the restaurant’s next slip', async () => {
+        await splitDinner(services, { title: 'วันเกิดมาลี' });
+        await mergeDinnerSlip();
+
+        await importSlip(services, createReading({ baht: 120, time: '22:00' }));
+
+        expect((await listTransactions(services)).at(-1).counterparty).toBe(SHOP.name);
+    });
 
     test('is not assumed to be last week’s payment of the same amount', async () => {
         const { transactionId } = await importSlip(services, createReading({ baht: 900, time: '2027-02-03 12:00' }));
