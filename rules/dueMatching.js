@@ -3,6 +3,7 @@ import { addDays, DAY_MS, getDayStart } from './dates';
 import { isStatement } from './dues';
 import { findMinBy } from './lookups';
 import { doNamesMatch, normalizeName } from './names';
+import { hasThaiLetter } from './text';
 
 const AMOUNT_TOLERANCE_PERCENT = 1;
 // Half a month, so that a late payment of the previous due is not taken for an early one.
@@ -43,7 +44,7 @@ export function canPayDue(transaction, due) {
 /** Thai has no spaces between words, so a Thai name may be any long enough part of the counterparty. */
 function containsName(counterparty, name) {
     const [text, fragment] = [counterparty, name].map(normalizeName);
-    if (/[ก-ฮ]/.test(fragment)) {
+    if (hasThaiLetter(fragment)) {
         return fragment.length >= MIN_THAI_FRAGMENT_LENGTH && text.includes(fragment);
     }
     return fragment !== '' && ` ${text} `.includes(` ${fragment} `);

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { normalizeText } from './text';
+import { hasThaiLetter, normalizeText } from './text';
 
 const TITLE_PATTERN =
     /^(?:นางสาว|นาง|นาย|เด็กชาย|เด็กหญิง|คุณ |น\.? ?ส[. ]|ด\.? ?[ชญ]\.|ดร\.|บจก?\.|บมจ\.|หจก\.|บริษัท|(?:mrs|mr|ms|miss|dr|khun)\b)/;
@@ -7,7 +7,6 @@ const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
 /** Vowel and tone marks above and below the line, which OCR drops or confuses most often. */
 const THAI_MARK_PATTERN = /[\u0e31\u0e34-\u0e3a\u0e47-\u0e4e]/g;
 const THAI_TONE_PATTERN = /[\u0e47-\u0e4e]/g;
-const THAI_LETTER_PATTERN = /[ก-ฮ]/;
 
 const CHARACTERS_PER_TOLERATED_ERROR = 6;
 const MAX_CORRECTED_FRACTION = 0.5;
@@ -73,7 +72,6 @@ export function isNameCorrection(readName, typedName) {
 /** False when a name is missing, or when one is Thai and the other Latin: those can be one person's two spellings. */
 export function doNamesConflict(firstName, secondName) {
     const [first, second] = [firstName, secondName].map(normalizeName);
-    const areComparable =
-        first !== '' && second !== '' && THAI_LETTER_PATTERN.test(first) === THAI_LETTER_PATTERN.test(second);
+    const areComparable = first !== '' && second !== '' && hasThaiLetter(first) === hasThaiLetter(second);
     return areComparable && !doNamesMatch(firstName, secondName);
 }

@@ -6,7 +6,7 @@ import { parseBalance, sumSatang } from './money';
 import { normalizeDashes, normalizeText } from './text';
 
 const MIN_SUFFIX_LENGTH = 3;
-const MAX_SUFFIX_LENGTH = 4;
+export const MAX_SUFFIX_LENGTH = 4;
 
 /** Cards and pay-later accounts hold debt as a negative balance. */
 export function isCreditKind(pocketKind) {

@@ -3,10 +3,9 @@ import { getLastVisibleDigits } from './accounts';
 import { OPPOSITE_SIDE, SIDES } from './drafts';
 import { doNamesConflict, doNamesMatch } from './names';
 import { findMatchingPockets, MATCH_STRENGTH, POCKET_KIND_BY_ACCOUNT_TYPE } from './pocketMatching';
+import { MAX_SUFFIX_LENGTH } from './pockets';
 
 export const OWN_SIDES_BY_DIRECTION = { out: ['payer'], in: ['payee'], transfer: ['payer', 'payee'] };
-
-const MAX_SUFFIX_LENGTH = 4;
 
 /** The transaction columns that hold each own side's pocket, for example `[{ side, idField, proposalField }]`. */
 export function getPocketColumns(direction) {

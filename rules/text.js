@@ -20,3 +20,7 @@ export function normalizeText(text) {
 export function normalizeDashes(text) {
     return text.replace(/[\u2010-\u2015\u2212]/g, '-');
 }
+
+export function hasThaiLetter(text) {
+    return /[ก-ฮ]/.test(text);
+}

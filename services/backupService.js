@@ -14,9 +14,9 @@ import {
     SALT_BYTE_COUNT,
 } from '../rules/backupFormat';
 import { getPortableSettings, getRestoredSettings } from '../rules/backupPolicy';
-import { toBangkokDate } from '../rules/dates';
 import { scaleProgress } from '../utils/progress';
 import { eraseBackupKey, storeBackupKey } from './backupKey';
+import { getToday } from './cycleService';
 
 const DEVICE_ID_STORAGE_KEY = 'slipjai.deviceId';
 
@@ -62,7 +62,7 @@ export async function createBackup(services, backupKey, onProgress) {
 export async function createBackupFile(services, passphrase, onProgress) {
     const backupKey = await createBackupKey(services, passphrase, scaleProgress(onProgress, 0, 0.6));
     return {
-        fileName: `slipjai-backup-${toBangkokDate(services.clock.now())}.slipjai`,
+        fileName: `slipjai-backup-${getToday(services)}.slipjai`,
         mimeType: 'application/octet-stream',
         bytes: await createBackup(services, backupKey, scaleProgress(onProgress, 0.6, 1)),
     };

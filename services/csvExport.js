@@ -2,8 +2,9 @@ import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import Papa from 'papaparse';
 import { countMatchingTransactions, selectMatchingTransactions } from '../database/searchQueries';
 import { getTranslator } from '../locales/i18n';
-import { toBangkokDate, toBangkokIsoString } from '../rules/dates';
+import { toBangkokIsoString } from '../rules/dates';
 import { toDecimalString } from '../rules/money';
+import { getToday } from './cycleService';
 
 const CSV_COLUMNS = [
     'date',
@@ -76,5 +77,5 @@ export async function createSearchCsv(services, filters, onProgress) {
         onProgress?.(Math.min(1, (chunks.length * CHUNK_ROW_COUNT) / totalRowCount));
         transactions = await readChunk(transactions.at(-1));
     }
-    return assembleCsvFile(t, `slipjai-${toBangkokDate(services.clock.now())}.csv`, chunks);
+    return assembleCsvFile(t, `slipjai-${getToday(services)}.csv`, chunks);
 }

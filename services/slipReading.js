@@ -1,29 +1,30 @@
 import { selectReadingByHash, selectReadingByReference } from '../database/paymentQueries';
+import { READER_ERROR_CODES } from '../reader/host/protocol';
 import { readSlip } from '../reader/readSlip';
 import { FAILED_READING, getReferenceKey } from '../rules/drafts';
 
-/** Failures after which a picked or shared image still gives a card, to fill in by hand. */
+/** Failures after which a picked or shared image still creates a pending transaction, for manual entry. */
 const UNREADABLE_ERROR_CODES = [
     'scan.errors.imageUnreadable',
     'scan.errors.imageTooLarge',
-    'scan.errors.readerUnsupported',
-    'scan.errors.readerCrashed',
-    'scan.errors.readerUnavailable',
+    READER_ERROR_CODES.unsupported,
+    READER_ERROR_CODES.crashed,
+    READER_ERROR_CODES.unavailable,
 ];
 
-/** A copy that is known by its hash or QR reference reuses the stored reading, unless that read was poor. */
-async function readUnlessKnown(services, image, isSlipExpected) {
-    let knownReading = await services.database.read((sql) => selectReadingByHash(sql, image.imageHash));
-    if (knownReading) return { ...knownReading, isOcrSkipped: true };
+/** Reuses the stored reading with the same hash or QR reference, if its `readState` is 'read'. */
+async function readSlipWithCache(services, image, isSlipExpected) {
+    let storedReading = await services.database.read((sql) => selectReadingByHash(sql, image.imageHash));
+    if (storedReading) return { ...storedReading, isOcrSkipped: true };
 
     async function shouldSkipOcr({ qrRef }) {
         const reference = { qrRef, referenceKey: getReferenceKey(qrRef) };
-        knownReading = await services.database.read((sql) => selectReadingByReference(sql, reference));
-        return knownReading !== null;
+        storedReading = await services.database.read((sql) => selectReadingByReference(sql, reference));
+        return storedReading !== null;
     }
     const options = { now: services.clock.now(), isSlipExpected, shouldSkipOcr };
     const reading = await readSlip(services.reader, { bytes: image.bytes, qrText: image.qrText }, options);
-    return reading.isOcrSkipped ? { ...knownReading, isOcrSkipped: true } : reading;
+    return reading.isOcrSkipped ? { ...storedReading, isOcrSkipped: true } : reading;
 }
 
 /** Resolves to `{ reading, imageHash }`. `imageHash` is null when an expected slip's file could not be loaded. */
@@ -32,7 +33,7 @@ export async function readImage(services, source, { isSlipExpected }) {
     try {
         const image = await services.images.load(source);
         imageHash = image.imageHash;
-        return { reading: await readUnlessKnown(services, image, isSlipExpected), imageHash };
+        return { reading: await readSlipWithCache(services, image, isSlipExpected), imageHash };
     } catch (error) {
         if (!isSlipExpected || !UNREADABLE_ERROR_CODES.includes(error.code)) throw error;
         return { reading: FAILED_READING, imageHash };

@@ -1,5 +1,5 @@
 import { getLanguage, i18n } from '../locales/i18n';
-import { toBangkokDate } from '../rules/dates';
+import { getToday } from '../services/cycleService';
 import { invalidateQueries, useAppStore } from './appStore';
 import { dispatchLockEvent } from './lockStore';
 import { dismissToast } from './toastStore';
@@ -15,7 +15,7 @@ function syncLanguage(services) {
 }
 
 function syncToday(services) {
-    const today = toBangkokDate(services.clock.now());
+    const today = getToday(services);
     if (today !== useAppStore.getState().today) {
         useAppStore.setState({ today });
         invalidateQueries();

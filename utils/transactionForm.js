@@ -2,6 +2,7 @@
 import { AppError } from '../rules/AppError';
 import { findById } from '../rules/lookups';
 import { parseAmount, parseBalance } from '../rules/money';
+import { isSpendable } from '../rules/pockets';
 import { isFutureTime } from '../rules/transactionChecks';
 import { toAmountText } from './formatMoney';
 
@@ -37,7 +38,7 @@ export function assertNotFuture(occurredAt, now) {
 
 /** A manual entry before its first save. Payments that leave no slip are mostly cash, so that pocket is preferred. */
 export function createBlankTransaction({ now, pockets }) {
-    const spendingPockets = pockets.filter((pocket) => !pocket.isBusiness && !pocket.isSavings);
+    const spendingPockets = pockets.filter(isSpendable);
     const defaultPocket = spendingPockets.find((pocket) => pocket.kind === 'cash') ?? spendingPockets[0];
     return {
         source: 'manual',

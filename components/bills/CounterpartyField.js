@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { MAX_COUNTERPARTY_LENGTH } from '../../rules/transactionChecks';
 import { TextField } from '../inputs';
-
-const MAX_COUNTERPARTY_LENGTH = 200;
 
 export const CounterpartyField = ({ control }) => {
     const { t } = useTranslation();
