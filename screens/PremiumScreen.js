@@ -4,10 +4,12 @@ import { Notice, Page, QueryPage } from '../components/common';
 import { PremiumStatusNotice, PurchaseButtons } from '../components/premium';
 import { useQuery } from '../hooks/useQuery';
 import { PREMIUM_FEATURE_ICONS } from '../rules/premium';
+import { useServices } from '../hooks/useServices';
 import { refreshPremiumStatus } from '../services/premiumService';
 
 export default function PremiumScreen() {
     const { t } = useTranslation();
+    const { entitlements } = useServices();
     const statusQuery = useQuery(refreshPremiumStatus);
 
     return (
@@ -16,7 +18,7 @@ export default function PremiumScreen() {
                 <Page
                     title={t('menu.Premium.title')}
                     subtitle={t('menu.Premium.detail')}
-                    footer={<PurchaseButtons status={status} />}
+                    footer={entitlements && <PurchaseButtons status={status} />}
                 >
                     <PremiumStatusNotice status={status} />
                     <TopicList keyPrefix="premium.features" iconsByTopic={PREMIUM_FEATURE_ICONS} />

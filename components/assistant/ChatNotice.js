@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../hooks/useServices';
 import { ErrorNotice, Notice } from '../common';
 
 /** The one status line above the question field, if there is anything to say. */
 export const ChatNotice = ({ isSending, isQuotaUsed, error }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { assistant } = useServices();
 
-    if (!assistant) return <Notice tone="neutral" message={t('assistant.errors.unavailable')} />;
     if (isSending) return <Notice icon="ellipsis-horizontal" message={t('assistant.waiting')} />;
     if (isQuotaUsed) {
         return (

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
 import { countRemainingQuestions } from '../../services/assistantService';
 import { useAppStore } from '../../stores/appStore';
 import { sendQuestion } from '../../stores/assistantStore';
 import { RoundButton } from '../buttons';
-import { Page } from '../common';
+import { EmptyState, Page } from '../common';
 import { ChatNotice } from './ChatNotice';
 import { ConsentSheet } from './ConsentSheet';
 import { Conversation } from './Conversation';
@@ -13,6 +14,7 @@ import { QuestionInput } from './QuestionInput';
 
 export const ChatPage = () => {
     const { t } = useTranslation();
+    const { assistant } = useServices();
     const remainingCount = useAppStore((state) => countRemainingQuestions(state.services));
     const [text, setText] = useState('');
     const [error, setError] = useState(null);
@@ -44,18 +46,24 @@ export const ChatPage = () => {
             }
             scrollable={false}
             footer={
-                <>
-                    <ChatNotice isSending={sendAction.isRunning} isQuotaUsed={remainingCount === 0} error={error} />
-                    <QuestionInput
-                        text={text}
-                        isSending={sendAction.isRunning}
-                        onChangeText={setText}
-                        onSend={() => sendAction.run(text)}
-                    />
-                </>
+                assistant && (
+                    <>
+                        <ChatNotice isSending={sendAction.isRunning} isQuotaUsed={remainingCount === 0} error={error} />
+                        <QuestionInput
+                            text={text}
+                            isSending={sendAction.isRunning}
+                            onChangeText={setText}
+                            onSend={() => sendAction.run(text)}
+                        />
+                    </>
+                )
             }
         >
-            <Conversation onAsk={sendAction.run} />
+            {assistant ? (
+                <Conversation onAsk={sendAction.run} />
+            ) : (
+                <EmptyState icon="chatbubbles-outline" title={t('assistant.errors.unavailable')} />
+            )}
             {isConsentOpen && <ConsentSheet onClose={() => setIsConsentOpen(false)} />}
         </Page>
     );

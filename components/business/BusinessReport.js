@@ -8,6 +8,7 @@ import { QueryView } from '../common';
 import { DailyChartSection } from '../stats';
 import { BusinessTotalsCard } from './BusinessTotalsCard';
 import { MonthSelector } from './MonthSelector';
+import { PromptPayNotice } from './PromptPayNotice';
 
 export const BusinessReport = () => {
     const { t } = useTranslation();
@@ -17,6 +18,7 @@ export const BusinessReport = () => {
 
     return (
         <>
+            <PromptPayNotice />
             <MonthSelector month={month} lastMonth={currentMonth} onChange={setMonth} />
             <QueryView query={statsQuery}>
                 {({ totals, days }) => (

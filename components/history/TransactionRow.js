@@ -10,7 +10,7 @@ export const TransactionRow = ({ transaction, showDate = true }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatShortDate, formatTime } = useFormatters();
-    const { direction, amountSatang, occurredAt, note, taxTag } = transaction;
+    const { direction, amountSatang, occurredAt, note, purpose, taxTag } = transaction;
 
     const trailing = (
         <Column align="flex-end">
@@ -40,6 +40,9 @@ export const TransactionRow = ({ transaction, showDate = true }) => {
                 <PrivateText variant="detail" color="secondary" numberOfLines={1}>
                     {note}
                 </PrivateText>
+            )}
+            {['refund', 'repayment'].includes(purpose) && (
+                <Badge tone="neutral" label={t(`history.purposes.${purpose}`)} />
             )}
             {taxTag && <Badge tone="info" label={t(`taxTags.${taxTag}`)} />}
         </ListRow>

@@ -11,6 +11,7 @@ export default {
         yesterday: 'Yesterday',
         taxTag: 'Tax tag',
         all: 'All',
+        purposes: { refund: 'Refund', repayment: 'Repayment' },
         clearFilters: 'Clear filters',
         dates: {
             any: 'Any date',

@@ -8,6 +8,7 @@ export default {
         salesByDay: 'Sales by day',
         previousMonth: 'Previous month',
         nextMonth: 'Next month',
+        missingPromptPayId: 'Do customers pay by PromptPay? Add your ID so that their slips count as sales.',
         stillSeparate: 'Your business pockets keep recording, and stay out of your personal totals.',
         empty: {
             title: 'No business pocket yet',

@@ -11,6 +11,7 @@ export default {
         yesterday: 'เมื่อวาน',
         taxTag: 'ลดหย่อน',
         all: 'ทั้งหมด',
+        purposes: { refund: 'เงินคืน', repayment: 'เพื่อนจ่ายคืน' },
         clearFilters: 'ล้างตัวกรอง',
         dates: {
             any: 'ทุกช่วงเวลา',

@@ -1,6 +1,6 @@
 export default {
     business: {
-        sales: 'ยอดขายหลังหักคืนเงิน',
+        sales: 'ยอดขายหลังหักเงินคืนลูกค้า',
         costs: 'ต้นทุน',
         profit: 'กำไร',
         draws: 'โอนให้ตัวเอง',
@@ -8,6 +8,7 @@ export default {
         salesByDay: 'ยอดขายรายวัน',
         previousMonth: 'เดือนก่อนหน้า',
         nextMonth: 'เดือนถัดไป',
+        missingPromptPayId: 'ลูกค้าโอนผ่านพร้อมเพย์ไหม? เพิ่มหมายเลขไว้ แล้วสลิปของลูกค้าจะนับเป็นยอดขาย',
         stillSeparate: 'กระเป๋าธุรกิจยังบันทึกได้ตามปกติ และยังแยกจากยอดส่วนตัวเหมือนเดิม',
         empty: {
             title: 'ยังไม่มีกระเป๋าธุรกิจ',
@@ -33,11 +34,11 @@ export default {
         observationsTitle: 'ข้อสังเกต',
         observations: {
             surplus: 'เงินที่เข้ามายังเหลืออยู่ {{amount}}',
-            deficit: 'รอบนี้ใช้เงินที่มีอยู่เดิมช่วย {{amount}}',
+            deficit: 'ใช้เงินที่มีอยู่เดิมไป {{amount}}',
             unchanged: 'รายจ่ายต่อวันใกล้เคียงกับรอบก่อนหน้า',
             decrease: 'รายจ่ายต่อวันน้อยกว่ารอบก่อนหน้า {{amount}}',
             increase: 'รายจ่ายต่อวันมากกว่ารอบก่อนหน้า {{amount}}',
-            topCategory: 'หมวดที่ใหญ่ที่สุดคือ{{category}} {{amount}}',
+            topCategory: 'ใช้มากที่สุดในหมวด{{category}} รวม {{amount}}',
             topDay: 'วันที่ใช้จ่ายมากที่สุดคือ {{date}} รวม {{amount}}',
             daysWithoutSpending: 'มี {{count}} วันที่ไม่มีบันทึกรายจ่าย',
         },

@@ -8,8 +8,8 @@ export default {
             premium: 'ขนาดนี้สำหรับพรีเมียม วิดเจ็ตขนาดเล็กใช้ฟรีเสมอ',
         },
         daily: 'วันละ {{amount}}',
-        daysToPayday: 'อีก {{count}} วันเงินออก',
-        daysToMonthEnd: 'อีก {{count}} วันสิ้นเดือน',
+        daysToPayday: 'เงินออกในอีก {{count}} วัน',
+        daysToMonthEnd: 'สิ้นเดือนในอีก {{count}} วัน',
         openApp: 'เปิดสลิปใจเพื่อดูยอด',
     },
 };
