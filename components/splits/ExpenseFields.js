@@ -7,6 +7,7 @@ import { toBangkokDate } from '../../rules/dates';
 import { getResultOrNull } from '../../rules/getResultOrNull';
 import { parseAmount } from '../../rules/money';
 import { listExpenseCandidates } from '../../services/splitService';
+import { ErrorNotice } from '../common';
 import { DateTimeField, PocketField, SelectField } from '../inputs';
 
 /** The form's `expenseId` until the payments that match its total have loaded. */
@@ -18,7 +19,7 @@ export const ExpenseFields = ({ form: { control, setValue }, hasPockets }) => {
     const { formatShortDate } = useFormatters();
     const [total, expenseId] = useWatch({ control, name: ['total', 'expenseId'] });
     const totalSatang = getResultOrNull(() => parseAmount(total));
-    const { data: candidates } = useQuery(listExpenseCandidates, totalSatang);
+    const { data: candidates, error } = useQuery(listExpenseCandidates, totalSatang);
     const expenses = candidates?.expenses ?? [];
     const suggestedId = candidates?.totalSatang === totalSatang ? candidates.suggestedId : UNRESOLVED_EXPENSE_ID;
 
@@ -36,6 +37,7 @@ export const ExpenseFields = ({ form: { control, setValue }, hasPockets }) => {
 
     return (
         <>
+            <ErrorNotice error={error} />
             {expenses.length > 0 && (
                 <SelectField
                     control={control}

@@ -5,13 +5,13 @@ import { useQuery } from '../../hooks/useQuery';
 import { getShareMatch, linkRepayment } from '../../services/shareMatchService';
 import { Button } from '../buttons';
 import { ListRow } from '../cards';
-import { Amount, AppText, Badge, Column, Notice } from '../common';
+import { Amount, AppText, Badge, Column, ErrorNotice, Notice } from '../common';
 import { Sheet } from '../modals';
 
 /** Asks which friend's share a payment repays when that is unclear, and names the share once it is known. */
 export const ShareMatchAction = ({ transaction }) => {
     const { t } = useTranslation();
-    const { data: match } = useQuery(getShareMatch, transaction.id);
+    const { data: match, error } = useQuery(getShareMatch, transaction.id);
     const linkAction = useAction(linkRepayment);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const [isDismissed, setIsDismissed] = useState(false);
@@ -22,6 +22,7 @@ export const ShareMatchAction = ({ transaction }) => {
         linkAction.run({ shareId: share.id, transactionId: transaction.id });
     }
 
+    if (error) return <ErrorNotice error={error} />;
     if (match?.repaidShare) {
         return (
             <Badge tone="success" icon="people" label={t('splits.repays', { name: match.repaidShare.friendName })} />
