@@ -13,6 +13,7 @@ import { getTranslator } from '../locales/i18n';
 import { AppError } from '../rules/AppError';
 import { DAY_MS } from '../rules/dates';
 import { sumSatang } from '../rules/money';
+import { isSpendable } from '../rules/pockets';
 import { getEarliestRepaymentAt } from '../rules/repayments';
 import { divideBill, parseFriendNames } from '../rules/splits';
 import { confirmPending, insertTransaction } from './ledgerWrites';
@@ -50,7 +51,7 @@ export function getSplitFormDefaults(services) {
     return services.database.read(async (sql) => {
         const pockets = await selectActivePockets(sql);
         return {
-            pocketId: pockets.find((pocket) => !pocket.isBusiness && !pocket.isSavings)?.id ?? null,
+            pocketId: pockets.find(isSpendable)?.id ?? null,
             hasPockets: pockets.length > 0,
             paidAt: services.clock.now(),
             recentFriendNames: await selectRecentFriendNames(sql, RECENT_FRIEND_COUNT),

@@ -1,3 +1,4 @@
+import { isSpendable } from '../pockets';
 import { normalizeText } from '../text';
 import { GENERAL_TERMS, listMentions, toPocketTerm } from './pocketTerms';
 
@@ -71,7 +72,7 @@ function findMatchingPocket(pockets, { kind, bankCode, brandName }) {
             (!brandName || terms.some((term) => term.brandName === brandName))
         );
     });
-    return matchingPockets.find((pocket) => !pocket.isBusiness && !pocket.isSavings) ?? matchingPockets[0];
+    return matchingPockets.find(isSpendable) ?? matchingPockets[0];
 }
 
 function resolvePocket(mentions, pockets) {
