@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice, Notice } from '../common';
 
-/** The one status line above the question field, if there is anything to say. */
+/** The highest-priority status notice above the question field, if any. */
 export const ChatNotice = ({ isSending, isQuotaUsed, error }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
