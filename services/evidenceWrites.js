@@ -4,7 +4,8 @@ import { loadPayment, moveAlert, selectRelatedPayments } from '../database/payme
 import { deleteDisprovedQuestions, insertQuestion } from '../database/reviewQueries';
 import { evidenceTable } from '../database/tables';
 import { createEntryDraft } from '../rules/drafts';
-import { decideImport } from '../rules/duplicates/decideImport';
+import { decideImport, preparePayment } from '../rules/duplicates/decideImport';
+import { findTypedMatch } from '../rules/duplicates/typedEntries';
 import { deriveFields, refreshTransaction } from './derivedFields';
 import { insertTransaction } from './ledgerWrites';
 import { assignAlerts, matchDeposit } from './paymentMatching';
@@ -113,4 +114,17 @@ export async function checkTypedEntry(services, sql, transactionId) {
         await deleteDisprovedQuestions(sql, transactionId);
     }
     await matchDeposit(services, sql, transactionId);
+}
+
+/** Asks when a slip, in the direction that the user has just given it, may repeat a typed entry. */
+export async function checkReversedSlip(sql, transactionId) {
+    const pockets = await selectPocketsWithAliases(sql);
+    const { transaction, evidence } = preparePayment(await loadPayment(sql, transactionId), pockets);
+    if (evidence.slip === null) return;
+
+    const otherPayments = (await selectRelatedPayments(sql, evidence.slip))
+        .filter(({ id }) => id !== transactionId)
+        .map((payment) => preparePayment(payment, pockets));
+    const match = findTypedMatch({ ...evidence.slip, direction: transaction.direction }, otherPayments);
+    if (match) await insertQuestion(sql, { transactionId, otherTransactionId: match.payment.id, reason: 'typedEntry' });
 }

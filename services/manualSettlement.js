@@ -1,4 +1,5 @@
 import { selectActivePockets } from '../database/pocketQueries';
+import { insertQuestion } from '../database/reviewQueries';
 import {
     deleteFriendAlias,
     deleteRepayments,
@@ -34,11 +35,25 @@ export function getSettlementOptions(services, { owedSatang, billPaidAt }) {
     });
 }
 
+/** Puts "Same payment?" on a waiting deposit that may be the repayment `recordedId`. */
+async function questionPendingDeposit(sql, share, recordedId) {
+    const deposits = await selectUnlinkedTransactions(sql, {
+        direction: 'in',
+        amountSatang: share.owedSatang,
+        sinceAt: getEarliestRepaymentAt(share),
+        limit: SEARCHED_DEPOSIT_COUNT,
+    });
+    const deposit = deposits.find(({ status }) => status === 'pending');
+    if (deposit) {
+        await insertQuestion(sql, { transactionId: deposit.id, otherTransactionId: recordedId, reason: 'typedEntry' });
+    }
+}
+
 /** Records the rest of the debt as received in `pocketId`. */
 export function recordRepayment(services, { shareId, pocketId }) {
     return services.database.write(async (sql) => {
         const share = await loadOpenShare(sql, shareId);
-        const pocket = await pocketsTable.findById(sql, pocketId);
+        const isCash = (await pocketsTable.findById(sql, pocketId)).kind === 'cash';
         const transactionId = await insertTransaction(services, sql, {
             direction: 'in',
             purpose: 'repayment',
@@ -46,9 +61,10 @@ export function recordRepayment(services, { shareId, pocketId }) {
             counterparty: share.friendName,
             pocketId,
             // Cash has no slip. The locked pocket keeps another friend's slip from being taken for this payment.
-            lockedFields: pocket.kind === 'cash' ? ['pocketId'] : [],
+            lockedFields: isCash ? ['pocketId'] : [],
         });
         await settleShare(sql, shareId, transactionId, { isRecordedManually: true });
+        if (!isCash) await questionPendingDeposit(sql, share, transactionId);
     });
 }
 

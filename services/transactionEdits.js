@@ -6,7 +6,7 @@ import { assertConfirmable, assertValidFields } from '../rules/transactionChecks
 import { reassignPendingTransactions } from './accountService';
 import { learnCategory } from './categoryService';
 import { refreshTransaction } from './derivedFields';
-import { checkTypedEntry } from './evidenceWrites';
+import { checkReversedSlip, checkTypedEntry } from './evidenceWrites';
 import { checkPaydayCard } from './expectedSalary';
 import { assignAlerts, matchDeposit } from './paymentMatching';
 import { applyPocketChanges } from './pocketChanges';
@@ -33,6 +33,7 @@ async function rematchPending(services, sql, previous, editedFields) {
     } else if (hasNewFigures) {
         await checkTypedEntry(services, sql, previous.id);
     } else if (editedFields.includes('direction')) {
+        await checkReversedSlip(sql, previous.id);
         await matchDeposit(services, sql, previous.id);
     }
 }

@@ -1,5 +1,4 @@
 import { answerSamePayment } from '../../services/duplicateService';
-import { closeShare, getSettlementOptions, recordRepayment, reopenShare } from '../../services/manualSettlement';
 import { confirmFullyReadCards } from '../../services/reviewService';
 import { getShareMatch, linkRepayment } from '../../services/shareMatchService';
 import { deleteSplit, getSplitDetail, listExpenseCandidates } from '../../services/splitService';
@@ -19,23 +18,16 @@ import {
     createOrganiserServices,
     getOrganiserFigures,
     MALEE,
-    PRASERT,
     shareRepaymentSlip,
     splitDinner,
+    splitWithFriend,
+    UNKNOWN_PROMPTPAY,
 } from '../support/splitFixtures';
-import { insertTestPocket, parseBangkokTime, toSatang } from '../support/testServices';
-
-const UNKNOWN_PROMPTPAY = { name: 'นาย ธนา สายชล', account: 'xxx-xxx-3030', bankCode: null };
+import { parseBangkokTime, toSatang } from '../support/testServices';
 
 let services;
 
 const getFigures = () => getOrganiserFigures(services);
-
-/** Splits 600 baht with one friend and resolves to the id of their share. */
-async function splitWithFriend(friendName) {
-    const splitId = await splitDinner(services, { totalSatang: toSatang(600), friendNames: [friendName] });
-    return (await getSplitDetail(services, splitId)).shares[0].id;
-}
 
 async function listCandidateIds(transactionId) {
     return (await getShareMatch(services, transactionId)).candidateShares.map((share) => share.id);
@@ -149,9 +141,9 @@ describe('a repayment slip', () => {
     });
 
     test('settles nothing when it is shared a second time', async () => {
-        await splitWithFriend('มาลี');
+        await splitWithFriend(services, 'มาลี');
         const { reading } = await shareRepaymentSlip(services, { from: MALEE });
-        await splitWithFriend('มาลี');
+        await splitWithFriend(services, 'มาลี');
 
         await importSlip(services, reading, { origin: 'share' });
 
@@ -159,7 +151,7 @@ describe('a repayment slip', () => {
     });
 
     test('settles nothing when a scan finds it from before the bill', async () => {
-        await splitWithFriend('มาลี');
+        await splitWithFriend(services, 'มาลี');
 
         await importSlip(services, createReading({ baht: 300, from: MALEE, time: '2027-02-02 12:00' }));
 
@@ -167,7 +159,7 @@ describe('a repayment slip', () => {
     });
 
     test('reopens the share when it is deleted', async () => {
-        await splitWithFriend('มาลี');
+        await splitWithFriend(services, 'มาลี');
         const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
 
         await deleteTransaction(services, transactionId);
@@ -176,7 +168,7 @@ describe('a repayment slip', () => {
     });
 
     test('settles the share again when its deletion is undone', async () => {
-        await splitWithFriend('มาลี');
+        await splitWithFriend(services, 'มาลี');
         const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
         await deleteTransaction(services, transactionId);
 
@@ -186,7 +178,7 @@ describe('a repayment slip', () => {
     });
 
     test('asks when the friend has a nickname', async () => {
-        const shareId = await splitWithFriend('Bee');
+        const shareId = await splitWithFriend(services, 'Bee');
 
         const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
 
@@ -194,10 +186,10 @@ describe('a repayment slip', () => {
     });
 
     test('settles a nickname’s share by itself after one answer', async () => {
-        const shareId = await splitWithFriend('Bee');
+        const shareId = await splitWithFriend(services, 'Bee');
         const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
         await linkRepayment(services, { shareId, transactionId });
-        await splitWithFriend('bee');
+        await splitWithFriend(services, 'bee');
 
         await shareRepaymentSlip(services, { from: { ...MALEE, name: 'นางสาว มาลี วงศ์ไทย' } });
 
@@ -205,7 +197,7 @@ describe('a repayment slip', () => {
     });
 
     test('asks when its sender has two open shares of that amount', async () => {
-        const shareIds = [await splitWithFriend('มาลี'), await splitWithFriend('มาลี')];
+        const shareIds = [await splitWithFriend(services, 'มาลี'), await splitWithFriend(services, 'มาลี')];
 
         const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
 
@@ -213,7 +205,7 @@ describe('a repayment slip', () => {
     });
 
     test('of another amount asks, and then leaves the rest owing', async () => {
-        await splitWithFriend('มาลี');
+        await splitWithFriend(services, 'มาลี');
         const { transactionId } = await shareRepaymentSlip(services, { from: MALEE, baht: 250 });
         const [shareId] = await listCandidateIds(transactionId);
 
@@ -223,7 +215,7 @@ describe('a repayment slip', () => {
     });
 
     test('under a nickname asks even when it pays an unknown PromptPay ID, and then counts as received', async () => {
-        await splitWithFriend('Bee');
+        await splitWithFriend(services, 'Bee');
         const { transactionId } = await shareRepaymentSlip(services, { from: MALEE, to: UNKNOWN_PROMPTPAY });
         const [shareId] = await listCandidateIds(transactionId);
 
@@ -234,7 +226,7 @@ describe('a repayment slip', () => {
     });
 
     test('under a nickname is left out when all cards are confirmed at once', async () => {
-        await splitWithFriend('Bee');
+        await splitWithFriend(services, 'Bee');
         await shareRepaymentSlip(services, { from: MALEE });
 
         expect((await confirmFullyReadCards(services)).count).toBe(0);
@@ -285,7 +277,7 @@ describe('with a business pocket', () => {
     beforeEach(() => insertScbPocket(services, { id: 'shop', isBusiness: true }));
 
     test('a sale of a similar amount does not ask', async () => {
-        await splitWithFriend('Bee');
+        await splitWithFriend(services, 'Bee');
 
         const { transactionId } = await shareRepaymentSlip(services, { from: MALEE, to: SCB_ACCOUNT, baht: 290 });
 
@@ -306,92 +298,5 @@ describe('with a business pocket', () => {
         await confirmRepaymentToShop();
 
         expect(await getMonthTotals(services, '2027-02')).toMatchObject({ salesSatang: 0, costsSatang: toSatang(600) });
-    });
-});
-
-describe('settling by hand', () => {
-    let shareId;
-
-    beforeEach(async () => {
-        shareId = await splitWithFriend('Bee');
-    });
-
-    test('can record the money in a pocket', async () => {
-        await recordRepayment(services, { shareId, pocketId: 'bank' });
-
-        expect(await getFigures()).toEqual({ leftBaht: 4700, owedBaht: 0 });
-    });
-
-    test('cannot record the money twice', async () => {
-        await recordRepayment(services, { shareId, pocketId: 'bank' });
-
-        await expect(recordRepayment(services, { shareId, pocketId: 'bank' })).rejects.toMatchObject({
-            code: 'splits.errors.shareNotOpen',
-        });
-    });
-
-    test('counts the money once when its slip follows', async () => {
-        await recordRepayment(services, { shareId, pocketId: 'bank' });
-        const { transactionId, hasQuestion } = await shareRepaymentSlip(services, { from: MALEE });
-
-        await answerSamePayment(services, transactionId, true);
-
-        expect([hasQuestion, await getFigures()]).toEqual([true, { leftBaht: 4700, owedBaht: 0 }]);
-    });
-
-    test('in cash does not hold up another friend’s slip', async () => {
-        await insertTestPocket(services, { id: 'cash', kind: 'cash' });
-        await splitWithFriend('ประเสริฐ');
-        await recordRepayment(services, { shareId, pocketId: 'cash' });
-
-        await shareRepaymentSlip(services, { from: PRASERT });
-
-        expect(await getFigures()).toMatchObject({ owedBaht: 0 });
-    });
-
-    test('can close the debt without money', async () => {
-        await closeShare(services, shareId);
-
-        expect(await getFigures()).toEqual({ leftBaht: 4400, owedBaht: 0 });
-    });
-
-    test('offers the closest deposit first', async () => {
-        const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
-        services.clock.setTime('2027-02-10 23:30');
-        await shareRepaymentSlip(services, { from: MALEE, baht: 20 });
-
-        const { deposits } = await getSettlementOptions(services, {
-            owedSatang: toSatang(300),
-            billPaidAt: services.clock.now(),
-        });
-
-        expect(deposits[0].id).toBe(transactionId);
-    });
-
-    test('is undone by reopening, which removes the recorded money', async () => {
-        await recordRepayment(services, { shareId, pocketId: 'bank' });
-
-        await reopenShare(services, shareId);
-
-        expect(await getFigures()).toEqual({ leftBaht: 4400, owedBaht: 300 });
-    });
-
-    describe('with the wrong person’s slip, then reopening', () => {
-        beforeEach(async () => {
-            const { transactionId } = await shareRepaymentSlip(services, { from: MALEE });
-            await linkRepayment(services, { shareId, transactionId });
-            await confirmTransaction(services, transactionId);
-            await reopenShare(services, shareId);
-        });
-
-        test('keeps the deposit', async () => {
-            expect(await getFigures()).toEqual({ leftBaht: 4700, owedBaht: 300 });
-        });
-
-        test('forgets the name', async () => {
-            await shareRepaymentSlip(services, { from: MALEE });
-
-            expect(await getFigures()).toMatchObject({ owedBaht: 300 });
-        });
     });
 });

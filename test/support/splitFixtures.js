@@ -1,11 +1,12 @@
 import { getBudgetSummary } from '../../services/budgetService';
 import { savePromptPayId } from '../../services/promptPayService';
-import { createSplit, listSplits } from '../../services/splitService';
+import { createSplit, getSplitDetail, listSplits } from '../../services/splitService';
 import { createLedgerServices, createReading, importSlip, insertKBankPocket, OWN_PROMPTPAY } from './ledgerFixtures';
 import { toSatang } from './testServices';
 
 export const MALEE = { name: 'น.ส. มาลี ว.', account: 'xxx-xxx402-6', bankCode: '014' };
 export const PRASERT = { name: 'นาย ประเสริฐ ท.', account: 'xxx-x-xx811-3', bankCode: '006' };
+export const UNKNOWN_PROMPTPAY = { ...OWN_PROMPTPAY, account: 'xxx-xxx-3030' };
 
 /** An organiser with 5,000 baht in the pocket "bank", which their PromptPay ID pays into. */
 export async function createOrganiserServices() {
@@ -19,6 +20,12 @@ export async function createOrganiserServices() {
 export function splitDinner(services, values) {
     const defaults = { totalSatang: toSatang(900), friendNames: ['มาลี', 'ประเสริฐ'], pocketId: 'bank' };
     return createSplit(services, { ...defaults, ...values });
+}
+
+/** Splits 600 baht with one friend and resolves to the id of their share. */
+export async function splitWithFriend(services, friendName) {
+    const splitId = await splitDinner(services, { totalSatang: toSatang(600), friendNames: [friendName] });
+    return (await getSplitDetail(services, splitId)).shares[0].id;
 }
 
 /** Shares in a slip, printed now, that pays the organiser's PromptPay ID. */
