@@ -1,4 +1,4 @@
-import { getHeight, getWidth } from './boxes';
+import { getHeight, getHorizontalGap, getVerticalGap, getWidth } from './boxes';
 import { isWellFormedAccount } from './fields/account';
 import { findIssuerCode } from './fields/issuer';
 import { labelLine } from './fields/labels';
@@ -55,8 +55,17 @@ async function improveLine({ reread, hasSlipQr }, line) {
     return line.cut ? completeLine(reread, line) : line;
 }
 
-function sortLines(lines) {
-    return lines.sort((first, second) => first.baseline - second.baseline);
+/** The spaces between letters can look like text of the other polarity, so of two such lines the clearer one stays. */
+function combineLines(lines) {
+    const isHiddenBy = (line, other) =>
+        other.polarity !== line.polarity &&
+        other.confidence > line.confidence &&
+        getHorizontalGap(line.box, other.box) < 0 &&
+        getVerticalGap(line.box, other.box) < 0 &&
+        getWidth(other.box) > getWidth(line.box) / 2;
+    return lines
+        .filter((line) => !lines.some((other) => isHiddenBy(line, other)))
+        .sort((first, second) => first.baseline - second.baseline);
 }
 
 /** Adds the lines of one polarity to `knownLines`. */
@@ -65,11 +74,11 @@ async function extendPage(context, knownLines, polarity) {
     let newLines = (await context.engine.readLines(request)).map(labelLine);
     const isPromising =
         context.hasSlipQr ||
-        countSlipTraits(locateFields(sortLines([...knownLines, ...newLines]))) >= MIN_PROMISING_TRAIT_COUNT;
+        countSlipTraits(locateFields(combineLines([...knownLines, ...newLines]))) >= MIN_PROMISING_TRAIT_COUNT;
     if (isPromising) {
         newLines = await Promise.all(newLines.map((line) => improveLine(context, line)));
     }
-    const lines = sortLines([...knownLines, ...newLines]);
+    const lines = combineLines([...knownLines, ...newLines]);
     return { lines, layout: locateFields(lines), isPromising };
 }
 

@@ -79,6 +79,8 @@ export function createWordFilter(clusters, { image, background, cellSize }) {
             ? relativeContrast >= 0.55 && relativeHeight <= 1.8
             : relativeContrast >= (isTidy(cluster) ? 0.34 : 0.7);
         const backgroundRange = getQuantile(levels, 0.95) - getQuantile(levels, 0.05);
-        return hasTextStyle && relativeHeight >= 0.55 && backgroundRange <= MAX_BACKGROUND_RANGE;
+        // Large bold digits darken the background estimate, so they are recognised by their alignment instead.
+        const isBoldNumber = cluster.glyphs.length >= 3 && relativeContrast >= 0.8 && isTidy(cluster);
+        return hasTextStyle && relativeHeight >= 0.55 && (isBoldNumber || backgroundRange <= MAX_BACKGROUND_RANGE);
     };
 }

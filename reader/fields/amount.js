@@ -44,8 +44,8 @@ export function findFeeLine(lines) {
 }
 
 /**
- * Returns `{ line, isCertain }` for the amount paid, or undefined. A label decides. Apps that print no label set the
- * amount in the largest type, so the choice is certain only when it stands out, never because of its value.
+ * Returns `{ line, isTotal, isCertain }` for the amount paid, or undefined. A label decides. Apps that print no label
+ * set the amount in the largest type, so the choice is certain only when it stands out, never because of its value.
  */
 export function findAmount(lines) {
     const hasRole = (role) => lines.some((line) => line.role === role);
@@ -55,7 +55,11 @@ export function findAmount(lines) {
             const isUnique = otherLines.every(
                 (other) => parsePrintedAmount(other.value) === parsePrintedAmount(line.value),
             );
-            return { line, isCertain: isUnique && (role === 'paidAmount' || !hasRole('paidAmount')) };
+            return {
+                line,
+                isTotal: role === 'total',
+                isCertain: isUnique && (role === 'paidAmount' || !hasRole('paidAmount')),
+            };
         }
     }
     const excludedLines = [...findMoneyLines(lines, 'fee'), ...findMoneyLines(lines, 'otherMoney')];
@@ -73,5 +77,5 @@ export function findAmount(lines) {
     const numberLines = lines.filter((other) => other !== line && /\d\d/.test(other.text));
     const isHeadline = numberLines.every((other) => line.glyphHeight >= other.glyphHeight * 1.2);
     const isOnlyAmount = candidates.length === 1 && CURRENCY_PATTERN.test(line.text) && !hasRole('amount');
-    return { line, isCertain: (isHeadline || isOnlyAmount) && !hasRole('paidAmount') };
+    return { line, isTotal: false, isCertain: (isHeadline || isOnlyAmount) && !hasRole('paidAmount') };
 }

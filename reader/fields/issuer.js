@@ -33,7 +33,7 @@ export function isInstitutionLine(line) {
 }
 
 function parseBrandLine(line) {
-    const isCredit = line.skeleton.length <= MAX_LOGO_LENGTH || /\bby\b|โดย/i.test(line.text);
+    const isCredit = line.skeleton.length <= MAX_LOGO_LENGTH || /by\b|โดย/i.test(line.text);
     const appCode = APP_NAMES.find(({ name }) => line.skeleton.startsWith(name))?.code;
     return appCode ?? parseBankLine(line) ?? (isCredit ? findBankCodeInText(line.text) : null);
 }

@@ -97,6 +97,8 @@ export const NON_SLIP_PHRASES = [
     'unsuccessful',
     'failed',
     'tax invoice',
+    'vat 7',
+    'vat incl',
     'subtotal',
     'cashier',
     'delivery fee',

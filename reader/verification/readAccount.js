@@ -52,12 +52,16 @@ export async function readAccount(reread, line) {
     if (readings[0]?.isKnownFormat && line.confidence >= MIN_SINGLE_READ_CONFIDENCE) {
         return { value: readings[0].account, isConfirmed: true };
     }
+    // An unknown format can mean that the line finder lost the last digit.
+    const widerRegion = { ...region, box: { ...line.box, right: line.box.right + region.glyphHeight * 1.6 } };
     const digitVotes = [];
     for (const [roundIndex, settings] of ROUNDS.entries()) {
         const startsWithKnownMask = () =>
             !hasLabel && readings.at(-1)?.isKnownFormat && /^\D/.test(readings.at(-1).account);
         if (roundIndex > 0 || !startsWithKnownMask()) {
-            const [{ text }] = await reread(region, [{ ...settings, model: 'script' }]);
+            const [{ text }] = await reread(readings[0]?.isKnownFormat ? region : widerRegion, [
+                { ...settings, model: 'script' },
+            ]);
             readings.push(parse(text));
         }
         if (startsWithKnownMask()) {

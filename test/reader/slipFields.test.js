@@ -134,6 +134,12 @@ describe('images that are not slips', () => {
             ['KBank', 'xxxx-4082', dateRow, ['REF NO', '500111222333'], 'APPR CODE 123456', ['TOTAL', '275.00']],
         ],
         ['a chat', ['แม่', 'โอนเงินสำเร็จแล้วนะ', '15 มี.ค. 2569 12:34', 'จำนวน 500.00 บาท', 'กสิกรไทย']],
+        ['a chat that quotes an account', ['โอนเงินสำเร็จแล้ว', 'จำนวน 500.00 บาท', '15 มี.ค. 69 12:34', 'xxx-x-x4082-x']],
+        [
+            'a ride app’s receipt',
+            ['Payment Successful', dateRow, ['Ref No.', '500111222333'], ['Total', '185.00'], '**** 4082'],
+        ],
+        ['a statement', createTransferRows({ time: ['15 มี.ค. 69 12:34', '14 มี.ค. 69 09:10', '13 มี.ค. 69 08:00'] })],
         ['a poster', ['ร่วมทำบุญ', dateRow, 'ธนาคารกรุงไทย', '123-4-56789-0', 'จำนวน 100.00 บาท']],
         [
             'a shopping app’s screen',

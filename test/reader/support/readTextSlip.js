@@ -23,7 +23,9 @@ export function createTextEngine(rows, qrTexts = []) {
     const rereadCounts = new Map();
 
     function readRegion({ region }) {
-        const line = lines.find(({ baseline, box }) => baseline === region.baseline && box.right === region.box.right);
+        const line = lines.findLast(
+            ({ baseline, box }) => baseline === region.baseline && box.left < region.box.left + COLUMN_PITCH / 2,
+        );
         const rereadCount = rereadCounts.get(line) ?? 0;
         rereadCounts.set(line, rereadCount + 1);
         return { text: line.rereads[rereadCount % line.rereads.length] ?? line.text, confidence: 90 };
