@@ -1,10 +1,9 @@
 import { getDayStart } from '../../../rules/dates';
-import { ONBOARDING_STEPS } from '../../../rules/onboarding';
+import { getVisitsByRoute } from '../../support/routeVisits';
 import { expect } from './fixtures';
 
 /** Every seeded amount is this one, 7,654.32 baht, so its digits identify a leak in any format. */
 const MARKER_SATANG = 765432;
-const GUIDE_TOPICS = ['share', 'automation', 'sms', 'widgets'];
 
 async function selectId(app, tableAndCondition) {
     const [row] = await app.callHook('selectRows', `SELECT id FROM ${tableAndCondition} LIMIT 1`);
@@ -37,40 +36,6 @@ export async function launchWithEveryFeature(app, settings) {
     await app.updateSettings(settings);
 }
 
-/** The states to visit for routes that have several or need params. Any other route is visited once without params. */
-async function getVisitsByRoute(app) {
-    const withId = async (paramName, tableAndCondition) => ({
-        params: { [paramName]: await selectId(app, tableAndCondition) },
-    });
-    const wallet = await withId('pocketId', `pockets WHERE kind = 'ewallet'`);
-    const bankAccount = await withId('pocketId', `pockets WHERE bankCode = '004'`);
-    const bill = await withId('billId', 'bills WHERE dueDay = 13');
-
-    return {
-        Onboarding: ONBOARDING_STEPS.map((onboardingStep) => ({
-            settings: { isOnboardingComplete: false, onboardingStep },
-        })),
-        TransactionForm: [
-            {},
-            await withId('transactionId', `transactions WHERE source = 'slip'`),
-            await withId('transactionId', `transactions WHERE source = 'sms'`),
-        ],
-        DuplicatePair: [await withId('duplicateId', 'evidence WHERE duplicateReason IS NOT NULL')],
-        PocketDetail: [wallet],
-        PocketForm: [{}, wallet],
-        PocketDeletion: [bankAccount],
-        BalanceForm: [bankAccount],
-        BillForm: [bill],
-        PlanForm: [await withId('planId', 'plans')],
-        DuePayment: [{ params: { dueKey: { commitmentId: bill.params.billId, dueDate: '2027-02-13' } } }],
-        AllocationForm: [await withId('allocationId', 'allocations')],
-        IncomeForm: [await withId('incomeSourceId', 'incomeSources')],
-        SplitDetail: [await withId('splitId', 'splits')],
-        Guide: GUIDE_TOPICS.map((topic) => ({ params: { topic } })),
-        Assistant: [{}, { settings: { aiConsent: false } }],
-    };
-}
-
 function listRegisteredRoutes(app) {
     return app.page.evaluate(() => {
         const { routeNames, routes } = window.slipjai.navigationRef.getRootState();
@@ -92,7 +57,7 @@ async function openRoute(app, routeName, params) {
  * Resolves to all findings, each prefixed with its route. A route that cannot be opened fails the test.
  */
 export async function walkEveryRoute(app, inspectScreen) {
-    const visitsByRoute = await getVisitsByRoute(app);
+    const visitsByRoute = await getVisitsByRoute((tableAndCondition) => selectId(app, tableAndCondition));
     const baseSettings = await app.page.evaluate(() => window.slipjai.services.settings.get());
     const findings = [];
 
