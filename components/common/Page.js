@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollViewRefContext } from '../../hooks/useScrollIntoView';
 import { createStyles } from '../../hooks/useTheme';
 import { PageHeader } from './PageHeader';
 import { Toast } from './Toast';
@@ -18,6 +19,7 @@ export const Page = ({ headerContent, footer, scrollable = true, children, ...he
     const navigation = useNavigation();
     const route = useRoute();
     const isFocused = useIsFocused();
+    const scrollViewRef = useRef(null);
     const isTab = useContext(BottomTabBarHeightContext) !== undefined;
     const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
     const goBack = isTab || isFirstRoute ? undefined : () => navigation.goBack();
@@ -29,8 +31,13 @@ export const Page = ({ headerContent, footer, scrollable = true, children, ...he
             </PageHeader>
             <View style={styles.body}>
                 {scrollable ? (
-                    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" tabIndex={0}>
-                        {children}
+                    <ScrollView
+                        ref={scrollViewRef}
+                        contentContainerStyle={styles.content}
+                        keyboardShouldPersistTaps="handled"
+                        tabIndex={0}
+                    >
+                        <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
                     </ScrollView>
                 ) : (
                     children

@@ -17,6 +17,7 @@ export const PayDaysField = ({ control, name }) => {
     const {
         value: payDays,
         onChange,
+        inputRef,
         errorMessage,
     } = useFormField({ control, name, required: true, validate: assertValidPayDays });
     const label = t('income.form.payDays');
@@ -27,6 +28,7 @@ export const PayDaysField = ({ control, name }) => {
 
     return (
         <FieldFrame
+            ref={inputRef}
             label={label}
             hint={t('income.form.payDaysHint', { maxCount: MAX_PAY_DAY_COUNT })}
             errorMessage={errorMessage}

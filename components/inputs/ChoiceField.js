@@ -4,10 +4,10 @@ import { FieldFrame } from './FieldFrame';
 
 /** A ChipGroup bound to a form. */
 export const ChoiceField = ({ label, hint, options, ...fieldOptions }) => {
-    const { value, onChange, errorMessage } = useFormField(fieldOptions);
+    const { value, onChange, inputRef, errorMessage } = useFormField(fieldOptions);
 
     return (
-        <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
+        <FieldFrame ref={inputRef} label={label} hint={hint} errorMessage={errorMessage}>
             <ChipGroup label={label} options={options} value={value} onChange={onChange} />
         </FieldFrame>
     );

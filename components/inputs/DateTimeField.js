@@ -17,7 +17,7 @@ export const DateTimeField = ({ label, hint, dateOnly = false, ...fieldOptions }
     const styles = useStyles();
     const { DatePicker, clock } = useServices();
     const { formatDate, formatTime } = useFormatters();
-    const { value, onChange, errorMessage } = useFormField(fieldOptions);
+    const { value, onChange, inputRef, errorMessage } = useFormField(fieldOptions);
     const [picker, setPicker] = useState(null);
     // Android shows the picker in its own window, which the lock screen cannot cover.
     const isUnlocked = useIsUnlocked();
@@ -29,7 +29,7 @@ export const DateTimeField = ({ label, hint, dateOnly = false, ...fieldOptions }
     const sharedProps = { placeholder: t('common.choose'), isInvalid: Boolean(errorMessage) };
 
     return (
-        <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
+        <FieldFrame ref={inputRef} label={label} hint={hint} errorMessage={errorMessage}>
             <Row gap="sm">
                 <View style={styles.date}>
                     <PickerButton

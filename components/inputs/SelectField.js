@@ -8,7 +8,7 @@ import { PickerButton } from './PickerButton';
 /** A form field that chooses one of many `options` in an OptionSheet. An option that `creation` adds is chosen. */
 export const SelectField = ({ label, hint, options, creation, ...fieldOptions }) => {
     const { t } = useTranslation();
-    const { value, onChange, errorMessage } = useFormField(fieldOptions);
+    const { value, onChange, inputRef, errorMessage } = useFormField(fieldOptions);
     const [isOpen, setIsOpen] = useState(false);
     const [valuesBeforeCreation, setValuesBeforeCreation] = useState(null);
     const createdValue =
@@ -24,7 +24,7 @@ export const SelectField = ({ label, hint, options, creation, ...fieldOptions })
     }
 
     return (
-        <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
+        <FieldFrame ref={inputRef} label={label} hint={hint} errorMessage={errorMessage}>
             <PickerButton
                 label={label}
                 valueText={options.find((option) => option.value === value)?.label}

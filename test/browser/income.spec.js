@@ -49,3 +49,29 @@ test('an early salary offers to start the cycle', async ({ app }) => {
 
     await expect(app.getByText('24 Feb 2027')).toBeVisible();
 });
+
+test('a balance that rose by the salary before payday asks about it', async ({ app }) => {
+    await app.setTime('2027-02-24 09:00');
+    await app.navigate('BalanceForm', { pocketId: POCKET.id });
+
+    await app.getByRole('textbox').fill('42,000');
+    await app
+        .getByRole('radiogroup', /paid early/)
+        .getByRole('radio')
+        .first()
+        .click();
+    await app.pressButton('Save');
+    await expect(app.getByText('26 Feb 2027')).toBeVisible();
+    await app.navigate('Home');
+
+    await expect(app.getByRole('button', /Start the new cycle now/)).toBeVisible();
+});
+
+test('saving scrolls to an invalid field that is not a text input', async ({ app, page }) => {
+    await page.setViewportSize({ width: 360, height: 560 });
+    await app.pressButton('Add income');
+
+    await app.pressButton('Save');
+
+    await expect(app.getByText('Please fill this in.')).toBeInViewport();
+});
