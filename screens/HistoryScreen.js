@@ -3,6 +3,7 @@ import { HideAmountsButton, RoundButton } from '../components/buttons';
 import { Page, QueryView } from '../components/common';
 import { ExportProgress, FilterBar, HistoryEmptyState, TransactionList } from '../components/history';
 import { TextBox } from '../components/inputs';
+import { TagTotalNotice } from '../components/tax';
 import { useExport } from '../hooks/useExport';
 import { useSearch } from '../hooks/useSearch';
 import { MAX_SEARCH_TEXT_LENGTH } from '../rules/search';
@@ -45,6 +46,7 @@ export default function HistoryScreen({ route }) {
     return (
         <Page title={t('tabs.History')} actions={actions} headerContent={headerContent} scrollable={false}>
             <FilterBar filters={filters} onChange={updateFilters} />
+            {filters.taxTag && <TagTotalNotice taxTag={filters.taxTag} endDate={filters.endDate} />}
             <QueryView query={query}>
                 {({ transactions }) => (
                     <TransactionList

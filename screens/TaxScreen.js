@@ -10,11 +10,11 @@ import { useServices } from '../hooks/useServices';
 import { toBangkokParts } from '../rules/dates';
 import { getTaxSummary } from '../services/taxService';
 
-export default function TaxScreen() {
+export default function TaxScreen({ route }) {
     const { t } = useTranslation();
     const { clock } = useServices();
     const { formatYear } = useFormatters();
-    const [year, setYear] = useState(() => toBangkokParts(clock.now()).year);
+    const [year, setYear] = useState(() => route.params?.year ?? toBangkokParts(clock.now()).year);
     const summaryQuery = useQuery(getTaxSummary, year);
 
     return (

@@ -1,2 +1,3 @@
+export { TagTotalNotice } from './TagTotalNotice';
 export { TagTotalsCard } from './TagTotalsCard';
 export { TaxExportActions } from './TaxExportActions';

@@ -45,3 +45,12 @@ test('acceptance check 11: donations of 500 and 700 export a yearly total of 1,2
         { Type: 'Yearly total', 'Amount (THB)': '1200.00' },
     ]);
 });
+
+test('acceptance check 11: a search by the donation tag shows the yearly total', async ({ app }) => {
+    const transactions = ROWS.transactions.map((transaction) => ({ ...transaction, taxTag: 'donation' }));
+    await app.launch({ rows: { ...ROWS, transactions } });
+
+    await app.navigate('History', { taxTag: 'donation' });
+
+    await expect(app.getByText('Yearly total 2027 · ฿1,200.00')).toBeVisible();
+});
