@@ -36,6 +36,12 @@ function findAmountLeaks(appElement) {
     return leaks;
 }
 
+async function captureLockedView(app) {
+    await expect(app.getByRole('button', 'Unlock')).toBeVisible();
+    const visibleImageCount = await app.root.locator('img').filter({ visible: true }).count();
+    return [await app.root.innerText(), await app.root.ariaSnapshot(), visibleImageCount].join('\n');
+}
+
 test('no route shows an amount, slip, chart or QR code while amounts are hidden', async ({ app }) => {
     await launchWithEveryFeature(app, { hideAmounts: true });
 
@@ -59,16 +65,18 @@ test('the leak detector finds text, field values, images and charts while amount
 test('no route draws or announces anything while locked', async ({ app }) => {
     test.slow();
     await launchWithEveryFeature(app, { lockEnabled: true });
-    const lockedViews = new Set();
+    // After a restart no screen is mounted, so this view is the lock screen alone.
+    await app.restart();
+    const expectedView = await captureLockedView(app);
+    await app.answerPrompt();
+    await app.pressTab('More');
 
-    await walkEveryRoute(app, async () => {
+    const leaks = await walkEveryRoute(app, async () => {
         await app.leaveAndReturn();
-        await expect(app.getByRole('button', 'Unlock')).toBeVisible();
-        const visibleImageCount = await app.root.locator('img').filter({ visible: true }).count();
-        lockedViews.add([await app.root.innerText(), await app.root.ariaSnapshot(), visibleImageCount].join('\n'));
+        const view = await captureLockedView(app);
         await app.answerPrompt();
-        return [];
+        return view === expectedView ? [] : [view];
     });
 
-    expect([...lockedViews]).toEqual([expect.stringMatching(/^Slipjai\D+0$/)]);
+    expect(leaks).toEqual([]);
 });
