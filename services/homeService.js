@@ -19,6 +19,15 @@ async function loadLedgerState(sql, date) {
     };
 }
 
+/** A due after the cycle is listed only when its bill or plan has no earlier open due. */
+function listUpcomingDues(dues, cycle) {
+    const openDues = dues.filter((due) => !due.tick && due.kind !== 'allocation');
+    const isFirstOfCommitment = (due) => due === openDues.find(({ commitmentId }) => commitmentId === due.commitmentId);
+    return openDues
+        .filter((due) => due.dueDate <= cycle.endDate || isFirstOfCommitment(due))
+        .slice(0, UPCOMING_DUE_COUNT);
+}
+
 /** Everything that Home shows. `billBadgeCount` replaces the reminders that cannot be delivered as notifications. */
 export async function getHomeOverview(services) {
     const today = getToday(services);
@@ -32,7 +41,7 @@ export async function getHomeOverview(services) {
         ...ledgerState,
         isEmpty: pockets.length === 0 && dues.length === 0 && ledgerState.pending.count === 0,
         pocketsWithoutBalance: pockets.filter((pocket) => isSpendable(pocket) && pocket.balanceAsOf === null),
-        upcomingDues: dues.filter((due) => !due.tick && due.kind !== 'allocation').slice(0, UPCOMING_DUE_COUNT),
+        upcomingDues: listUpcomingDues(dues, cycle),
         billBadgeCount: canNotify ? 0 : countActiveReminders(dues, today),
         recentTransactions: transactions,
     };

@@ -19,7 +19,7 @@ export default {
         perDay: 'ใช้ได้ต่อวัน',
         toPayday: 'ถึงวันเงินออก',
         toMonthEnd: 'ถึงสิ้นเดือน',
-        slipCount: '{{count}} รายการ',
+        slipCount: '{{count}}',
         toReview: 'รอตรวจ',
         amountToReview: 'รอตรวจ {{amount}}',
         shortcuts: {

@@ -87,6 +87,17 @@ test('"Confirm and tick" on a review card pays the bill once', async ({ app }) =
     await expectLeftToSpend(app, '฿7,000.00');
 });
 
+test('undoing "Confirm and tick" returns the card with its suggestion', async ({ app }) => {
+    await app.launch({ rows: { pockets: [BANK], bills: [RENT], transactions: [RENT_SLIP] } });
+    await app.pressTab('Review');
+    await app.pressButton(/Confirm and tick/);
+    await expect(app.getByTestId('review-card')).toHaveCount(0);
+
+    await app.pressButton('Undo');
+
+    await expect(app.getByRole('button', /Confirm and tick/)).toBeVisible();
+});
+
 test('Home flags a matched but unticked bill, and linking ends the double deduction', async ({ app }) => {
     await app.launch({
         rows: { pockets: [BANK], bills: [RENT], transactions: [{ ...RENT_SLIP, status: 'confirmed' }] },

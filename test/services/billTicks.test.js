@@ -143,6 +143,10 @@ test('"already in my balance" releases the reservation without a payment', async
     expect(await getLeftBaht(services)).toBe(10_000);
 });
 
+test('Home lists an unpaid bill without its next month', async () => {
+    expect((await getHomeOverview(services)).upcomingDues).toMatchObject([{ dueDate: '2027-02-20' }]);
+});
+
 describe('suggestions', () => {
     test.each([
         [990, true],
