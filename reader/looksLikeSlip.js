@@ -42,7 +42,7 @@ function isStatement(lines) {
     return lines.filter((line) => hasDateShape(line.value) && /\d:\d\d/.test(line.value)).length > MAX_DATE_COUNT;
 }
 
-/** A chat can quote a heading, a date and an account, but has no reference, fee or second account laid out with them. */
+/** A chat can quote a heading, a date and an account, but has no reference, fee or second account. */
 function isAccountPayment(layout) {
     const { sender, recipient, referenceLine, feeLine } = layout;
     const hasDetail = Boolean(referenceLine ?? feeLine ?? recipient.accountLine);

@@ -34,8 +34,8 @@ function findClusters(image, levels) {
 }
 
 /**
- * Finds the lines of dark text in a gray image. Returns the page `{ image, lines }` with its levels, in which `image` is
- * deskewed and `lines` are clusters sorted top to bottom.
+ * Finds the lines of dark text in a gray image. Returns the page `{ image, lines }` with its levels.
+ * `image` is deskewed and `lines` are clusters sorted top to bottom.
  */
 export function analyzePage(sourceImage) {
     let image = sourceImage;

@@ -1,6 +1,6 @@
 const { max, min } = Math;
 
-export const CELL_SIZE_PX = 4;
+const CELL_SIZE_PX = 4;
 /** In cells. The closing removes strokes up to twice this wide. */
 const CLOSING_RADIUS = 3;
 const CONTRAST_RADIUS = 3;

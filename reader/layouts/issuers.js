@@ -18,7 +18,7 @@ export const REFERENCE_SHAPES = [
     { code: '073', pattern: /^UTPR(\d{10})\d{8}$/, timeFormat: 'YYMMDDhhmm' },
 ];
 
-/** Printed references whose letters and digits have fixed positions ("#" digit, "A" letter), so O and 0 can be fixed. */
+/** References whose letters and digits have fixed positions ("#" digit, "A" letter), so O and 0 can be fixed. */
 export const REFERENCE_TEMPLATES = ['01##########AAA#####', 'KSA#################'];
 
 /** Names that an app prints on its own slips, beyond the bank's aliases in rules/banks.js. */

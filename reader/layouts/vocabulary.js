@@ -108,5 +108,3 @@ export const NON_SLIP_PHRASES = [
     'confirm transfer',
     'status (as of',
 ];
-
-export const NAME_TITLES = ['นางสาว', 'นาง', 'นาย', 'น.ส.', 'ด.ช.', 'ด.ญ.', 'บจก.', 'บจ.', 'บมจ.', 'หจก.', 'บริษัท'];

@@ -39,8 +39,8 @@ export function createTextEngine(rows, qrTexts = []) {
 }
 
 /**
- * Reads a slip given as text. A row is a cell or a list of cells. A cell is its text or `{ text, rereads, glyphHeight }`,
- * where `rereads` are the texts that later reads of the cell give, in rotation.
+ * Reads a slip given as text. A row is a cell or a list of cells. A cell is its text or
+ * `{ text, rereads, glyphHeight }`, where `rereads` are the texts that later reads of the cell give, in rotation.
  */
 export function readTextSlip(rows, { qrText, ...options } = {}) {
     return readSlip(
