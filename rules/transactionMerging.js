@@ -10,6 +10,13 @@ function getUserFields({ transaction, drafts }) {
     return addLockedFields(transaction, Object.keys(EMPTY_VALUES).filter(isUserValue));
 }
 
+/** A typed salary takes its payday card's earlier time, because a balance typed in between already includes it. */
+function getMergedTime(kept, removed) {
+    const [keptAt, removedAt] = [kept.transaction.occurredAt, removed.transaction.occurredAt];
+    const isTypedSalary = kept.drafts.length === 0 && removed.transaction.source === 'payday';
+    return isTypedSalary ? Math.min(keptAt, removedAt) : (keptAt ?? removedAt);
+}
+
 function shouldTakeRoute(kept, removed) {
     const hasChosenRoute = ({ lockedFields }) => lockedFields.some((field) => ROUTE_FIELDS.includes(field));
     if (!hasAllPockets(removed.transaction)) return false;
@@ -37,7 +44,7 @@ export function getMergedFields(kept, removed) {
         transactions.find(isReviewed) ?? transactions.find(({ status }) => status !== 'pending') ?? kept.transaction;
     return {
         amountSatang: kept.transaction.amountSatang ?? removed.transaction.amountSatang,
-        occurredAt: kept.transaction.occurredAt ?? removed.transaction.occurredAt,
+        occurredAt: getMergedTime(kept, removed),
         ...pickFields(removed.transaction, takesRoute ? [...takenFields, ...ROUTE_FIELDS] : takenFields),
         ...pickFields(statusSource, ['status', 'isUnreviewed']),
         lockedFields: addLockedFields(kept.transaction, [...keptFields, ...takenFields, ...takenRouteLocks]),

@@ -249,6 +249,19 @@ describe('a real deposit', () => {
         expect(await getLeftBaht(services)).toBe(34000);
     });
 
+    test('typed by hand counts once when a typed balance includes the confirmed card', async () => {
+        const { pocketId, expectedSatang: amountSatang } = salary;
+        await openAppAt('2027-02-26 07:00');
+        await confirmPaydayCard();
+        await setPocketBalance(services, { pocketId, balanceSatang: toSatang(42000) });
+        await openAppAt('2027-02-26 12:00');
+        const { transactionId } = await saveTransaction(services, { direction: 'in', amountSatang, pocketId });
+
+        await answerSamePayment(services, transactionId, true);
+
+        expect(await getLeftBaht(services)).toBe(34000);
+    });
+
     test('cannot be confirmed beside the confirmed card without an answer', async () => {
         await openAppAt('2027-02-26 07:00');
         await confirmPaydayCard();
