@@ -1,5 +1,4 @@
-import { listMonths } from './cycles';
-import { addMonths, getDayOfMonth, getMonth } from './dates';
+import { addMonths, getDayOfMonth, getMonth, listMonths } from './dates';
 
 export const BASELINE_MONTH_COUNT = 3;
 

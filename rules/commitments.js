@@ -1,7 +1,6 @@
 /** Input rules and progress of bills and instalment plans. */
 import { AppError } from './AppError';
-import { LAST_DAY_OF_MONTH } from './cycles';
-import { addMonths, getDateInMonth, getMonth } from './dates';
+import { addMonths, getDateInMonth, getMonth, LAST_DAY_OF_MONTH } from './dates';
 import { parseDisplayName } from './displayName';
 import { assertValidAmount } from './money';
 import { normalizeText } from './text';

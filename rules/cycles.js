@@ -3,30 +3,24 @@
  * payday by its scheduled date. A cycle runs from one payday to the day before the next.
  */
 import { AppError } from './AppError';
-import { addDays, addMonths, countDaysBetween, getDateInMonth, getMonth, getWeekday } from './dates';
-
-export const LAST_DAY_OF_MONTH = 31;
+import {
+    addDays,
+    addMonths,
+    compareDates,
+    countDaysBetween,
+    getDateInMonth,
+    getMonth,
+    isWeekend,
+    listMonths,
+} from './dates';
+import { getMonthPeriod } from './periods';
 
 const MAX_PAYDAY_MOVE_DAYS = 14;
-const WEEKEND_DAYS = [0, 6];
 // A weekend or an override can move a payday into the adjacent month.
 const SEARCH_MARGIN_MONTHS = 2;
 
-export function isWeekend(date) {
-    return WEEKEND_DAYS.includes(getWeekday(date));
-}
-
 function getPreviousWorkingDay(date) {
     return isWeekend(date) ? getPreviousWorkingDay(addDays(date, -1)) : date;
-}
-
-/** Every month from `firstMonth` to `lastMonth` inclusive. */
-export function listMonths(firstMonth, lastMonth) {
-    const months = [];
-    for (let month = firstMonth; month <= lastMonth; month = addMonths(month, 1)) {
-        months.push(month);
-    }
-    return months;
 }
 
 function listPaydaysOfMonth(month, { salaries, overrides }) {
@@ -48,11 +42,6 @@ function listPaydaysAround({ startDate, endDate }, schedule) {
         .sort((first, second) => compareDates(first.actualDate, second.actualDate));
 }
 
-/** An ascending comparator for Array.prototype.sort. */
-export function compareDates(firstDate, secondDate) {
-    return Number(firstDate > secondDate) - Number(firstDate < secondDate);
-}
-
 /**
  * Each salary payment whose actual date is in the range, as `{ incomeSourceId, payDay, scheduledDate, actualDate }`.
  */
@@ -66,11 +55,7 @@ export function listPaydays({ startDate, endDate }, schedule) {
 export function getCycleForDate(date, schedule) {
     const paydays = listPaydaysAround({ startDate: date, endDate: date }, schedule);
     if (paydays.length === 0) {
-        return {
-            startDate: getDateInMonth(getMonth(date), 1),
-            endDate: getDateInMonth(getMonth(date), LAST_DAY_OF_MONTH),
-            hasPayday: false,
-        };
+        return { ...getMonthPeriod(getMonth(date)), hasPayday: false };
     }
     const nextIndex = paydays.findIndex(({ actualDate }) => actualDate > date);
     return {

@@ -12,10 +12,12 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const BUDDHIST_ERA_OFFSET_YEARS = 543;
+export const LAST_DAY_OF_MONTH = 31;
 
 // Thailand has no daylight saving time, so a fixed offset is exact.
 const BANGKOK_OFFSET_MS = 7 * HOUR_MS;
 const DATE_FORMAT = 'YYYY-MM-DD';
+const WEEKEND_DAYS = [0, 6];
 
 function toWallClock(instant) {
     return dayjs.utc(instant + BANGKOK_OFFSET_MS);
@@ -90,4 +92,23 @@ export function addMonths(month, monthCount) {
 export function getDateInMonth(month, dayOfMonth) {
     const firstDay = dayjs.utc(`${month}-01`);
     return firstDay.date(Math.min(dayOfMonth, firstDay.daysInMonth())).format(DATE_FORMAT);
+}
+
+export function isWeekend(date) {
+    return WEEKEND_DAYS.includes(getWeekday(date));
+}
+
+/** Every month from `firstMonth` to `lastMonth` inclusive. */
+export function listMonths(firstMonth, lastMonth) {
+    const months = [];
+    for (let month = firstMonth; month <= lastMonth; month = addMonths(month, 1)) {
+        months.push(month);
+    }
+    return months;
+}
+
+/** An ascending comparator for Array.prototype.sort. */
+export function compareDates(firstDate, secondDate) {
+    if (firstDate === secondDate) return 0;
+    return firstDate < secondDate ? -1 : 1;
 }

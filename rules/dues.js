@@ -4,8 +4,17 @@
  * `toPocketId` is set when paying it is an own transfer, and `tick` is null while it is open.
  */
 import { getInstalmentSatang, getPlanProgress } from './commitments';
-import { compareDates, listMonths, listPaydays } from './cycles';
-import { addDays, addMonths, getDateInMonth, getDayEnd, getDayStart, getMonth } from './dates';
+import { listPaydays } from './cycles';
+import {
+    addDays,
+    addMonths,
+    compareDates,
+    getDateInMonth,
+    getDayEnd,
+    getDayStart,
+    getMonth,
+    listMonths,
+} from './dates';
 import { findMinBy } from './lookups';
 
 /** The fields that identify a due. */

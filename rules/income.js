@@ -1,6 +1,6 @@
 import { AppError } from './AppError';
-import { LAST_DAY_OF_MONTH, listPaydays } from './cycles';
-import { addDays, countDaysBetween, toBangkokDate } from './dates';
+import { listPaydays } from './cycles';
+import { addDays, countDaysBetween, LAST_DAY_OF_MONTH, toBangkokDate } from './dates';
 import { parseDisplayName } from './displayName';
 import { findMinBy } from './lookups';
 import { assertValidAmount, SATANG_PER_BAHT } from './money';

@@ -2,8 +2,17 @@
  * Finds salaries, recurring income and shop sales in deposits, which are transactions ordered newest first.
  * A suggestion is `{ id, defaults, depositCount, slipId }`; `defaults` holds the values of an income source.
  */
-import { isWeekend, LAST_DAY_OF_MONTH, listPaydays } from './cycles';
-import { addDays, countDaysBetween, DAY_MS, getDayOfMonth, getMonth, toBangkokDate } from './dates';
+import { listPaydays } from './cycles';
+import {
+    addDays,
+    countDaysBetween,
+    DAY_MS,
+    getDayOfMonth,
+    getMonth,
+    isWeekend,
+    LAST_DAY_OF_MONTH,
+    toBangkokDate,
+} from './dates';
 import { groupByKey } from './grouping';
 import { isNearAmount, isPaymentOfSource, MAX_PAY_DAY_COUNT } from './income';
 import { SATANG_PER_BAHT, sumSatang } from './money';

@@ -1,6 +1,5 @@
 /** A period is `{ startDate, endDate }`, both inclusive. A cycle is one. */
-import { LAST_DAY_OF_MONTH } from './cycles';
-import { addDays, countDaysBetween, getDateInMonth, getDayEnd, getDayStart } from './dates';
+import { addDays, countDaysBetween, getDateInMonth, getDayEnd, getDayStart, LAST_DAY_OF_MONTH } from './dates';
 
 export function getMonthPeriod(month) {
     return { startDate: getDateInMonth(month, 1), endDate: getDateInMonth(month, LAST_DAY_OF_MONTH) };

@@ -1,7 +1,8 @@
 import { AppError } from './AppError';
-import { addMonths, getDateInMonth, getMonth, toBangkokDate } from './dates';
+import { addMonths, getMonth, toBangkokDate } from './dates';
 import { getResultOrNull } from './getResultOrNull';
 import { parseAmount } from './money';
+import { getMonthPeriod } from './periods';
 import { getTaxYearDates } from './tax';
 import { normalizeText } from './text';
 
@@ -48,16 +49,12 @@ export function markDayBoundaries(transactions) {
     }));
 }
 
-function getMonthDates(month) {
-    return { startDate: getDateInMonth(month, 1), endDate: getDateInMonth(month, 31) };
-}
-
 /** The one-tap `{ startDate, endDate }` filters by name. */
 export function getDatePresets(today) {
     return {
         any: { startDate: null, endDate: null },
-        thisMonth: getMonthDates(getMonth(today)),
-        lastMonth: getMonthDates(addMonths(getMonth(today), -1)),
+        thisMonth: getMonthPeriod(getMonth(today)),
+        lastMonth: getMonthPeriod(addMonths(getMonth(today), -1)),
         thisYear: getTaxYearDates(today.slice(0, 4)),
     };
 }

@@ -1,6 +1,6 @@
 import { EMPTY_FLOW_TOTALS, selectFlowsByCategory, selectFlowsByDay, selectFlowTotals } from '../database/flowQueries';
-import { getRecentCycles, listMonths } from '../rules/cycles';
-import { addMonths, getMonth } from '../rules/dates';
+import { getRecentCycles } from '../rules/cycles';
+import { addMonths, getMonth, listMonths } from '../rules/dates';
 import { sumSatang } from '../rules/money';
 import { getMonthPeriod, listDates, toInstantRange } from '../rules/periods';
 import { listObservations, sortBySpending, STATS_MONTH_COUNT } from '../rules/stats';

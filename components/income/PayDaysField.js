@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormField } from '../../hooks/useFormField';
 import { createStyles } from '../../hooks/useTheme';
-import { LAST_DAY_OF_MONTH } from '../../rules/cycles';
+import { LAST_DAY_OF_MONTH } from '../../rules/dates';
 import { assertValidPayDays, MAX_PAY_DAY_COUNT } from '../../rules/income';
 import { Touchable } from '../buttons';
 import { AppText, Row } from '../common';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { LAST_DAY_OF_MONTH } from '../../rules/cycles';
+import { LAST_DAY_OF_MONTH } from '../../rules/dates';
 
 /** Returns a function that gives an income source's amount and days as one line: "฿20,000.00 · day 15, month end". */
 export function useIncomeDescription() {

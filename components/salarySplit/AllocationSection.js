@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { LAST_DAY_OF_MONTH } from '../../rules/cycles';
+import { LAST_DAY_OF_MONTH } from '../../rules/dates';
 import { ListCard, ListRow } from '../cards';
 import { AppText, Section } from '../common';
 import { AllocationRow } from './AllocationRow';
