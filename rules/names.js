@@ -44,8 +44,8 @@ function splitName(name) {
 }
 
 /**
- * Whether two printed names can denote the same party. Tolerates titles, OCR noise and a surname that is cut short or left
- * out, as banks print them. An empty name matches nothing.
+ * Whether two printed names can denote the same party. Tolerates titles, OCR noise and a surname that is cut short or
+ * left out, as banks print them. An empty name matches nothing.
  */
 export function doNamesMatch(firstName, secondName) {
     const [first, second] = [firstName, secondName].map(splitName);
@@ -63,7 +63,9 @@ export function doNamesMatch(firstName, secondName) {
     );
 }
 
-/** Whether `typedName` keeps most of `readName`, as the correction of a misread does and a label of its own does not. */
+/**
+ * Whether `typedName` keeps most of `readName`, as the correction of a misread does and a label of its own does not.
+ */
 export function isNameCorrection(readName, typedName) {
     const [read, typed] = [readName, typedName].map(normalizeName);
     return distance(read, typed) <= Math.max(read.length, typed.length) * MAX_CORRECTED_FRACTION;

@@ -25,7 +25,9 @@ export function createPocketProposal(services, party) {
     return { name: proposal.accountSuffix ? `${issuerName} ••${proposal.accountSuffix}` : issuerName, ...proposal };
 }
 
-/** The route columns for a payment's evidence. A side that matches several pockets gets neither an id nor a proposal. */
+/**
+ * The route columns for a payment's evidence. A side that matches several pockets gets neither an id nor a proposal.
+ */
 export function deriveRouteFields(services, { transaction, drafts }, pockets, routeOptions) {
     const { direction, ends } = resolveTransactionRoute(transaction, groupEvidence(drafts), pockets, routeOptions);
     const fields = { direction, pocketId: null, toPocketId: null, proposedPocket: null, proposedToPocket: null };
