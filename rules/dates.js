@@ -17,6 +17,7 @@ export const LAST_DAY_OF_MONTH = 31;
 // Thailand has no daylight saving time, so a fixed offset is exact.
 const BANGKOK_OFFSET_MS = 7 * HOUR_MS;
 const DATE_FORMAT = 'YYYY-MM-DD';
+// Sunday and Saturday, as dayjs numbers them.
 const WEEKEND_DAYS = [0, 6];
 
 function toWallClock(instant) {
@@ -71,11 +72,6 @@ export function countDaysBetween(startDate, endDate) {
     return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
 }
 
-/** 0 is Sunday and 6 is Saturday. */
-export function getWeekday(date) {
-    return dayjs.utc(date).day();
-}
-
 export function getDayOfMonth(date) {
     return dayjs.utc(date).date();
 }
@@ -95,7 +91,7 @@ export function getDateInMonth(month, dayOfMonth) {
 }
 
 export function isWeekend(date) {
-    return WEEKEND_DAYS.includes(getWeekday(date));
+    return WEEKEND_DAYS.includes(dayjs.utc(date).day());
 }
 
 /** Every month from `firstMonth` to `lastMonth` inclusive. */
