@@ -124,3 +124,21 @@ test('the release entry opens every route without an error', async () => {
         }
     }
 });
+
+test.each([
+    ['Premium', /^Purchases aren’t available/, 'Restore'],
+    ['Assistant', /^The assistant isn’t available/, 'Send'],
+])(
+    'the release’s %s screen reports its absent service in place of the controls',
+    async (routeName, message, buttonName) => {
+        render(<RootComponent />);
+        await waitFor(() => expect(navigationRef.isReady()).toBe(true), RENDER_TIMEOUT);
+        const { services } = useAppStore.getState();
+        await act(() => services.settings.update({ isOnboardingComplete: true, aiConsent: true }));
+
+        await act(async () => navigationRef.resetRoot({ routes: [{ name: routeName }] }));
+
+        expect(await screen.findByText(message, {}, RENDER_TIMEOUT)).toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: new RegExp(`^${buttonName}`) })).toBeNull();
+    },
+);
