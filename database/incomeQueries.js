@@ -39,12 +39,16 @@ export function selectUnlinkedDeposits(sql, { startAt, endAt }) {
     );
 }
 
-/** The payday cards that no real deposit has replaced, pending or confirmed, oldest first. */
+/**
+ * The payday cards that no real deposit has replaced, pending or confirmed, oldest first. `id`, `incomeSourceId` and
+ * `scheduledDate` are null for a card whose salary was deleted.
+ */
 export function selectPaydayCards(sql) {
     return sql.getAll(
-        `SELECT expectedSalaries.*, status, occurredAt, amountSatang, pocketId
-         FROM expectedSalaries CROSS JOIN transactions ON transactions.id = transactionId
-         WHERE source = 'payday' ORDER BY scheduledDate`,
+        `SELECT expectedSalaries.id, incomeSourceId, scheduledDate, transactions.id AS transactionId,
+                status, occurredAt, amountSatang, pocketId
+         FROM transactions LEFT JOIN expectedSalaries ON transactions.id = expectedSalaries.transactionId
+         WHERE source = 'payday' ORDER BY occurredAt`,
     );
 }
 

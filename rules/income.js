@@ -6,6 +6,7 @@ import { findMinBy } from './lookups';
 import { assertValidAmount, SATANG_PER_BAHT } from './money';
 import { doNamesConflict, doNamesMatch } from './names';
 import { getPeriodAround, toInstantRange } from './periods';
+import { isCreditKind } from './pockets';
 
 export const MAX_PAY_DAY_COUNT = 4;
 
@@ -50,6 +51,11 @@ export function isSalarySized(amountSatang, { expectedSatang }) {
     const minSatang =
         expectedSatang === null ? MIN_UNSPECIFIED_SALARY_SATANG : expectedSatang * MIN_EMPLOYER_DEPOSIT_FRACTION;
     return amountSatang >= minSatang;
+}
+
+/** A salary or payday card without a `pocketId` may be paid into any personal pocket that does not hold debt. */
+export function canReceiveSalary(pocket, { pocketId }) {
+    return pocketId === null ? !pocket.isBusiness && !isCreditKind(pocket.kind) : pocketId === pocket.id;
 }
 
 function hasOtherSenderOrPocket(deposit, source) {

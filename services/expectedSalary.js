@@ -5,7 +5,7 @@ import { insertQuestion } from '../database/reviewQueries';
 import { expectedSalariesTable, transactionsTable } from '../database/tables';
 import { toBangkokDate } from '../rules/dates';
 import { getSalaryArrivalRange, isPaymentOfSource, isPossibleSalary } from '../rules/income';
-import { findMinBy, getRecord } from '../rules/lookups';
+import { findById, findMinBy } from '../rules/lookups';
 
 /** Each card has its `paydayDate` and its `salary`, with the amount and pocket that the user may have corrected. */
 async function loadPaydayCards(sql) {
@@ -14,7 +14,7 @@ async function loadPaydayCards(sql) {
         ...card,
         paydayDate: toBangkokDate(card.occurredAt),
         salary: {
-            ...getRecord(salaries, card.incomeSourceId),
+            counterparty: findById(salaries, card.incomeSourceId)?.counterparty ?? '',
             expectedSatang: card.amountSatang,
             pocketId: card.pocketId,
         },
@@ -62,7 +62,7 @@ export async function replaceExpectedSalary(sql, transactionId) {
     const matchingCards = possibleCards.filter((card) => isDepositForCard(deposit, card));
     const matchingCard = findNearestCard(deposit, matchingCards);
     if (matchingCard?.status === 'pending') {
-        await expectedSalariesTable.update(sql, matchingCard.id, { transactionId });
+        if (matchingCard.id !== null) await expectedSalariesTable.update(sql, matchingCard.id, { transactionId });
         await transactionsTable.remove(sql, matchingCard.transactionId);
     } else if (possibleCards.length > 0) {
         await insertSalaryQuestion(sql, deposit, matchingCard ?? findNearestCard(deposit, possibleCards));
@@ -76,7 +76,7 @@ export async function checkPaydayCard(sql, transactionId) {
 
     const deposits = await selectUnlinkedDeposits(sql, getSalaryArrivalRange(card.paydayDate));
     const nearestDeposit = findMinBy(
-        deposits.filter((deposit) => isPossibleDepositForCard(deposit, card)),
+        deposits.filter((deposit) => deposit.id !== transactionId && isPossibleDepositForCard(deposit, card)),
         (deposit) => Math.abs(deposit.occurredAt - card.occurredAt),
     );
     if (nearestDeposit) await insertSalaryQuestion(sql, nearestDeposit, card);

@@ -1,7 +1,7 @@
 import { selectDepositsForDetection, selectIncomeSources } from '../database/incomeQueries';
 import { selectActivePockets } from '../database/pocketQueries';
-import { incomeSourcesTable, pocketsTable, slipsTable, transactionsTable } from '../database/tables';
-import { DAY_MS, getDayStart, toBangkokDate } from '../rules/dates';
+import { incomeSourcesTable, slipsTable, transactionsTable } from '../database/tables';
+import { DAY_MS } from '../rules/dates';
 import { toIncomeSourceFields } from '../rules/income';
 import { detectIncome } from '../rules/incomeDetection';
 import { isSpendable } from '../rules/pockets';
@@ -26,14 +26,10 @@ async function listPendingCardIds(sql, incomeSourceId) {
     return cards.filter((card) => card.incomeSourceId === incomeSourceId).map((card) => card.transactionId);
 }
 
-async function removePendingCards(sql, incomeSourceId) {
+async function removeIncomeSource(sql, incomeSourceId) {
     for (const transactionId of await listPendingCardIds(sql, incomeSourceId)) {
         await transactionsTable.remove(sql, transactionId);
     }
-}
-
-async function removeIncomeSource(sql, incomeSourceId) {
-    await removePendingCards(sql, incomeSourceId);
     await incomeSourcesTable.remove(sql, incomeSourceId);
 }
 
@@ -66,22 +62,6 @@ export async function saveIncomeSource(services, { id, ...values }) {
     await services.database.write((sql) => upsertIncomeSource(services, sql, incomeSourceId, fields));
     await syncPaydayCards(services);
     return incomeSourceId;
-}
-
-/** Whether a balance was typed on payday before the salary was added, so that it may already include the salary. */
-export function canBalanceIncludeSalary(services, incomeSourceId) {
-    return services.database.read(async (sql) => {
-        const card = (await loadPendingPaydayCards(sql)).find((row) => row.incomeSourceId === incomeSourceId);
-        const pocket = card && (await pocketsTable.findById(sql, card.pocketId));
-        if (pocket?.balanceAsOf == null) return false;
-        return (
-            pocket.balanceAsOf < card.occurredAt && pocket.balanceAsOf >= getDayStart(toBangkokDate(card.occurredAt))
-        );
-    });
-}
-
-export function deletePendingPaydayCards(services, incomeSourceId) {
-    return services.database.write((sql) => removePendingCards(sql, incomeSourceId));
 }
 
 /** Confirmed income stays in the ledger. */

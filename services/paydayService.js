@@ -3,7 +3,13 @@ import { expectedSalariesTable, transactionsTable } from '../database/tables';
 import { getCycleForDate, listPaydays } from '../rules/cycles';
 import { addDays, getDayStart, toBangkokDate } from '../rules/dates';
 import { groupByKey } from '../rules/grouping';
-import { EARLY_SALARY_MAX_DAYS, findNearestPayday, getSalaryArrivalRange, isPaymentOfSource } from '../rules/income';
+import {
+    canReceiveSalary,
+    EARLY_SALARY_MAX_DAYS,
+    findNearestPayday,
+    getSalaryArrivalRange,
+    isPaymentOfSource,
+} from '../rules/income';
 import { getPeriodAround } from '../rules/periods';
 import { getToday, loadPaySchedule, movePayday } from './cycleService';
 import { checkPaydayCard } from './expectedSalary';
@@ -50,8 +56,9 @@ async function loadPaydayChanges(sql, today) {
     }
     const postponedCards = (await loadPendingPaydayCards(sql)).filter(
         (card) =>
+            card.incomeSourceId !== null &&
             findNearestPayday(card.scheduledDate, getScheduleOfSalary(schedule, card.incomeSourceId)).actualDate >
-            today,
+                today,
     );
     return { schedule, unhandledPaydays, postponedCards };
 }
@@ -69,16 +76,17 @@ function insertPaydayCard(services, sql, payday, salary) {
     });
 }
 
+/** A handled payday gets no further card. `transactionId` is its card or deposit, or null. */
+export function markPaydayHandled(services, sql, { incomeSourceId, scheduledDate }, transactionId) {
+    const id = services.crypto.createId();
+    return expectedSalariesTable.insert(sql, { id, incomeSourceId, scheduledDate, transactionId });
+}
+
 async function handlePayday(services, sql, payday, schedule) {
     const deposit = await findDepositForPayday(sql, payday, schedule);
     const salary = getSalary(schedule, payday.incomeSourceId);
     const transactionId = deposit?.id ?? (await insertPaydayCard(services, sql, payday, salary));
-    await expectedSalariesTable.insert(sql, {
-        id: services.crypto.createId(),
-        incomeSourceId: salary.id,
-        scheduledDate: payday.scheduledDate,
-        transactionId,
-    });
+    await markPaydayHandled(services, sql, payday, transactionId);
     if (!deposit) await checkPaydayCard(sql, transactionId);
 }
 
@@ -125,17 +133,38 @@ async function findEarlySalary(sql, schedule, today) {
     return null;
 }
 
-/** The salary of a known amount into `pocketId` whose payday is near and has no deposit yet, or null. */
-export async function findUpcomingSalary(services, sql, pocketId) {
+/** The salary of a known amount that `pocket` can receive, whose payday is near and has no deposit yet, or null. */
+export async function findUpcomingSalary(services, sql, pocket) {
     const today = getToday(services);
     const schedule = await loadPaySchedule(sql);
     const period = { startDate: addDays(today, 1), endDate: addDays(today, EARLY_SALARY_MAX_DAYS) };
     for (const payday of listPaydays(period, schedule)) {
         const salary = getSalary(schedule, payday.incomeSourceId);
-        if (salary.pocketId !== pocketId || salary.expectedSatang === null) continue;
+        if (!canReceiveSalary(pocket, salary) || salary.expectedSatang === null) continue;
         if (!(await findDepositForPayday(sql, payday, schedule))) return salary;
     }
     return null;
+}
+
+/**
+ * `{ salary, payday, card }` for a payday in the week from the day that the salary was added, or null when there is
+ * none or its payment is accounted for. `card` is its pending card, which is null before payday.
+ */
+export async function findUnpaidFirstPayday(sql, incomeSourceId) {
+    const schedule = await loadPaySchedule(sql);
+    const salary = getSalary(schedule, incomeSourceId);
+    if (!salary) return null;
+
+    const startDate = toBangkokDate(salary.createdAt);
+    const period = { startDate, endDate: addDays(startDate, EARLY_SALARY_MAX_DAYS) };
+    const [payday] = listPaydays(period, getScheduleOfSalary(schedule, incomeSourceId));
+    if (!payday || (await findDepositForPayday(sql, payday, schedule))) return null;
+    if ((await selectLastHandledDate(sql, incomeSourceId)) === null) return { salary, payday, card: null };
+
+    const card = (await loadPendingPaydayCards(sql)).find(
+        (candidate) => candidate.incomeSourceId === incomeSourceId && candidate.scheduledDate === payday.scheduledDate,
+    );
+    return card ? { salary, payday, card } : null;
 }
 
 /** `{ isWaiting, earlySalary }`. `earlySalary` is null or the argument of the movePayday call that starts the cycle. */

@@ -5,12 +5,8 @@ import { useServices } from '../../hooks/useServices';
 import { parseDisplayName } from '../../rules/displayName';
 import { parseAmount } from '../../rules/money';
 import { isCreditKind } from '../../rules/pockets';
-import {
-    canBalanceIncludeSalary,
-    deleteIncomeSource,
-    deletePendingPaydayCards,
-    saveIncomeSource,
-} from '../../services/incomeService';
+import { canBalanceIncludeSalary, markSalaryInBalance } from '../../services/earlySalaryService';
+import { deleteIncomeSource, saveIncomeSource } from '../../services/incomeService';
 import { askConfirmation } from '../../stores/confirmationStore';
 import { toAmountText } from '../../utils/formatMoney';
 import { Card } from '../cards';
@@ -46,7 +42,7 @@ export const IncomeForm = ({ title, source }) => {
 
     function askIfBalanceIncludesSalary() {
         return askConfirmation({
-            title: t('income.form.paydayToday'),
+            title: t('income.form.paydayNear'),
             message: t('income.form.isSalaryInBalance'),
             confirmLabel: t('balance.included'),
             cancelLabel: t('balance.notYet'),
@@ -62,7 +58,7 @@ export const IncomeForm = ({ title, source }) => {
             expectedSatang,
         });
         if ((await canBalanceIncludeSalary(services, id)) && (await askIfBalanceIncludesSalary())) {
-            await deletePendingPaydayCards(services, id);
+            await markSalaryInBalance(services, id);
         }
     }
 

@@ -10,4 +10,5 @@ CREATE TABLE expectedSalaries (
 ) STRICT;
 
 CREATE INDEX expectedSalaries_by_transaction ON expectedSalaries (transactionId);
+CREATE INDEX transactions_payday_cards ON transactions (occurredAt) WHERE source = 'payday';
 `;

@@ -10,6 +10,7 @@ test('acceptance check 3: 10,000 less a bill of 3,000 over 7 days is 7,000 left 
     await app.pressButton('Add income');
     await app.getByRole('checkbox', '26').click();
     await app.pressButton('Save');
+    await app.pressButton('Not yet');
     await expect(app.getByText('Next payday')).toBeVisible();
     await app.pressButton('Back');
 
