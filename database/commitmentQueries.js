@@ -50,6 +50,20 @@ export async function selectProposedPlan(sql, transactionId) {
     return plan ?? null;
 }
 
+/** Every plan, active or proposed, with `purchasedAt`: the time of the instalment that proposed it, or `createdAt`. */
+export async function selectPlansWithPurchaseTime(sql) {
+    const rows = await sql.getAll(
+        `SELECT plans.*, COALESCE(occurredAt, plans.createdAt) AS purchasedAt
+         FROM plans LEFT JOIN ticks ON planId = plans.id AND method = 'activated'
+         LEFT JOIN transactions ON transactions.id = COALESCE(proposedByTransactionId, ticks.transactionId)`,
+    );
+    return rows.map(plansTable.decodeRow);
+}
+
+export async function markPlanDebtsReconciled(sql, pocketId) {
+    await sql.run('UPDATE plans SET isDebtReconciled = 1 WHERE pocketId = ?', [pocketId]);
+}
+
 /** The raw rows of the charges that ticks added for the payment `transactionId`, except those with a slip or alert. */
 export function selectTickCharges(sql, transactionId) {
     return sql.getAll(

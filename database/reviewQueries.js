@@ -66,11 +66,11 @@ export async function hasOpenQuestion(sql, transactionId) {
     return (await selectQuestions(sql, [transactionId])).length > 0;
 }
 
-export async function deleteQuestion(sql, { transactionId, otherTransactionId }) {
-    await sql.run('DELETE FROM samePaymentQuestions WHERE transactionId = ? AND otherTransactionId = ?', [
-        transactionId,
-        otherTransactionId,
-    ]);
+export async function deleteQuestion(sql, { transactionId, otherTransactionId = null, planId = null }) {
+    await sql.run(
+        'DELETE FROM samePaymentQuestions WHERE transactionId = ? AND +otherTransactionId IS ? AND +planId IS ?',
+        [transactionId, otherTransactionId, planId],
+    );
 }
 
 /** Puts "Same payment?" on the pending card `transactionId`, which cannot be confirmed until it is answered. */

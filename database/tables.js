@@ -29,7 +29,7 @@ export const incomeSourcesTable = defineTable('incomeSources', {
 
 export const billsTable = defineTable('bills');
 
-export const plansTable = defineTable('plans');
+export const plansTable = defineTable('plans', { booleanColumns: ['isDebtReconciled'] });
 
 export const allocationsTable = defineTable('allocations');
 

@@ -97,6 +97,10 @@ export function getInstalmentSatang(plan, instalmentNumber) {
     return instalmentNumber === plan.totalCount ? (plan.finalAmountSatang ?? plan.amountSatang) : plan.amountSatang;
 }
 
+export function getPlanPriceSatang(plan) {
+    return (plan.totalCount - 1) * plan.amountSatang + getInstalmentSatang(plan, plan.totalCount);
+}
+
 /** Ticks with the method 'skipped' do not count as paid instalments. */
 export function getPlanProgress(plan) {
     const paidCount = plan.initialPaidCount + plan.ticks.filter((tick) => tick.method !== 'skipped').length;

@@ -24,9 +24,15 @@ export function getPocketGroup(pocket) {
     return pocket.isBusiness ? 'business' : 'savings';
 }
 
-/** A debt that the user typed may contain the principal of an instalment plan. */
-export function hasTypedDebt(pocket) {
-    return isCreditKind(pocket.kind) && pocket.balanceAsOf !== null && pocket.balanceSatang < 0;
+/** A debt may contain the principal of an instalment plan. */
+export function hasDebt(pocket) {
+    return isCreditKind(pocket.kind) && pocket.balanceSatang < 0;
+}
+
+/** Whether the amount owed on `pocket` was typed after `expense` and is large enough to contain it. */
+export function isInTypedDebt(expense, pocket) {
+    const isTypedLater = pocket.balanceAsOf !== null && pocket.balanceAsOf >= expense.occurredAt;
+    return isCreditKind(pocket.kind) && isTypedLater && -pocket.openingBalanceSatang >= expense.amountSatang;
 }
 
 /** The first spendable bank account, or else any spendable pocket that holds no debt, or null. */

@@ -1,4 +1,4 @@
-import { selectCommitments } from '../database/commitmentQueries';
+import { markPlanDebtsReconciled, selectCommitments } from '../database/commitmentQueries';
 import {
     loadPocketBalance,
     selectLastTransactionAt,
@@ -93,5 +93,6 @@ export function setPocketBalance(services, { pocketId, balanceSatang, includesPl
             ? -subtractPlanPrincipal(-balanceSatang, await loadPlanPrincipalSatang(sql, pocketId))
             : balanceSatang;
         await writePocketBalance(services, sql, { ...answers, pocketId, balanceSatang: netBalanceSatang });
+        await markPlanDebtsReconciled(sql, pocketId);
     });
 }

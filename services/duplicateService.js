@@ -11,9 +11,11 @@ import { orderForMerge } from '../rules/transactionMerging';
 import { reassignPendingTransactions } from './accountService';
 import { refreshTransaction } from './derivedFields';
 import { createPayment } from './evidenceWrites';
+import { removeTransaction } from './ledgerWrites';
 import { mergeTransactions } from './mergeTransactions';
 import { assignAlerts, matchDeposit } from './paymentMatching';
 import { loadDuplicates } from './paymentViews';
+import { removePurchaseFromTypedDebt } from './planPurchases';
 
 /** `{ duplicates, hasMore }`: every discarded copy, dismissed or not, most recently imported first. */
 export function listDuplicates(services, { limit }) {
@@ -76,6 +78,13 @@ export function markNotDuplicate(services, evidenceId) {
     });
 }
 
+/** Deletes the full-price purchase of a question about a plan. Its tombstone keeps it from being imported again. */
+async function removePlanPurchase(services, sql, { transactionId, otherTransactionId, planId }) {
+    const { transaction: purchase } = await loadPayment(sql, otherTransactionId ?? transactionId);
+    await removePurchaseFromTypedDebt(sql, purchase, planId);
+    await removeTransaction(services, sql, purchase.id, { isRestorable: true });
+}
+
 /** Deletes the question of `transactionId`, and merges its two payments when `isSame` is true. */
 export function answerSamePayment(services, transactionId, isSame) {
     return services.database.write(async (sql) => {
@@ -84,6 +93,10 @@ export function answerSamePayment(services, transactionId, isSame) {
         await deleteQuestion(sql, question);
         if (!isSame) {
             if (question.reason !== 'expectedSalary') await matchDeposit(services, sql, transactionId);
+            return;
+        }
+        if (question.planId !== null) {
+            await removePlanPurchase(services, sql, question);
             return;
         }
         const payments = [await loadPayment(sql, question.otherTransactionId), await loadPayment(sql, transactionId)];

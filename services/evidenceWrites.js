@@ -9,6 +9,7 @@ import { findTypedMatch } from '../rules/duplicates/typedEntries';
 import { deriveFields, refreshTransaction } from './derivedFields';
 import { insertTransaction } from './ledgerWrites';
 import { assignAlerts, matchDeposit } from './paymentMatching';
+import { checkPurchaseAgainstPlans } from './planPurchases';
 
 const NEW_TRANSACTION = {
     status: 'pending',
@@ -102,6 +103,7 @@ export async function recordEvidence(services, sql, draft) {
     }
     await assignAlerts(services, sql, transactionId);
     await matchDeposit(services, sql, transactionId);
+    await checkPurchaseAgainstPlans(sql, transactionId);
     return { outcome: 'created', transactionId };
 }
 
@@ -114,6 +116,7 @@ export async function checkTypedEntry(services, sql, transactionId) {
         await deleteDisprovedQuestions(sql, transactionId);
     }
     await matchDeposit(services, sql, transactionId);
+    await checkPurchaseAgainstPlans(sql, transactionId);
 }
 
 /** Asks when a slip, in the direction that the user has just given it, may repeat a typed entry. */

@@ -1,8 +1,10 @@
 /** The shapes in which screens show payments. */
 import { selectPocketsWithAliases } from '../database/accountQueries';
 import { selectCategories } from '../database/categoryQueries';
+import { selectPlansWithPurchaseTime } from '../database/commitmentQueries';
 import { selectPayments, selectSlips } from '../database/paymentQueries';
 import { selectQuestions } from '../database/reviewQueries';
+import { getPlanPriceSatang } from '../rules/commitments';
 import { groupEvidence } from '../rules/drafts';
 import { findById } from '../rules/lookups';
 import { pickFields, resolveTransactionRoute } from '../rules/paymentFields';
@@ -18,6 +20,20 @@ export function summarizePayment({ transaction, drafts }, pockets) {
         slip: originals.find((draft) => draft.kind === 'slip')?.slip ?? null,
         alertText: originals.find((draft) => draft.kind === 'alert')?.alertText ?? null,
     };
+}
+
+/** A plan at its full price, in the shape of summarizePayment. */
+function summarizePlan(plan, pockets) {
+    const transaction = {
+        id: null,
+        direction: 'out',
+        amountSatang: getPlanPriceSatang(plan),
+        occurredAt: plan.purchasedAt,
+        counterparty: plan.name,
+        source: 'manual',
+        pocketId: plan.pocketId,
+    };
+    return summarizePayment({ transaction, drafts: [] }, pockets);
 }
 
 function describeRouting(transaction, evidence, pockets) {
@@ -63,8 +79,13 @@ export async function loadCards(services, sql, payments) {
     );
     const otherPayments = await selectPayments(
         sql,
-        questions.map((question) => question.otherTransactionId),
+        questions.map((question) => question.otherTransactionId).filter(Boolean),
     );
+    const plans = await selectPlansWithPurchaseTime(sql);
+    const summarizeOther = ({ otherTransactionId, planId }) =>
+        otherTransactionId === null
+            ? summarizePlan(findById(plans, planId), pockets)
+            : summarizePayment(findById(otherPayments, otherTransactionId), pockets);
 
     return payments.map(({ transaction, drafts }) => {
         const question = questions.find(({ transactionId }) => transactionId === transaction.id) ?? null;
@@ -81,10 +102,7 @@ export async function loadCards(services, sql, payments) {
             doubtfulFields: isPending ? transaction.doubtfulFields : [],
             blockers: isPending ? blockers : [],
             isAlreadyInBalance: isBeforeTypedBalances(transaction, pockets),
-            question: question && {
-                reason: question.reason,
-                other: summarizePayment(findById(otherPayments, question.otherTransactionId), pockets),
-            },
+            question: question && { reason: question.reason, other: summarizeOther(question) },
         };
     });
 }

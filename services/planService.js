@@ -15,6 +15,7 @@ import { getRecord } from '../rules/lookups';
 import { assertValidAmount } from '../rules/money';
 import { subtractPlanPrincipal } from '../rules/pockets';
 import { getToday } from './cycleService';
+import { checkPlanAgainstPurchases } from './planPurchases';
 
 /** An instalment is charged to the plan's own pocket, except that a pay-later account is paid from another. */
 async function resolvePayingPocketId(sql, { pocketId, payingPocketId = null }) {
@@ -72,6 +73,7 @@ export async function savePlan(services, values) {
         if (values.isIncludedInDebt) {
             await removePrincipalFromDebt(sql, fields);
         }
+        await checkPlanAgainstPurchases(sql, id);
         return id;
     });
 }
@@ -93,16 +95,19 @@ export async function proposePlan(services, sql, { transactionId, name, totalCou
     const { amountSatang } = await transactionsTable.findById(sql, transactionId);
     const finalAmountSatang = totalSatang - amountSatang * (parseTotalCount(totalCount) - 1);
     assertValidAmount(finalAmountSatang);
+    const id = services.crypto.createId();
     await plansTable.insert(sql, {
         ...getScheduleStartingOn(getToday(services)),
-        id: services.crypto.createId(),
+        id,
         name,
         totalCount,
         amountSatang,
         finalAmountSatang,
         proposedByTransactionId: transactionId,
+        isDebtReconciled: false,
         createdAt: services.clock.now(),
     });
+    await checkPlanAgainstPurchases(sql, id);
 }
 
 /** The inactive plan that the transaction proposes, or null. */

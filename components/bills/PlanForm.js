@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { assertPaidWithinTotal, parsePaidCount, parseTotalCount } from '../../rules/commitments';
-import { getDefaultPayingPocketId, hasTypedDebt } from '../../rules/pockets';
+import { getDefaultPayingPocketId, hasDebt } from '../../rules/pockets';
 import { deletePlan, savePlan } from '../../services/planService';
 import { InclusionField, NameField } from '../budget';
 import { Card } from '../cards';
@@ -32,7 +32,7 @@ export const PlanForm = ({ title, plan, defaults, pockets }) => {
     const { control } = form;
     const pocketId = useWatch({ control, name: 'pocketId' });
     const pocket = pockets.find(({ id }) => id === pocketId);
-    const asksAboutDebt = !plan && pocket !== undefined && hasTypedDebt(pocket);
+    const asksAboutDebt = !plan && pocket !== undefined && hasDebt(pocket);
     const deletion = plan && {
         title: t('budget.deleteTitle', { name: plan.name }),
         message: t('bills.form.deleteMessage'),

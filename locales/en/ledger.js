@@ -23,6 +23,8 @@ export default {
             repeatedAlert: 'The same message arrived before, and it shows no time.',
             typedEntry: 'There is already a payment of this amount on that day.',
             expectedSalary: 'These two may be the same salary payment.',
+            planPurchase:
+                'This may be one purchase, recorded in full and in instalments. If so, only the instalments count.',
         },
         errors: {
             samePocket: 'Choose two different pockets for a transfer.',

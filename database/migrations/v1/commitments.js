@@ -65,6 +65,8 @@ CREATE TABLE plans (
     remindDaysBefore INTEGER DEFAULT 1 CHECK (remindDaysBefore >= 0),
     -- Set while the plan is inactive: the pending transaction that is its first instalment.
     proposedByTransactionId TEXT REFERENCES transactions (id) ON DELETE CASCADE,
+    -- 0 for a plan from a phrase, until an answer has settled whether a typed amount owed includes its principal.
+    isDebtReconciled INTEGER NOT NULL DEFAULT 1,
     createdAt INTEGER NOT NULL
 ) STRICT;
 

@@ -163,12 +163,16 @@ CREATE INDEX evidence_duplicates ON evidence (createdAt, isDismissed) WHERE dupl
 -- An open "Same payment?" question on the card of transactionId.
 CREATE TABLE samePaymentQuestions (
     transactionId TEXT NOT NULL REFERENCES transactions (id) ON DELETE CASCADE,
-    otherTransactionId TEXT NOT NULL REFERENCES transactions (id) ON DELETE CASCADE,
-    reason TEXT NOT NULL
+    otherTransactionId TEXT REFERENCES transactions (id) ON DELETE CASCADE,
+    -- Set when the question is whether otherTransactionId, or else transactionId, is the purchase that this plan pays.
+    planId TEXT REFERENCES plans (id) ON DELETE CASCADE,
+    reason TEXT NOT NULL,
+    CHECK (otherTransactionId IS NOT NULL OR planId IS NOT NULL)
 ) STRICT;
 
 CREATE INDEX samePaymentQuestions_by_transaction ON samePaymentQuestions (transactionId);
 CREATE INDEX samePaymentQuestions_by_other ON samePaymentQuestions (otherTransactionId);
+CREATE INDEX samePaymentQuestions_by_plan ON samePaymentQuestions (planId);
 
 -- The category that the user last chose for a counterparty.
 CREATE TABLE learnedCategories (
