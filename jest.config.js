@@ -20,4 +20,4 @@ const nativeProject = {
     transformIgnorePatterns: [ignoredPackages.replace('(?!(', '(?!(@noble|@shopify/flash-list|'), ...otherIgnoredPaths],
 };
 
-module.exports = { projects: [nodeProject, nativeProject], testTimeout: 120_000 };
+module.exports = { projects: [nodeProject, nativeProject], maxWorkers: '100%', testTimeout: 120_000 };
