@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/node/chromium';
 
@@ -7,7 +8,7 @@ export default defineConfig({
     globalSetup: './test/browser/support/globalSetup.js',
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
-    workers: '100%',
+    workers: availableParallelism(),
     timeout: 120_000,
     expect: { timeout: 30_000 },
     reporter: 'list',

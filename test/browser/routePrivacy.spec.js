@@ -10,7 +10,7 @@ function findAmountLeaks(appElement) {
     function isDataGraphic(element) {
         const shapes = element.querySelectorAll('rect, path, circle');
         const isBrandArtwork = shapes.length === 1 && shapes[0].matches('[fill^="url("], [fill-rule="evenodd"]');
-        return element.matches('img, canvas, svg') && !isBrandArtwork;
+        return element.matches('img, canvas, svg:not(svg *)') && !isBrandArtwork;
     }
 
     function isUnderOpaqueCover(element) {
