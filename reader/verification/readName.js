@@ -22,6 +22,8 @@ const LATIN_WORD_PATTERN = /[a-z]{2}|(?:^| )[A-Z](?![ก-๎])/i;
 /** Text in the wrong alphabet is read with a confidence below this. */
 const MIN_CLEAR_CONFIDENCE = 88;
 const MAX_DISAGREEMENT_RATIO = 0.15;
+/** Names seldom hold these symbols, so one is more likely a misread letter, even when all reads agree on it. */
+const STRAY_SYMBOL_PATTERN = /[^\p{L}\p{M}\d .,'’&@#*+:/()_-]/u;
 
 function countDifferences(text, otherText) {
     return distance(text.replace(/[ .]/g, ''), otherText.replace(/[ .]/g, ''));
@@ -47,7 +49,8 @@ async function readNameLine(reread, line) {
     const texts = results.map(toName).filter((text) => !thaiResult || !LATIN_WORD_PATTERN.test(text));
     const name = repairName(chooseSpelling(texts)).trim();
     const differenceCount = texts.reduce((sum, text) => sum + countDifferences(text, name), 0);
-    return { name, isConfirmed: differenceCount < texts.length * name.length * MAX_DISAGREEMENT_RATIO };
+    const doReadsAgree = differenceCount < texts.length * name.length * MAX_DISAGREEMENT_RATIO;
+    return { name, isConfirmed: doReadsAgree && !STRAY_SYMBOL_PATTERN.test(name) };
 }
 
 /** Resolves to `{ value, isConfirmed }` for the name on `nameLines`, from several reads by both models. */
