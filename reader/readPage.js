@@ -2,12 +2,20 @@ import { getHeight, getHorizontalGap, getVerticalGap, getWidth } from './boxes';
 import { isWellFormedAccount } from './fields/account';
 import { findIssuerCode } from './fields/issuer';
 import { labelLine } from './fields/labels';
+import { findValueLines } from './fields/positions';
 import { locateFields } from './locateFields';
 import { countSlipTraits } from './looksLikeSlip';
 import { retryLine } from './retryLine';
 
 /** The first pass only has to find the fields, so it reads small. Every value is then read again. */
-const FIRST_PASS_SETTINGS = { model: 'script', glyphHeightPx: 15, baselinePx: 32, stretch: 0.92, noiseFloor: 0.2 };
+const FIRST_PASS_SETTINGS = {
+    model: 'script',
+    glyphHeightPx: 15,
+    baselinePx: 32,
+    stretch: 0.92,
+    noiseFloor: 0.2,
+    shouldUseCache: true,
+};
 const NUMBER_SETTINGS = { model: 'script', glyphHeightPx: 24, stretch: 1.1, noiseFloor: 0.25 };
 /** A slip inside a chat screenshot has about half as many lines. A page with more is a document. */
 const MAX_LINE_COUNT = 90;
@@ -44,8 +52,21 @@ async function completeLine(reread, line) {
     return labelLine({ ...line, text: line.text + separator + rest.text, confidence, cut: null });
 }
 
-async function improveLine({ reread, hasSlipQr }, line) {
-    if (line.cut && !isWorthCompleting(line, hasSlipQr)) {
+/** A deferred line after a reference label repeats the QR. Any other, such as a name in capitals, is read now. */
+function readDeferredLines(context, lines) {
+    const referenceLines = findValueLines(lines, 'reference', (line) => line.role === null || /\d/.test(line.value));
+    async function readLine(line) {
+        if (referenceLines.includes(line)) {
+            return labelLine({ ...line, text: context.slipQr.reference, confidence: 100 });
+        }
+        const [result] = await context.reread(line, [FIRST_PASS_SETTINGS]);
+        return improveLine(context, labelLine({ ...line, ...result }));
+    }
+    return Promise.all(lines.map((line) => (line.isDeferred ? readLine(line) : line)));
+}
+
+async function improveLine({ reread, slipQr }, line) {
+    if (line.cut && !isWorthCompleting(line, slipQr !== null)) {
         return line;
     }
     if (mayBeGarbledAccount(line)) {
@@ -70,13 +91,15 @@ function combineLines(lines) {
 
 /** Adds the lines of one polarity to `knownLines`. */
 async function extendPage(context, knownLines, polarity) {
-    const request = { polarity, maxLineCount: MAX_LINE_COUNT, settings: FIRST_PASS_SETTINGS };
+    const deferredCodeLength = context.slipQr?.reference.length;
+    const request = { polarity, maxLineCount: MAX_LINE_COUNT, deferredCodeLength, settings: FIRST_PASS_SETTINGS };
     let newLines = (await context.engine.readLines(request)).map(labelLine);
     const isPromising =
-        context.hasSlipQr ||
+        context.slipQr !== null ||
         countSlipTraits(locateFields(combineLines([...knownLines, ...newLines]))) >= MIN_PROMISING_TRAIT_COUNT;
     if (isPromising) {
         newLines = await Promise.all(newLines.map((line) => improveLine(context, line)));
+        newLines = await readDeferredLines(context, newLines);
     }
     const lines = combineLines([...knownLines, ...newLines]);
     return { lines, layout: locateFields(lines), isPromising };
@@ -100,14 +123,15 @@ function needsRetry({ layout }, hasSlipQr) {
 
 /**
  * Reads the open image into `{ lines, layout }`, doing more work only while fields are missing.
- * `context` is `{ engine, reread, hasSlipQr }`.
+ * `context` is `{ engine, reread, slipQr }`, where `slipQr` is null when the image has none.
  */
 export async function readPage(context) {
+    const hasSlipQr = context.slipQr !== null;
     let page = await extendPage(context, [], 'dark');
-    if (needsLightText(page, context.hasSlipQr)) {
+    if (needsLightText(page, hasSlipQr)) {
         page = await extendPage(context, page.lines, 'light');
     }
-    if (!needsRetry(page, context.hasSlipQr)) {
+    if (!needsRetry(page, hasSlipQr)) {
         return page;
     }
     const lines = await Promise.all(page.lines.map((line) => retryLine(context.reread, line)));

@@ -31,7 +31,7 @@ async function readImage(engine, { bytes, qrText }, { now, isSlipExpected = fals
     }
 
     const reread = createRereader(engine);
-    const { lines, layout } = await readPage({ engine, reread, hasSlipQr: slipQr !== null });
+    const { lines, layout } = await readPage({ engine, reread, slipQr });
     const isSlip = slipQr !== null || looksLikeSlip(lines, layout, now);
     if (!isSlip && !isSlipExpected) {
         return FAILED_READING;

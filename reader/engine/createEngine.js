@@ -1,7 +1,8 @@
 import { AppError } from '../../rules/AppError';
-import { expandBox, getBoundingBox, getWidth } from '../boxes';
+import { expandBox, getBoundingBox, getHeight, getWidth } from '../boxes';
 import { analyzePage } from './analyzePage';
 import { containsText } from './containsText';
+import { createLabelCache } from './createLabelCache';
 import { createQrDecoder } from './createQrDecoder';
 import { createRecognizer } from './createRecognizer';
 import { findCut } from './findCut';
@@ -21,6 +22,11 @@ function isCaption({ box, glyphHeight }, qrBox) {
     return isCentered && glyphHeight <= getWidth(qrBox) / 12 && Math.abs(box.top - qrBox.bottom) <= glyphHeight * 2;
 }
 
+/** Whether `region` is about `codeLength` digits or capitals, which have no marks, ascenders or descenders. */
+function hasCodeShape({ box, glyphBoxes, glyphHeight }, codeLength) {
+    return Math.abs(glyphBoxes.length - codeLength) <= 2 && getHeight(box) <= glyphHeight * 1.3;
+}
+
 function rethrowDecodeError(cause) {
     if (cause instanceof AppError) {
         throw cause;
@@ -29,12 +35,13 @@ function rethrowDecodeError(cause) {
 }
 
 /**
- * Creates the engine that turns pixels into text. It knows nothing about slips or its host, and holds one image at a
- * time. `assets` comes from scripts/readEngineAssets.js, and `decodeImage(bytes)` resolves to RGBA
+ * Creates the engine that turns pixels into text. It knows nothing about its host, and holds one image at a time.
+ * `assets` comes from scripts/readEngineAssets.js, and `decodeImage(bytes)` resolves to RGBA
  * `{ data, width, height }` at getWorkingSize's size. Apart from `bytes`, all arguments and results are JSON.
  */
 export async function createEngine({ assets, decodeImage }) {
     const [recognizeLine, decodeQrCodes] = await Promise.all([createRecognizer(assets), createQrDecoder(assets)]);
+    const recognizeCachedLine = createLabelCache(recognizeLine);
     let grayImage = null;
     let qrBoxes = [];
     let pageByPolarity = {};
@@ -48,7 +55,8 @@ export async function createEngine({ assets, decodeImage }) {
     }
 
     function readRegion(region, settings) {
-        return recognizeLine(renderLine(getPage(region.polarity), region, settings), settings);
+        const recognize = settings.shouldUseCache ? recognizeCachedLine : recognizeLine;
+        return recognize(renderLine(getPage(region.polarity), region, settings), settings);
     }
 
     return {
@@ -71,8 +79,9 @@ export async function createEngine({ assets, decodeImage }) {
          * Finds and reads the lines of 'dark' or 'light' text, top to bottom. Each is a region with `text`,
          * `confidence` and `cut`. A long line is read only up to its cut (see findCut), so that the caller can skip
          * the rest. A page with more than `maxLineCount` lines is not read, and gives none.
+         * Lines that look like a code of `deferredCodeLength` characters come back unread, with `isDeferred`.
          */
-        async readLines({ polarity, maxLineCount, settings }) {
+        async readLines({ polarity, maxLineCount, deferredCodeLength, settings }) {
             const page = getPage(polarity);
             const regions = page.lines
                 .filter((line) => !qrBoxes.some((qrBox) => isCaption(line, qrBox)))
@@ -81,13 +90,16 @@ export async function createEngine({ assets, decodeImage }) {
                 return [];
             }
             return regions.map((region) => {
+                if (deferredCodeLength && hasCodeShape(region, deferredCodeLength)) {
+                    return { ...region, text: '', confidence: 0, cut: null, isDeferred: true };
+                }
                 const cut = findCut(page, region);
                 const box = { ...region.box, right: cut?.left ?? region.box.right };
                 return { ...region, ...readRegion({ ...region, box }, settings), cut };
             });
         },
 
-        /** Reads each `{ region, settings }`. The settings are those of renderLine and recognizeLine. */
+        /** Reads each `{ region, settings }`, with `shouldUseCache` and the settings of renderLine and recognizeLine. */
         async readRegions(requests) {
             return requests.map(({ region, settings }) => readRegion(region, settings));
         },

@@ -16,7 +16,7 @@ export const DIGIT_BY_LOOKALIKE = {
 };
 const IGNORED_CHARACTER_PATTERN = /[^a-zก-ะาเ-ไ\d]/g;
 /** In tightly set fonts, the first two letters of "เงิน" (money), which most labels contain, merge into one. */
-const MERGED_NGOEN_PATTERN = /(?<=[นยมะดแ])เ?[ผพ]+ิน/g;
+const MERGED_NGOEN_PATTERN = /(?<=[นยมะดแบ])เ?[ผพ]+ิน/g;
 const skeletonByPhrase = new Map();
 
 /** Slips print no Thai digits, so one in OCR text is a misread letter, and must not become an Arabic digit. */

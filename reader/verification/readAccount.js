@@ -23,7 +23,9 @@ async function readVisibleDigits(reread, region, account, settings) {
     const minLeft = region.box.left + getWidth(region.box) * hiddenShare;
     const left = region.glyphBoxes.findLast((box) => box.left <= minLeft + region.glyphHeight / 2)?.left ?? minLeft;
     const [{ text }] = await reread({ ...region, box: { ...region.box, left } }, [{ ...settings, model: 'thai' }]);
-    return getDigits(text).length === getDigits(account).length ? getDigits(text) : null;
+    // The rest of the mask can read as a digit followed by a symbol, as in "0(826-9".
+    const candidates = [text, text.replace(/^\D*\d[^\d -]+/, '')].map(getDigits);
+    return candidates.find((digits) => digits.length === getDigits(account).length) ?? null;
 }
 
 /** Reads in a known format outvote the others. Later reads are larger, so they win a tie. */

@@ -1,11 +1,14 @@
 import { getDayStart, MINUTE_MS } from '../../rules/dates';
 import { MONTH_NAMES } from '../../rules/months';
+import { toSkeleton } from '../fields/fuzzyText';
 import { parsePrintedTime } from '../fields/printedTime';
 import { countVotes } from './countVotes';
 
 const THAI_WHITELIST = `0123456789 :,-/น${MONTH_NAMES.th.short.join('')}`;
 const GREGORIAN_YEAR_PATTERN = /(?:20|\D)[1-4]\d[ ,-]+\d{1,2}[:.]?\d\d/;
 const ENGLISH_MONTH_PATTERN = new RegExp(`${MONTH_NAMES.en.short.join('|')}|[AP]M`, 'i');
+/** The hour needs both digits: a crop based on a read that lost one would lose it too. */
+const TRAILING_TIME_PATTERN = /^\D*\d\d?\D+\d{2,4}[ ,-]+(\d\d?(?:[:.]\d\d)+\D*)$/;
 /** A reference can be issued a little before the payment completes. */
 const MAX_REFERENCE_LAG_MINUTES = 2;
 
@@ -35,6 +38,13 @@ function expandRegion(line) {
     const { box, baseline, glyphHeight } = line;
     const top = Math.min(box.top, baseline - glyphHeight * 1.45);
     return { ...line, box: { ...box, left: box.left - glyphHeight * 0.7, top } };
+}
+
+/** The part of `line` after its date, found by counting glyphs from the right. All of it when that fails. */
+function cropDate(line) {
+    const timeText = TRAILING_TIME_PATTERN.exec(line.text)?.[1];
+    const lastDateBox = timeText && line.glyphBoxes.at(-toSkeleton(timeText).length - 1);
+    return lastDateBox ? { ...line, box: { ...line.box, left: lastDateBox.right + 2 } } : expandRegion(line);
 }
 
 function decideDate(readings, hint) {
@@ -82,12 +92,15 @@ function decideInstant(readings, hint) {
 export async function readTime(reread, timeLines, hint) {
     const firstText = timeLines.map((line) => line.text).join(' ');
     const readings = [parsePrintedTime(firstText)];
-    for (const round of ROUNDS) {
+    for (const [roundIndex, round] of ROUNDS.entries()) {
         if (decideInstant(readings, hint).isConfirmed) {
             break;
         }
         const settingsList = round.map((settings) => ({ ...settings, ...getLanguageSettings(firstText) }));
-        const resultsByLine = await Promise.all(timeLines.map((line) => reread(expandRegion(line), settingsList)));
+        // Later rounds read whole lines, so that a crop that loses a digit cannot outvote them.
+        const isOnlyTimeNeeded = roundIndex === 0 && decideDate(readings, hint).isConfirmed;
+        const regions = isOnlyTimeNeeded ? [cropDate(timeLines.at(-1))] : timeLines.map(expandRegion);
+        const resultsByLine = await Promise.all(regions.map((region) => reread(region, settingsList)));
         const texts = round.map((_, index) => resultsByLine.map((results) => results[index].text).join(' '));
         readings.push(...texts.map(parsePrintedTime));
     }

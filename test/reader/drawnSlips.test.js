@@ -49,6 +49,57 @@ test('takes the bank and the reference from the QR', async () => {
     expect(await readImage(bytes)).toMatchObject({ readState: 'read', bankCode: '073', qrRef: 'Ref0000000001' });
 });
 
+describe('a slip whose QR reference holds the date', () => {
+    const reference = '20260315407182';
+    const qrText = createSlipQrPayload('006', reference);
+
+    function drawTransfer(recipientName) {
+        const rows = [
+            'โอนเงินสำเร็จ',
+            '15 มี.ค. 2569 - 13:48',
+            'นาย มานะ ทองแท้',
+            'xxx-x-x4082-x',
+            recipientName,
+            'xxx-x-x6317-x',
+            createField('รหัสอ้างอิง', reference),
+            createField('จำนวนเงิน', '275.00 บาท'),
+        ];
+        return drawPage(rows, { qrText });
+    }
+
+    /** Resolves to the reading and every text that the engine returned. */
+    async function recordTexts(bytes) {
+        const texts = [];
+        const record = (method) => async (request) => {
+            const results = await method(request);
+            texts.push(...results.map(({ text }) => text));
+            return results;
+        };
+        const engine = { ...reader, readLines: record(reader.readLines), readRegions: record(reader.readRegions) };
+        return { reading: await readSlip(engine, { bytes }, { now: NOW }), texts };
+    }
+
+    test('is read without OCR of the printed reference', async () => {
+        const { reading, texts } = await recordTexts(await drawTransfer('นาย ปิติ แสงดาว'));
+
+        expect(reading).toMatchObject({ readState: 'read', qrRef: reference });
+        expect(texts.join()).not.toContain(reference.slice(0, 6));
+    });
+
+    test('has its time of day read twice and its date once', async () => {
+        const { texts } = await recordTexts(await drawTransfer('นาย ปิติ แสงดาว'));
+
+        expect(texts.filter((text) => text.includes('13:48'))).toHaveLength(2);
+        expect(texts.filter((text) => text.includes('2569'))).toHaveLength(1);
+    });
+
+    test('keeps a name in capitals that is as long as the reference', async () => {
+        expect(await readImage(await drawTransfer('MANEE SAENGDAO'))).toMatchObject({
+            recipientName: 'MANEE SAENGDAO',
+        });
+    });
+});
+
 test.each(['festive', 'dark'])('reads a slip on a %s background', async (themeName) => {
     const bytes = await drawPage(createSlipRows(thaiSlip), { theme: PAGE_THEMES[themeName] });
 

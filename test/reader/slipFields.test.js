@@ -61,6 +61,12 @@ describe('fields', () => {
         expect(reading).toMatchObject({ amountSatang: 27500, readState: 'read' });
     });
 
+    test('an upright symbol inside a Latin name is the letter l', async () => {
+        const reading = await readTransfer({ recipient: ['Nood!e House', 'xxx-x-x6317-x'] });
+
+        expect(reading.recipientName).toBe('Noodle House');
+    });
+
     test('the date of a gallery around the slip is ignored', async () => {
         const reading = await readTextSlip(['2 เม.ย. 2569 18:22', ...createTransferRows()]);
 
@@ -113,6 +119,18 @@ describe('confirmation', () => {
         const reading = await readTransfer({ time: ['15 ม.ค. 69 12:34'] }, { qrText: K_PLUS_QR });
 
         expect(reading).toMatchObject({ occurredAt: PRINTED_AT, doubtfulFields: ['occurredAt'] });
+    });
+
+    test('a name with a stray symbol is doubtful, although its reads agree', async () => {
+        const reading = await readTransfer({ recipient: ['Noodle Hou$e', 'xxx-x-x6317-x'] });
+
+        expect(reading.doubtfulFields).toEqual(['recipientName']);
+    });
+
+    test('a second read that takes part of the mask for a digit still confirms an account', async () => {
+        const sender = ['นาย มานะ ทองแท้', { text: 'XXX-X-XX408-2', rereads: ['0(408-2', '', '', '', '', '', ''] }];
+
+        expect(await readTransfer({ sender })).toMatchObject({ senderAccount: 'XXX-X-XX408-2', doubtfulFields: [] });
     });
 
     test('a missing date stays empty', async () => {
