@@ -34,7 +34,7 @@ export default {
         noPockets: 'Add where you keep your money, and Slipjai works out what is left.',
         noBalance: '{{name}} has no balance yet, so it is counted from 0.',
         setBalance: 'Set its balance',
-        short: 'What is due is ahead of what is in your pockets. The daily amount returns when money comes in.',
+        short: 'More is due than your pockets hold right now. The daily amount returns when money comes in.',
         upcomingBills: 'Upcoming bills',
         allBills: 'All bills',
         recent: 'Latest this cycle',

@@ -6,7 +6,7 @@ export default {
         budget: {
             spent: '{{amount}} spent',
             remaining: '{{amount}} budget left',
-            beyond: '{{amount}} beyond the budget',
+            beyond: '{{amount}} over budget',
         },
         empty: {
             title: 'No pockets yet',
