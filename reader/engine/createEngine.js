@@ -1,5 +1,5 @@
 import { AppError } from '../../rules/AppError';
-import { expandBox, getBoundingBox, getHeight, getWidth } from '../boxes';
+import { expandBox, getBoundingBox, getHeight } from '../boxes';
 import { analyzePage } from './analyzePage';
 import { containsText } from './containsText';
 import { createLabelCache } from './createLabelCache';
@@ -8,18 +8,13 @@ import { createRecognizer } from './createRecognizer';
 import { findCut } from './findCut';
 import { eraseBox, invertImage, toGrayImage } from './grayImage';
 import { renderLine } from './renderLine';
+import { selectReadableLines } from './selectReadableLines';
 
 const QR_MARGIN_PX = 3;
 
 function toRegion({ glyphs, box, baseline, glyphHeight, contrast, strokeWeight }) {
     const glyphBoxes = glyphs.map((glyph) => getBoundingBox([glyph])).sort((first, second) => first.left - second.left);
     return { box, glyphBoxes, baseline, glyphHeight, contrast, strokeWeight };
-}
-
-/** Whether `line` is small print centred just below a QR code, which is not worth reading. */
-function isCaption({ box, glyphHeight }, qrBox) {
-    const isCentered = Math.abs(box.left + box.right - qrBox.left - qrBox.right) <= glyphHeight;
-    return isCentered && glyphHeight <= getWidth(qrBox) / 12 && Math.abs(box.top - qrBox.bottom) <= glyphHeight * 2;
 }
 
 /** Whether `region` is about `codeLength` digits or capitals, which have no marks, ascenders or descenders. */
@@ -83,9 +78,11 @@ export async function createEngine({ assets, decodeImage }) {
          */
         async readLines({ polarity, maxLineCount, deferredCodeLength, settings }) {
             const page = getPage(polarity);
-            const regions = page.lines
-                .filter((line) => !qrBoxes.some((qrBox) => isCaption(line, qrBox)))
-                .map((line) => ({ ...toRegion(line), polarity, pageWidth: page.image.width }));
+            const regions = selectReadableLines(page.lines, qrBoxes).map((line) => ({
+                ...toRegion(line),
+                polarity,
+                pageWidth: page.image.width,
+            }));
             if (regions.length > maxLineCount) {
                 return [];
             }

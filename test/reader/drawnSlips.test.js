@@ -18,6 +18,18 @@ function readImage(bytes) {
     return readSlip(reader, { bytes }, { now: NOW });
 }
 
+/** Resolves to the reading and every text that the engine returned. */
+async function recordTexts(bytes) {
+    const texts = [];
+    const record = (method) => async (request) => {
+        const results = await method(request);
+        texts.push(...results.map(({ text }) => text));
+        return results;
+    };
+    const engine = { ...reader, readLines: record(reader.readLines), readRegions: record(reader.readRegions) };
+    return { reading: await readSlip(engine, { bytes }, { now: NOW }), texts };
+}
+
 function getExpectedFields({ amountSatang, occurredAt, senderAccount, recipientName, issuerCode, reference }) {
     return {
         readState: 'read',
@@ -67,18 +79,6 @@ describe('a slip whose QR reference holds the date', () => {
         return drawPage(rows, { qrText });
     }
 
-    /** Resolves to the reading and every text that the engine returned. */
-    async function recordTexts(bytes) {
-        const texts = [];
-        const record = (method) => async (request) => {
-            const results = await method(request);
-            texts.push(...results.map(({ text }) => text));
-            return results;
-        };
-        const engine = { ...reader, readLines: record(reader.readLines), readRegions: record(reader.readRegions) };
-        return { reading: await readSlip(engine, { bytes }, { now: NOW }), texts };
-    }
-
     test('is read without OCR of the printed reference', async () => {
         const { reading, texts } = await recordTexts(await drawTransfer('นาย ปิติ แสงดาว'));
 
@@ -124,6 +124,16 @@ test('a baht sign that touches the amount is not read as a digit', async () => {
     const joinedRows = rows.map((row) => row.map((cell) => ({ ...cell, text: cell.text.replace('฿ ', '฿') })));
 
     expect(await readImage(await drawPage(joinedRows))).toMatchObject({ amountSatang: 7500 });
+});
+
+test.each([
+    ['pale fine print is not read', 'muted', false],
+    ['dark fine print is read', 'text', true],
+])('%s', async (_, tone, expectedIsRead) => {
+    const rows = ['นาย มานะ ทองแท้', 'นาย ปิติ แสงดาว', [{ text: 'ALL RIGHTS RESERVED', size: 17, tone }]];
+    const { texts } = await recordTexts(await drawPage(rows, { qrText: createSlipQrPayload('073', 'Ref0001') }));
+
+    expect(texts.join().includes('RIGHTS')).toBe(expectedIsRead);
 });
 
 test('rejects a drawn shop receipt', async () => {
