@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '../components/buttons';
-import { AppText, Icon } from '../components/common';
+import { AppText, CountBadge, Icon } from '../components/common';
 import { useQuery } from '../hooks/useQuery';
 import { createStyles } from '../hooks/useTheme';
 import { getPendingSummary } from '../services/reviewService';
 
 const TAB_ICONS = { Home: 'home', History: 'time', Review: 'receipt', Pockets: 'wallet', More: 'grid' };
-const MAX_BADGE_COUNT = 99;
 const MAX_FONT_SCALE = 1.2;
 
 const RaisedTabIcon = ({ name, count }) => {
@@ -16,13 +15,7 @@ const RaisedTabIcon = ({ name, count }) => {
     return (
         <View style={styles.raisedDisc}>
             <Icon name={name} size="lg" color="onAccent" />
-            {count > 0 && (
-                <View style={styles.badge}>
-                    <AppText variant="caption" weight="bold" color="warningText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
-                    </AppText>
-                </View>
-            )}
+            <CountBadge count={count} />
         </View>
     );
 };
@@ -100,17 +93,5 @@ const useStyles = createStyles((theme) => ({
         borderWidth: theme.spacing.xs,
         borderColor: theme.colors.card,
         backgroundColor: theme.colors.accent,
-    },
-    badge: {
-        position: 'absolute',
-        top: -theme.spacing.xs,
-        right: -theme.spacing.md,
-        minWidth: theme.sizes.badge,
-        alignItems: 'center',
-        paddingHorizontal: theme.spacing.xs,
-        borderRadius: theme.radii.round,
-        borderWidth: theme.sizes.hairline,
-        borderColor: theme.colors.amber,
-        backgroundColor: theme.colors.warningFill,
     },
 }));

@@ -3,6 +3,7 @@ export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { BrandCover } from './BrandCover';
 export { Column } from './Column';
+export { CountBadge } from './CountBadge';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorNotice } from './ErrorNotice';

@@ -1,7 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import lockfile from '../../package-lock.json';
-import { createExpoProject, PROJECT_ROOT } from '../support/expoProject';
+import { PROJECT_ROOT } from '../../dev/node/runExpo';
+import { createExpoProject } from '../support/expoProject';
 
 const USAGE_DESCRIPTION_KEYS = [
     'NSFaceIDUsageDescription',

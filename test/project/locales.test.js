@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_ROOT } from '../../dev/node/runExpo';
 import en from '../../locales/en';
 import th from '../../locales/th';
 
-const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const SOURCE_DIRECTORIES = [
     'components',
     'database',

@@ -1,9 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+import { PROJECT_ROOT, runExpo } from '../../dev/node/runExpo';
 
 const SKIPPED_ENTRY_PATTERN = /^(\..*|android|ios)$/;
 /** Expo writes to these, so they are copied. Every other entry is linked. */
@@ -24,19 +22,14 @@ export function createExpoProject() {
         }
     }
 
-    function runExpo(args, buildSettings) {
-        return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-            cwd: directory,
-            env: { PATH: process.env.PATH, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...buildSettings },
-            encoding: 'utf8',
-            stdio: 'pipe',
-        });
+    function runExpoInProject(args, buildSettings) {
+        return runExpo(args, { cwd: directory, env: { PATH: process.env.PATH, CI: '1', ...buildSettings } });
     }
 
     return {
         introspectConfig: (buildSettings) =>
-            JSON.parse(runExpo(['config', '--type', 'introspect', '--json'], buildSettings)),
-        prebuild: (platform) => runExpo(['prebuild', '--no-install', '--platform', platform]),
+            JSON.parse(runExpoInProject(['config', '--type', 'introspect', '--json'], buildSettings)),
+        prebuild: (platform) => runExpoInProject(['prebuild', '--no-install', '--platform', platform]),
         readFile: (relativePath) => readFileSync(path.join(directory, relativePath), 'utf8'),
         removeDirectory: () => rmSync(directory, { recursive: true }),
     };
